@@ -1,0 +1,49 @@
+import type {
+  BackgroundFetch,
+  BackgroundTask,
+  LocalNotification,
+  Notifications,
+} from '../../src/types/adapters';
+import { createEmitter } from './emitter';
+
+export interface FakeNotifications extends Notifications {
+  shownNotifications: LocalNotification[];
+  /** Set it before rendering to simulate a cold start from a notification. */
+  initialUrl: string | null;
+  pressNotification(notification: LocalNotification): void;
+}
+
+export function createFakeNotifications(): FakeNotifications {
+  const presses = createEmitter<string>();
+  const fake: FakeNotifications = {
+    shownNotifications: [],
+    initialUrl: null,
+    async showNotification(notification) {
+      if (!fake.shownNotifications.some(({ id }) => id === notification.id)) {
+        fake.shownNotifications.push(notification);
+      }
+    },
+    getInitialUrl: async () => fake.initialUrl,
+    subscribeToPresses: presses.subscribe,
+    pressNotification: ({ url }) => presses.emit(url),
+  };
+  return fake;
+}
+
+export interface FakeBackgroundFetch extends BackgroundFetch {
+  /** The started task; call it to simulate a background run. */
+  task: BackgroundTask | null;
+}
+
+export function createFakeBackgroundFetch(): FakeBackgroundFetch {
+  const fake: FakeBackgroundFetch = {
+    task: null,
+    async startTask(task) {
+      fake.task = task;
+    },
+    async stopTask() {
+      fake.task = null;
+    },
+  };
+  return fake;
+}

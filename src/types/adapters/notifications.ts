@@ -1,0 +1,18 @@
+import type { Unsubscribe } from './subscription';
+
+export interface LocalNotification {
+  id: string;
+  title: string;
+  body: string;
+  /** The link that a press opens, such as `lowtag://products/{id}`. */
+  url: string;
+}
+
+export interface Notifications {
+  /** Shows each `id` once, also across restarts and background runs. */
+  showNotification(notification: LocalNotification): Promise<void>;
+  /** Returns the link of the notification whose press launched the app. */
+  getInitialUrl(): Promise<string | null>;
+  /** Reports the link of each notification pressed while the app runs. */
+  subscribeToPresses(listener: (url: string) => void): Unsubscribe;
+}
