@@ -1,0 +1,28 @@
+// Expo's fetch needs its native module. Without this setting, axios returns `data: undefined`.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    displayName: platform,
+    modulePathIgnorePatterns: ['<rootDir>/(android|ios|server|\\.cache)/'],
+    testMatch: ['**/*.test.{ts,tsx}'],
+    resolver: '<rootDir>/__tests__/support/resolver.js',
+    setupFiles: [
+      ...preset.setupFiles,
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+    transformIgnorePatterns: [
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation))',
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+};
