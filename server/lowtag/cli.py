@@ -1,0 +1,34 @@
+"""The entry point of the `lowtag` command."""
+
+import sys
+
+import typer
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+
+from lowtag.accounts.commands import commands as account_commands
+from lowtag.catalog.commands import commands as catalog_commands
+from lowtag.core.errors import LowtagError
+from lowtag.imports.commands import commands as import_commands
+
+app = typer.Typer(
+    help="Operate a Lowtag server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+app.add_typer(catalog_commands)
+app.add_typer(import_commands)
+app.add_typer(account_commands)
+
+
+def main() -> None:
+    """Run a command, reporting an expected failure as a message instead of a traceback."""
+    try:
+        app()
+    except LowtagError as error:
+        sys.exit(f"Error: {error.detail}")
+    except ValidationError as error:
+        sys.exit("\n".join(f"Error: {item['loc'][0]}: {item['msg']}" for item in error.errors()))
+    except OperationalError as error:
+        sys.exit(f"Error: the database at DATABASE_URL failed: {error.orig}")

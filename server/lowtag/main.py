@@ -1,0 +1,59 @@
+"""The API's entry point: `uvicorn lowtag.main:create_app --factory`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from lowtag.accounts.router import router as accounts_router
+from lowtag.catalog.router import router as catalog_router
+from lowtag.core.clock import Clock, get_system_time
+from lowtag.core.database import create_database_engine, create_session_factory
+from lowtag.core.problems import Problem, add_problem_handlers
+from lowtag.core.settings import Settings
+from lowtag.deals.router import router as deals_router
+from lowtag.health.router import router as health_router
+from lowtag.lists.router import router as lists_router
+from lowtag.saved_searches.router import router as saved_searches_router
+from lowtag.search.router import router as search_router
+from lowtag.sync.router import router as sync_router
+
+MAX_BODY_BYTES = 1024 * 1024
+
+ROUTERS = (
+    health_router,
+    deals_router,
+    # /products/search must precede the catalog's /products/{product_id}.
+    search_router,
+    catalog_router,
+    accounts_router,
+    sync_router,
+    lists_router,
+    saved_searches_router,
+)
+
+
+def create_app(settings: Settings | None = None, clock: Clock = get_system_time) -> FastAPI:
+    settings = settings or Settings()
+    engine = create_database_engine(settings)
+
+    @asynccontextmanager
+    async def dispose_engine_on_shutdown(_: FastAPI) -> AsyncIterator[None]:
+        yield
+        engine.dispose()
+
+    app = FastAPI(
+        title="Lowtag",
+        docs=None,
+        lifespan=dispose_engine_on_shutdown,
+        max_body_size=MAX_BODY_BYTES,
+        responses={"default": {"model": Problem, "description": "A problem document"}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.state.settings = settings
+    app.state.clock = clock
+    app.state.session_factory = create_session_factory(engine)
+    add_problem_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
