@@ -1,0 +1,1 @@
+"""Invented stores, products, prices and deals for development."""
