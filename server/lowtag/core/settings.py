@@ -27,6 +27,8 @@ class Settings(DatabaseSettings):
     media_directory: Path
     mail_sender: str | None = None
     """The From address. Defaults to `no-reply@` the host of `public_url`."""
+    auth_attempts_per_ip: int = 60
+    """Sign-up, sign-in and reset requests that one IP address may send in 15 minutes."""
 
     @field_validator("secret_key")
     @classmethod
