@@ -1,6 +1,5 @@
 """Creates, migrates and drops the databases of development, tests and benchmarks."""
 
-import os
 import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -11,12 +10,13 @@ from alembic.config import Config
 from psycopg import sql
 from sqlalchemy import Connection, NullPool, create_engine, make_url, text
 
-DEFAULT_DATABASE_URL = "postgresql://localhost/lowtag"
+from dev.settings import DevSettings
+
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
 
 
 def get_database_url() -> str:
-    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+    return DevSettings().database_url.get_secret_value()
 
 
 @contextmanager

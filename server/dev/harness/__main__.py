@@ -1,0 +1,59 @@
+"""Runs the real server for Jest and Playwright, with its own database, ports and SMTP sink.
+
+Prints the API's address once it accepts connections. Stops and drops the database when standard
+input closes, which also happens if the test runner is killed.
+"""
+
+import asyncio
+import os
+import socket
+import sys
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+import uvicorn
+from pydantic import SecretStr
+
+from dev.api import create_dev_app
+from dev.database import open_temporary_database
+from dev.harness.router import router as harness_router
+from dev.settings import DevSettings
+from dev.smtp_sink import ReceivedMail, start_smtp_sink
+
+KEEP_ALIVE_TIMEOUT_SECONDS = 3600
+
+
+async def serve_until_input_closes(media_directory: Path) -> None:
+    mailbox: list[ReceivedMail] = []
+    sink = await start_smtp_sink(0, mailbox.append)
+    listener = socket.create_server(("127.0.0.1", 0))
+    settings = DevSettings(
+        smtp_url=SecretStr(f"smtp://127.0.0.1:{sink.sockets[0].getsockname()[1]}"),
+        public_url=f"http://127.0.0.1:{listener.getsockname()[1]}",
+        media_directory=media_directory,
+    )
+    app = create_dev_app(settings)
+    app.state.mailbox = mailbox
+    app.include_router(harness_router)
+
+    server = uvicorn.Server(
+        uvicorn.Config(
+            app,
+            log_level="warning",
+            timeout_graceful_shutdown=1,
+            # Closing an idle connection races with the next request of a client that reuses it.
+            timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        )
+    )
+    serving = asyncio.create_task(server.serve([listener]))
+    print(settings.public_url, flush=True)
+    await asyncio.to_thread(sys.stdin.read)
+    server.should_exit = True
+    await serving
+
+
+if __name__ == "__main__":
+    with open_temporary_database() as database_url, TemporaryDirectory() as directory:
+        # The API's settings and the CLI commands both read the address from the environment.
+        os.environ["DATABASE_URL"] = database_url
+        asyncio.run(serve_until_input_closes(Path(directory)))

@@ -1,0 +1,55 @@
+"""Routes that arrange and inspect a test's data. Only the test harness serves them."""
+
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from fastapi import APIRouter, HTTPException, Request
+from pydantic import BaseModel
+from sqlalchemy import delete
+from typer.testing import CliRunner
+
+from dev.demo.loader import load_demo_data
+from dev.smtp_sink import ReceivedMail
+from lowtag import cli
+from lowtag.core.database import Model
+from lowtag.core.dependencies import AppSettings, DatabaseSession, RequestTime
+
+router = APIRouter(prefix="/harness")
+
+
+class Command(BaseModel):
+    arguments: list[str]
+    files: dict[str, str] = {}
+    """File contents by name. An argument that equals a name becomes that file's path."""
+    stdin: str | None = None
+
+
+@router.post("/reset")
+def reset_data(request: Request, session: DatabaseSession) -> None:
+    for table in reversed(Model.metadata.sorted_tables):
+        session.execute(delete(table))
+    request.app.state.mailbox.clear()
+
+
+@router.post("/commands")
+def run_command(command: Command) -> str:
+    """Run a `lowtag` command in this process, which saves an interpreter start for each."""
+    with TemporaryDirectory() as directory:
+        paths = {name: Path(directory, Path(name).name) for name in command.files}
+        for name, path in paths.items():
+            path.write_text(command.files[name])
+        arguments = [str(paths.get(argument, argument)) for argument in command.arguments]
+        result = CliRunner().invoke(cli.app, arguments, input=command.stdin)
+    if result.exit_code != 0:
+        raise HTTPException(400, f"{result.exception!r}\n{result.output}")
+    return result.output
+
+
+@router.get("/mail")
+def list_mail(request: Request) -> list[ReceivedMail]:
+    return list(request.app.state.mailbox)
+
+
+@router.post("/demo")
+def load_demo(session: DatabaseSession, settings: AppSettings, now: RequestTime) -> None:
+    load_demo_data(session, settings, now)
