@@ -3,6 +3,8 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
+  // Jest accepts this option only at the top level.
+  delete preset.watchPlugins;
   return {
     ...preset,
     displayName: platform,
@@ -24,5 +26,9 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  globalSetup: '<rootDir>/__tests__/support/global-setup.ts',
+  globalTeardown: '<rootDir>/__tests__/support/global-teardown.ts',
+  // Each worker has a server process of its own.
+  maxWorkers: '50%',
   testTimeout: 60_000,
 };
