@@ -1,0 +1,95 @@
+import path from 'node:path';
+import { writeFile, mkdir } from 'node:fs/promises';
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { type Api, expect, test } from './fixtures';
+import { SCREENSHOT_DIRECTORY } from './variants';
+
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const MAX_CAPTURE_COUNT = 6;
+
+/** Brings the app into one state, and resolves once that state is visible. */
+type ArrangeState = (fixtures: { page: Page; api: Api }) => Promise<unknown>;
+
+/** Runs in the page. Browsers have no system font scale, so this multiplies each text's size. */
+function scaleText(fontScale: number) {
+  const sizes = [
+    ...document.querySelectorAll<HTMLElement>('[dir], input, textarea'),
+  ]
+    .map(element => ({ element, style: getComputedStyle(element) }))
+    .filter(({ style }) => !style.fontFamily.includes('Icons'))
+    .map(({ element, style }) => ({
+      element,
+      fontSize: parseFloat(style.fontSize),
+      lineHeight: parseFloat(style.lineHeight),
+    }));
+  for (const { element, fontSize, lineHeight } of sizes) {
+    element.style.fontSize = `${fontSize * fontScale}px`;
+    element.style.lineHeight = `${lineHeight * fontScale}px`;
+  }
+}
+
+/** Captures until two frames are equal. A spinner never stops, hence the limit. */
+async function captureStableFrame(page: Page): Promise<Buffer> {
+  await page.waitForFunction(() =>
+    [...document.images].every(
+      image => image.complete || image.loading === 'lazy',
+    ),
+  );
+  let frame = await page.screenshot();
+  for (let count = 1; count < MAX_CAPTURE_COUNT; count++) {
+    const previousFrame = frame;
+    frame = await page.screenshot();
+    if (frame.equals(previousFrame)) {
+      break;
+    }
+  }
+  return frame;
+}
+
+async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(WCAG_TAGS)
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(
+      node => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`,
+    ),
+  );
+}
+
+/**
+ * Declares a feature's screens and states. `npm run screenshots` saves each in light and dark;
+ * `npm test` checks each for console errors and accessibility violations.
+ */
+export function defineScreenshots(
+  feature: string,
+  states: Record<string, ArrangeState>,
+) {
+  for (const [state, arrangeState] of Object.entries(states)) {
+    const name = `${feature}-${state}`;
+    test(name, async ({ page, api, fontScale }, { project }) => {
+      await arrangeState({ page, api });
+      if (fontScale !== 1) {
+        await page.evaluate(scaleText, fontScale);
+      }
+      for (const colorScheme of COLOR_SCHEMES) {
+        await page.emulateMedia({ colorScheme });
+        const frame = await captureStableFrame(page);
+        if (project.name === 'checks') {
+          expect
+            .soft(await findAccessibilityViolations(page), colorScheme)
+            .toEqual([]);
+        } else {
+          const directory = path.join(SCREENSHOT_DIRECTORY, project.name);
+          await mkdir(directory, { recursive: true });
+          await writeFile(
+            path.join(directory, `${name}.${colorScheme}.png`),
+            frame,
+          );
+        }
+      }
+    });
+  }
+}
