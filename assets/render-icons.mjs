@@ -1,12 +1,11 @@
 // Renders the launcher and notification icons of both platforms from logo.svg.
+// Run it with `npm run generate:icons`: paths are relative to the repository.
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 
 import sharp from 'sharp';
 
-const ROOT = fileURLToPath(new URL('..', import.meta.url));
-const LOGO_PATH = path.join(ROOT, 'assets/logo.svg');
+const LOGO_PATH = 'assets/logo.svg';
 const IOS_ICON_SET = 'ios/Lowtag/Images.xcassets/AppIcon.appiconset';
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
@@ -29,9 +28,8 @@ async function renderIcon(outputPath, { size, logoRatio, background }) {
     // The App Store rejects an icon that has an alpha channel.
     icon.flatten({ background });
   }
-  const file = path.join(ROOT, outputPath);
-  await mkdir(path.dirname(file), { recursive: true });
-  await icon.png({ compressionLevel: 9 }).toFile(file);
+  await mkdir(path.dirname(outputPath), { recursive: true });
+  await icon.png({ compressionLevel: 9 }).toFile(outputPath);
 }
 
 await renderIcon(`${IOS_ICON_SET}/icon.png`, {

@@ -6,6 +6,8 @@ export interface LocalNotification {
   body: string;
   /** The link that a press opens, such as `lowtag://products/{id}`. */
   url: string;
+  /** What Android's notification settings call Lowtag's notifications. */
+  channelName: string;
 }
 
 export interface Notifications {

@@ -1,0 +1,14 @@
+import { AppState } from 'react-native';
+
+import type { Lifecycle } from '../types/adapters';
+
+export const lifecycle: Lifecycle = {
+  isActive: () => AppState.currentState === 'active',
+
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', state =>
+      listener(state === 'active'),
+    );
+    return () => subscription.remove();
+  },
+};
