@@ -1,0 +1,66 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, sizes, spacing } from '../libs/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+/** A row of buttons pinned under a screen's scrolling content. */
+export function ActionBar({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  return (
+    <View style={[styles.bar, { paddingBottom }]}>
+      <View style={styles.row}>{children}</View>
+    </View>
+  );
+}
+
+interface ActionBarItemProps extends Omit<
+  TouchableProps,
+  'children' | 'style'
+> {
+  icon: IconName;
+  label: string;
+}
+
+/** A secondary action beside the bar's main button: an icon above its label. */
+export function ActionBarItem({ icon, label, ...props }: ActionBarItemProps) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} {...props} style={styles.item}>
+      <Icon name={icon} />
+      <Text variant="caption" weight="semibold">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  bar: {
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  row: {
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.detailGutter,
+  },
+  item: {
+    minWidth: sizes.row,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+  },
+}));

@@ -1,0 +1,53 @@
+import { Image } from 'expo-image';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useImageSource } from '../libs/hooks/useImageSource';
+import { createStyles, radii, spacing, ThemeProvider } from '../libs/theme';
+import { Icon } from './Icon';
+
+interface ProductImageProps {
+  url: string | null | undefined;
+  /** The side of a square image. Without it, `style` sets the dimensions. */
+  size?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Decorative: the product's title is always beside it. */
+export function ProductImage({ url, size, style }: ProductImageProps) {
+  const styles = useStyles();
+  const { source, onError } = useImageSource(url);
+  return (
+    <View
+      aria-hidden
+      style={[styles.frame, { width: size, height: size }, style]}
+    >
+      {source ? (
+        <Image
+          source={source}
+          recyclingKey={source}
+          alt=""
+          contentFit="contain"
+          onError={onError}
+          style={styles.image}
+        />
+      ) : (
+        // `imageBackground` is light in both schemes.
+        <ThemeProvider scheme="light">
+          <Icon name="image-off-outline" size="lg" color="textMuted" />
+        </ThemeProvider>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    padding: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.imageBackground,
+  },
+  image: { width: '100%', height: '100%' },
+}));

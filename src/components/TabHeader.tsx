@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+
+import { createStyles, spacing } from '../libs/theme';
+import { Icon } from './Icon';
+import { ScreenHeader } from './ScreenHeader';
+
+/** The header that every tab shares. */
+export function TabHeader({ title }: { title: string }) {
+  const styles = useStyles();
+  return (
+    <ScreenHeader
+      title={title}
+      left={
+        <View style={styles.logo}>
+          <Icon name="tag" color="accentFill" />
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = createStyles(() => ({
+  logo: { paddingLeft: spacing.sm },
+}));

@@ -1,0 +1,21 @@
+import { useState } from 'react';
+
+import { useAdapters } from './useDependencies';
+
+interface ImageSource {
+  /** Null when there is no image or it failed to load. */
+  source: string | null;
+  onError: () => void;
+}
+
+/** Resolves an image address from the API, which is absolute or a path on the server. */
+export function useImageSource(url: string | null | undefined): ImageSource {
+  const { apiUrl } = useAdapters().configuration;
+  // The URL is stored instead of a flag because list rows are recycled.
+  const [failedUrl, setFailedUrl] = useState<string | null>();
+  const onError = () => setFailedUrl(url);
+  if (!url || url === failedUrl) {
+    return { source: null, onError };
+  }
+  return { source: url.startsWith('/') ? apiUrl + url : url, onError };
+}

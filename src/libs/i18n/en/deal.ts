@@ -1,0 +1,14 @@
+export const deal = {
+  title: 'Deal',
+  note: 'From our curator',
+  source: 'Found on {{site}}',
+  allOffers: 'Compare all offers',
+  offerSummary_one: '1 offer at {{price}}',
+  offerSummary_other: '{{count}} offers from {{price}}',
+  expiredTitle: 'This deal has ended',
+  expiredMessage: 'The store may charge a different price now.',
+  notFound: {
+    title: 'Deal not found',
+    message: 'The link may be wrong, or the deal was removed.',
+  },
+} as const;

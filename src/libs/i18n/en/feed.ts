@@ -1,0 +1,18 @@
+export const feed = {
+  all: 'All',
+  todayOnly: 'Today only',
+  newDeals: 'New deals',
+  end: 'You’re all caught up',
+  empty: {
+    title: 'No deals right now',
+    message:
+      'New deals arrive all day. Meanwhile, search for a product to compare its prices.',
+    action: 'Search products',
+  },
+  emptyFiltered: {
+    title: 'No deals here right now',
+    message:
+      'Nothing matches this filter at the moment. New deals arrive all day.',
+    action: 'Show all deals',
+  },
+} as const;

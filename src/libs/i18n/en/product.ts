@@ -1,0 +1,18 @@
+export const product = {
+  title: 'Compare prices',
+  totalsNote: 'Totals include shipping',
+  outOfStock: 'Out of stock',
+  lowest: 'Lowest',
+  difference: '+{{price}}',
+  freeShipping: 'Free shipping',
+  paidShipping: '{{price}} + {{shipping}} shipping',
+  unlistedShipping: 'Shipping not listed',
+  checked: 'Checked {{age}}',
+  outOfStockEverywhere: 'Out of stock at every store we track',
+  noOffersMessage:
+    'None of the stores we track lists a price for this product.',
+  notFound: {
+    title: 'Product not found',
+    message: 'The link may be wrong, or the product was removed.',
+  },
+} as const;

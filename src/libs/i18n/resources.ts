@@ -1,0 +1,19 @@
+import { catalog } from './en/catalog';
+import { common } from './en/common';
+import { deal } from './en/deal';
+import { feed } from './en/feed';
+import { product } from './en/product';
+import { search } from './en/search';
+
+/**
+ * One namespace per feature. A namespace's `errors` object maps the `code` of
+ * the feature's problem documents to text; see `useErrorMessage`.
+ */
+export const resources = {
+  catalog,
+  common,
+  deal,
+  feed,
+  product,
+  search,
+};

@@ -1,0 +1,11 @@
+type TextPart = string | false | null | undefined;
+
+/** Joins the non-empty parts of a line of metadata: "Voltmart · 12m". */
+export function joinDetails(...parts: TextPart[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty parts of an accessibility label, with pauses between them. */
+export function joinLabel(...parts: TextPart[]): string {
+  return parts.filter(Boolean).join(', ');
+}

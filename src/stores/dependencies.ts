@@ -1,0 +1,77 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { i18n } from 'i18next';
+
+import { createClient, type Client } from '../api/client';
+import { createI18n } from '../libs/i18n';
+import { createHttpClient } from '../services/http.service';
+import { createQueryClient } from '../services/query.service';
+import type { Adapters, Unsubscribe } from '../types/adapters';
+import { createAppearanceStore } from './appearance.store';
+import { createDeviceStore, watchDevice } from './device.store';
+import { createRecentSearchesStore } from './recentSearches.store';
+import { createToastStore } from './toast.store';
+
+function createStores(adapters: Adapters) {
+  return {
+    appearance: createAppearanceStore(adapters.storage),
+    device: createDeviceStore(adapters),
+    recentSearches: createRecentSearchesStore(adapters.storage),
+    toast: createToastStore(),
+  };
+}
+
+export type Stores = ReturnType<typeof createStores>;
+
+/** All state of one app instance. No module holds any, so instances are independent. */
+export interface Dependencies {
+  adapters: Adapters;
+  /** Pass it as `client` to the functions of `src/api`. */
+  apiClient: Client;
+  i18n: i18n;
+  queryClient: QueryClient;
+  stores: Stores;
+}
+
+export function createDependencies(adapters: Adapters): Dependencies {
+  const { apiUrl } = adapters.configuration;
+  const stores = createStores(adapters);
+  const httpClient = createHttpClient(
+    apiUrl,
+    () => stores.device.getState().isOnline,
+  );
+  return {
+    adapters,
+    apiClient: createClient({ axios: httpClient, throwOnError: true }),
+    i18n: createI18n(),
+    queryClient: createQueryClient(),
+    stores,
+  };
+}
+
+/** Reads the stored state. The app renders its first screen after this resolves. */
+export async function hydrateStores(stores: Stores): Promise<void> {
+  await Promise.all([
+    stores.appearance.persist.rehydrate(),
+    stores.recentSearches.persist.rehydrate(),
+  ]);
+}
+
+/** Starts the subscriptions and timers, and returns the function that stops them. */
+export function startDependencies({
+  adapters,
+  queryClient,
+  stores,
+}: Dependencies): Unsubscribe {
+  const stopWatchingDevice = watchDevice(stores.device, adapters);
+  const stopRefetching = stores.device.subscribe((device, previous) => {
+    const canRefetch = device.isOnline && device.isActive;
+    if (canRefetch && !(previous.isOnline && previous.isActive)) {
+      queryClient.refetchQueries({ type: 'active', stale: true });
+    }
+  });
+  return () => {
+    stopRefetching();
+    stopWatchingDevice();
+    queryClient.clear();
+  };
+}
