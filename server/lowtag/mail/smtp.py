@@ -1,0 +1,43 @@
+"""Sends messages to the server in SMTP_URL."""
+
+from email.message import EmailMessage
+from urllib.parse import unquote, urlsplit
+
+import aiosmtplib
+import structlog
+
+from lowtag.core.settings import Settings
+
+SMTP_TIMEOUT_SECONDS = 20
+DEFAULT_PORTS = {"smtp": 587, "smtps": 465}
+LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
+
+logger = structlog.get_logger()
+
+
+async def send_message(settings: Settings, message: EmailMessage) -> None:
+    """Send over verified TLS: implicit for `smtps://`, STARTTLS for `smtp://`.
+
+    Only `smtp://` to a loopback host is unencrypted. Raises `aiosmtplib.SMTPException`.
+    """
+    url = urlsplit(settings.smtp_url.get_secret_value())
+    if url.scheme not in DEFAULT_PORTS:
+        raise ValueError("SMTP_URL must start with smtp:// or smtps://")
+    await aiosmtplib.send(
+        message,
+        hostname=url.hostname,
+        port=url.port or DEFAULT_PORTS[url.scheme],
+        username=unquote(url.username) if url.username else None,
+        password=unquote(url.password) if url.password else None,
+        use_tls=url.scheme == "smtps",
+        start_tls=url.scheme == "smtp" and url.hostname not in LOOPBACK_HOSTS,
+        timeout=SMTP_TIMEOUT_SECONDS,
+    )
+
+
+async def send_message_or_log_failure(settings: Settings, message: EmailMessage) -> None:
+    try:
+        await send_message(settings, message)
+    except (aiosmtplib.SMTPException, OSError) as error:
+        # The error's text is omitted, because it can hold the recipient's address.
+        logger.error("mail_failed", error_type=type(error).__name__)
