@@ -81,7 +81,9 @@ def log_out(user: CurrentUser, session: DatabaseSession) -> None:
     sessions.revoke_session(session, user.session_id)
 
 
-@router.post("/auth/password-reset/code", status_code=HTTPStatus.NO_CONTENT, dependencies=IP_LIMITED)
+@router.post(
+    "/auth/password-reset/code", status_code=HTTPStatus.NO_CONTENT, dependencies=IP_LIMITED
+)
 def request_password_reset_code(
     body: PasswordResetCodeRequest,
     background_tasks: BackgroundTasks,

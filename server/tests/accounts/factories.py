@@ -34,7 +34,9 @@ def build_headers(token):
 def sign_in(client, session, user):
     """Start a session for `user`, make it the client's default and return its headers."""
     state = client.app.state
-    headers = build_headers(start_session(session, user.id, state.settings.secret_key, state.clock()))
+    headers = build_headers(
+        start_session(session, user.id, state.settings.secret_key, state.clock())
+    )
     session.commit()
     client.headers.update(headers)
     return headers
