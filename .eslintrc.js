@@ -70,6 +70,11 @@ module.exports = {
       env: { node: true },
     },
     {
+      files: ['*.mjs'],
+      env: { node: true },
+      parserOptions: { ecmaVersion: 2022, sourceType: 'module' },
+    },
+    {
       files: ['index.js', 'src/**', 'web/**'],
       excludedFiles: testFiles,
       rules: {
