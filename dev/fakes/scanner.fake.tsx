@@ -24,11 +24,13 @@ export function createFakeScanner(): FakeScanner {
   function CameraView(props: CameraViewProps) {
     const { isActive, isTorchOn, onCodesScanned, style } = props;
 
-    const reportAvailability = useEffectEvent(() =>
-      fake.hasCamera
-        ? props.onReady({ hasTorch: true })
-        : props.onUnavailable('no-camera'),
-    );
+    const reportAvailability = useEffectEvent(() => {
+      if (fake.hasCamera) {
+        props.onReady({ hasTorch: true });
+      } else {
+        props.onUnavailable('no-camera');
+      }
+    });
     useEffect(() => reportAvailability(), []);
 
     useEffect(() => {
