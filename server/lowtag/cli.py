@@ -10,6 +10,7 @@ from lowtag.accounts.commands import commands as account_commands
 from lowtag.catalog.commands import commands as catalog_commands
 from lowtag.core.errors import LowtagError
 from lowtag.imports.commands import commands as import_commands
+from lowtag.sources.commands import commands as source_commands
 
 app = typer.Typer(
     help="Operate a Lowtag server.",
@@ -19,6 +20,7 @@ app = typer.Typer(
 )
 app.add_typer(catalog_commands)
 app.add_typer(import_commands)
+app.add_typer(source_commands)
 app.add_typer(account_commands)
 
 

@@ -6,16 +6,22 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from lowtag.accounts.router import router as accounts_router
+from lowtag.alerts.router import router as alerts_router
 from lowtag.catalog.router import router as catalog_router
 from lowtag.core.clock import Clock, get_system_time
 from lowtag.core.database import create_database_engine, create_session_factory
 from lowtag.core.problems import Problem, add_problem_handlers
 from lowtag.core.settings import Settings
+from lowtag.coupons.router import router as coupons_router
+from lowtag.curation.router import router as curation_router
 from lowtag.deals.router import router as deals_router
 from lowtag.health.router import router as health_router
+from lowtag.links.router import router as links_router
 from lowtag.lists.router import router as lists_router
+from lowtag.notifications.router import router as notifications_router
 from lowtag.saved_searches.router import router as saved_searches_router
 from lowtag.search.router import router as search_router
+from lowtag.sources.router import router as sources_router
 from lowtag.sync.router import router as sync_router
 
 MAX_BODY_BYTES = 1024 * 1024
@@ -30,6 +36,12 @@ ROUTERS = (
     sync_router,
     lists_router,
     saved_searches_router,
+    curation_router,
+    links_router,
+    sources_router,
+    notifications_router,
+    alerts_router,
+    coupons_router,
 )
 
 

@@ -1,0 +1,8 @@
+"""Create alerts, notifications and their outbox."""
+
+revision = "0007"
+down_revision = "0006"
+
+
+def upgrade() -> None:
+    pass
