@@ -1,3 +1,32 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from lowtag.core.dependencies import DatabaseSession, RequestTime
+from lowtag.core.schemas import Page
+from lowtag.deals import feed
+from lowtag.deals.schemas import DealResponse, FeedQuery, NewDealCount, NewDealsQuery
 
 router = APIRouter(tags=["deals"])
+
+
+@router.get("/deals")
+def list_deals(
+    query: Annotated[FeedQuery, Query()], session: DatabaseSession, now: RequestTime
+) -> Page[DealResponse]:
+    """Live deals, newest first."""
+    return feed.list_deals(session, query, now)
+
+
+@router.get("/deals/new-count")
+def count_new_deals(
+    query: Annotated[NewDealsQuery, Query()], session: DatabaseSession, now: RequestTime
+) -> NewDealCount:
+    """The number of live deals published after `since`."""
+    return NewDealCount(count=feed.count_new_deals(session, query, now))
+
+
+@router.get("/deals/{deal_id}")
+def get_deal(deal_id: UUID, session: DatabaseSession, now: RequestTime) -> DealResponse:
+    return feed.get_deal(session, deal_id, now)

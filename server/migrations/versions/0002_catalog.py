@@ -1,8 +1,159 @@
 """Create stores, products, offers and price history."""
 
+import sqlalchemy as sa
+from alembic import op
+
 revision = "0002"
 down_revision = "0001"
 
 
 def upgrade() -> None:
-    pass
+    op.create_table(
+        "stores",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("kind", sa.String(32), nullable=False),
+        sa.Column("alerts_supported", sa.Boolean(), nullable=False),
+        sa.Column("website_url", sa.Text(), nullable=False),
+        sa.Column("logo_url", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "stores_lower_name_key", "stores", [sa.literal_column("lower(name)")], unique=True
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=True),
+        sa.Column("part_number", sa.Text(), nullable=True),
+        sa.Column("part_key", sa.Text(), nullable=True),
+        sa.Column("gtin", sa.Text(), nullable=True),
+        sa.Column("category", sa.String(32), nullable=False),
+        sa.Column("image_url", sa.Text(), nullable=True),
+        sa.Column("offer_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("lowest_total_cents", sa.Integer(), nullable=True),
+        sa.Column("lowest_store_id", sa.Uuid(), nullable=True),
+        sa.Column("lowest_condition", sa.String(32), nullable=True),
+        sa.Column("lowest_local", sa.Boolean(), nullable=True),
+        sa.ForeignKeyConstraint(["lowest_store_id"], ["stores.id"]),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "products_gtin_key",
+        "products",
+        ["gtin"],
+        unique=True,
+        postgresql_where=sa.text("gtin IS NOT NULL"),
+    )
+    op.create_index("products_part_key_idx", "products", ["part_key"])
+    op.create_table(
+        "store_locations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("store_code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("state", sa.Text(), nullable=False),
+        sa.Column("zip", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"]),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("store_id", "store_code"),
+    )
+    op.create_table(
+        "listings",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("is_primary", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["product_id"], ["products.id"]),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"]),
+        sa.PrimaryKeyConstraint("store_id", "key"),
+    )
+    op.create_index("listings_product_id_idx", "listings", ["product_id"])
+    op.create_table(
+        "offers",
+        sa.Column("local", sa.Boolean(), nullable=False),
+        sa.Column("listed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deal_id", sa.Uuid(), nullable=True),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=True),
+        sa.Column("store_sku", sa.Text(), nullable=True),
+        sa.Column("condition", sa.String(32), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("shipping_cents", sa.Integer(), nullable=True),
+        sa.Column("in_stock", sa.Boolean(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("origin", sa.String(32), nullable=False),
+        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["location_id"], ["store_locations.id"]),
+        sa.ForeignKeyConstraint(["product_id"], ["products.id"]),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"]),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "offers_deal_id_idx", "offers", ["deal_id"], postgresql_where=sa.text("deal_id IS NOT NULL")
+    )
+    op.create_index("offers_product_id_idx", "offers", ["product_id"])
+    op.create_table(
+        "price_reviews",
+        sa.Column("median_price_cents", sa.Integer(), nullable=False),
+        sa.Column("state", sa.String(32), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("location_id", sa.Uuid(), nullable=True),
+        sa.Column("store_sku", sa.Text(), nullable=True),
+        sa.Column("condition", sa.String(32), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("shipping_cents", sa.Integer(), nullable=True),
+        sa.Column("in_stock", sa.Boolean(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("origin", sa.String(32), nullable=False),
+        sa.Column("seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["location_id"], ["store_locations.id"]),
+        sa.ForeignKeyConstraint(["product_id"], ["products.id"]),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"]),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index("price_reviews_product_id_idx", "price_reviews", ["product_id"])
+    op.create_table(
+        "price_changes",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_price_cents", sa.Integer(), nullable=True),
+        sa.Column("previous_shipping_cents", sa.Integer(), nullable=True),
+        sa.Column("previous_in_stock", sa.Boolean(), nullable=True),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"]),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "price_points",
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("condition", sa.String(32), nullable=False),
+        sa.Column("price_cents", sa.Integer(), nullable=False),
+        sa.Column("shipping_cents", sa.Integer(), nullable=True),
+        sa.Column("in_stock", sa.Boolean(), nullable=False),
+        sa.Column(
+            "confirmation_times",
+            sa.ARRAY(sa.DateTime(timezone=True)),
+            server_default="{}",
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["offer_id"], ["offers.id"]),
+        sa.PrimaryKeyConstraint("product_id", "offer_id", "at"),
+    )
+    # Free space in each page lets price updates stay in place, without new index entries.
+    op.execute("ALTER TABLE offers SET (fillfactor = 70)")
+    op.execute("ALTER TABLE products SET (fillfactor = 85)")

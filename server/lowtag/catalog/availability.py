@@ -1,0 +1,81 @@
+"""Takes offers out of stock when a full snapshot omits them or nothing confirms them."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import func, select, union, update
+from sqlalchemy.orm import Session
+
+from lowtag.catalog.bulk import is_any_of
+from lowtag.catalog.matching import SKU_KEY_PREFIX
+from lowtag.catalog.models import Listing, Offer, OfferOrigin, Product
+from lowtag.catalog.writing import BATCH_SIZE, lock_catalog, withdraw_offers
+
+MAX_MISSING_PERCENT = 20
+MAX_UNCONFIRMED_DURATION = timedelta(days=30)
+
+
+@dataclass(frozen=True)
+class SnapshotResult:
+    in_stock_count: int
+    """The store's imported in-stock offers, including the missing ones."""
+    missing_count: int
+    applied: bool
+    """False when too many offers are missing, so that none was taken out of stock."""
+
+
+def mark_offers_listed(
+    session: Session,
+    store_id: UUID,
+    now: datetime,
+    *,
+    store_skus: Collection[str] = (),
+    gtins: Collection[str] = (),
+) -> None:
+    """Count the offers of rejected rows as present in a snapshot, without changing them."""
+    lock_catalog(session)
+    listing_keys = [SKU_KEY_PREFIX + sku for sku in store_skus if "\x00" not in sku]
+    product_ids = union(
+        select(Listing.product_id).where(
+            Listing.store_id == store_id, is_any_of(Listing.key, listing_keys)
+        ),
+        select(Product.id).where(is_any_of(Product.gtin, gtins)),
+    )
+    session.execute(
+        update(Offer)
+        .where(Offer.store_id == store_id, Offer.product_id.in_(product_ids))
+        .values(listed_at=func.greatest(Offer.listed_at, now))
+        .execution_options(synchronize_session=False)
+    )
+
+
+def finish_snapshot(
+    session: Session, store_id: UUID, started_at: datetime, now: datetime, force: bool = False
+) -> SnapshotResult:
+    """Withdraw the store's imported offers that no write has listed since `started_at`."""
+    lock_catalog(session)
+    is_imported = (Offer.store_id == store_id) & (Offer.origin == OfferOrigin.IMPORT)
+    is_missing = Offer.listed_at < started_at
+    in_stock_count, missing_count = session.execute(
+        select(func.count(), func.count().filter(is_missing)).where(is_imported, Offer.in_stock)
+    ).one()
+    applied = force or missing_count * 100 <= in_stock_count * MAX_MISSING_PERCENT
+    if applied and missing_count:
+        withdraw_offers(session, is_imported & is_missing, now)
+    return SnapshotResult(in_stock_count, missing_count, applied)
+
+
+def withdraw_unconfirmed_offers(session: Session, now: datetime) -> int:
+    """Withdraw one batch of offers unconfirmed for 30 days. Commit and repeat until it returns 0.
+
+    A deal's offer is exempt, because it lasts until the deal ends.
+    """
+    return withdraw_offers(
+        session,
+        Offer.deal_id.is_(None) & (Offer.seen_at <= now - MAX_UNCONFIRMED_DURATION),
+        now,
+        withdrawn_at=Offer.seen_at + MAX_UNCONFIRMED_DURATION,
+        limit=BATCH_SIZE,
+    )

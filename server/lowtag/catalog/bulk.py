@@ -1,0 +1,89 @@
+"""Reads and writes many rows in one statement, as plain dataclasses instead of ORM objects."""
+
+from collections.abc import Collection, Iterable, Mapping
+from dataclasses import fields
+from itertools import starmap
+from typing import TYPE_CHECKING, Any, TypeVar
+
+from pydantic_core import to_json
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    ColumnElement,
+    SQLColumnExpression,
+    TableValuedAlias,
+    Text,
+    any_,
+    cast,
+    delete,
+    func,
+    literal,
+    literal_column,
+    select,
+    update,
+)
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from lowtag.core.database import Model
+
+if TYPE_CHECKING:
+    from _typeshed import DataclassInstance
+
+RecordT = TypeVar("RecordT", bound="DataclassInstance")
+
+
+def is_any_of(column: SQLColumnExpression[Any], values: Iterable[object]) -> ColumnElement[bool]:
+    """`column IN values` with a single array parameter, however many values there are."""
+    return column == any_(literal(list(values), ARRAY(column.expression.type)))
+
+
+def load_records(
+    session: Session, model: type[Model], record_type: type[RecordT], *filters: ColumnElement[bool]
+) -> list[RecordT]:
+    """Load the columns of `model` that the dataclass `record_type` has as fields."""
+    columns = [model.__table__.c[field.name] for field in fields(record_type)]
+    return list(starmap(record_type, session.execute(select(*columns).where(*filters)).all()))
+
+
+def build_row_source(model: type[Model], rows: Iterable[object]) -> TableValuedAlias:
+    """Send `rows` as one JSON parameter, which PostgreSQL reads as rows of `model`."""
+    return func.json_populate_recordset(
+        literal_column(f"NULL::{model.__tablename__}"),
+        cast(literal(to_json(list(rows)).decode(), Text), JSON),
+    ).table_valued(*model.__table__.c.keys())
+
+
+def save_records(session: Session, model: type[Model], records: Collection[RecordT]) -> None:
+    """Insert `records`, overwriting their fields in rows that have the same primary key."""
+    if not records:
+        return
+    names = [field.name for field in fields(next(iter(records)))]
+    key_names = [column.name for column in model.__table__.primary_key]
+    source = build_row_source(model, records)
+    statement = insert(model).from_select(names, select(*source.c[*names]), include_defaults=False)
+    new_values = {name: statement.excluded[name] for name in names if name not in key_names}
+    session.execute(statement.on_conflict_do_update(index_elements=key_names, set_=new_values))
+
+
+def update_rows(session: Session, model: type[Model], rows: list[Mapping[str, object]]) -> None:
+    """Set the given columns of the rows with the given `id`. All `rows` have the same keys."""
+    if not rows:
+        return
+    source = build_row_source(model, rows)
+    statement = (
+        update(model)
+        .where(model.__table__.c.id == source.c.id)
+        .values({name: source.c[name] for name in rows[0] if name != "id"})
+    )
+    session.execute(statement.execution_options(synchronize_session=False))
+
+
+def delete_records(session: Session, model: type[Model], records: Collection[RecordT]) -> None:
+    if not records:
+        return
+    source = build_row_source(model, records)
+    statement = delete(model).where(
+        *(column == source.c[column.name] for column in model.__table__.primary_key)
+    )
+    session.execute(statement.execution_options(synchronize_session=False))

@@ -1,0 +1,46 @@
+"""SQL expressions that the read and write paths share."""
+
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, Select, func, or_, select
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.orm import Bundle
+
+from lowtag.catalog.models import Offer, Store
+
+STORE_BUNDLE: Bundle[Store] = Bundle("store", *Store.__table__.columns)
+"""Selects a store's columns as the nested row `store`."""
+
+OFFER_TOTAL = Offer.price_cents + func.coalesce(Offer.shipping_cents, 0)
+OFFER_ORDER = (Offer.in_stock.desc(), OFFER_TOTAL, Offer.local, Offer.id)
+
+
+def select_compared_offers(
+    product_filter: ColumnElement[bool], now: datetime | ColumnElement[datetime]
+) -> Select[*tuple[object, ...]]:
+    """Select the offers that a shopper compares, with `total_cents`, `position` and `offer_count`.
+
+    A chain's locations count as one offer, the best, and a deal that has ended counts as none.
+    """
+    row_key = (
+        Offer.product_id,
+        Offer.store_id,
+        Offer.store_sku,
+        Offer.condition,
+        Offer.local,
+        Offer.deal_id,
+    )
+    best_offers = (
+        select(*Offer.__table__.columns, OFFER_TOTAL.label("total_cents"))
+        .where(product_filter, or_(Offer.ends_at.is_(None), Offer.ends_at > now))
+        .ext(distinct_on(*row_key))
+        .order_by(*row_key, *OFFER_ORDER)
+        .subquery()
+    )
+    offer = best_offers.c
+    position = func.row_number().over(
+        partition_by=offer.product_id,
+        order_by=(offer.in_stock.desc(), offer.total_cents, offer.local, offer.id),
+    )
+    offer_count = func.count().over(partition_by=offer.product_id)
+    return select(*offer, position.label("position"), offer_count.label("offer_count"))

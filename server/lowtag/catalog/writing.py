@@ -1,0 +1,139 @@
+"""The one write path for products, offers and price history. docs/prices.md has its rules."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal, select, tuple_, update
+from sqlalchemy.orm import Session, aliased
+
+from lowtag.catalog.bulk import is_any_of
+from lowtag.catalog.inputs import OfferInput, WriteResult, WriteStatus, find_input_error
+from lowtag.catalog.matching import ProductMatcher
+from lowtag.catalog.models import Offer, OfferOrigin, Product
+from lowtag.catalog.offers import OfferBatch
+from lowtag.catalog.queries import select_compared_offers
+from lowtag.catalog.records import Observation, OfferKey
+
+CATALOG_LOCK_ID = 0x4C6F77746167
+BATCH_SIZE = 5000
+
+
+def lock_catalog(session: Session) -> None:
+    """Wait for the catalog's write lock, which is held until the transaction ends.
+
+    Take it before locking any row. One lock rules out deadlocks between writers, and two writers
+    creating the same product, which no unique index could prevent for part-number matches.
+    Readers never wait. A long job commits after each batch, so that others get their turn.
+    """
+    session.execute(select(func.pg_advisory_xact_lock(CATALOG_LOCK_ID)))
+
+
+def write_offers(
+    session: Session,
+    rows: Sequence[OfferInput],
+    now: datetime,
+    origin: OfferOrigin = OfferOrigin.IMPORT,
+) -> list[WriteResult]:
+    """Write `rows` and return their results in order. The statement count is bounded."""
+    lock_catalog(session)
+    results = {
+        index: WriteResult(WriteStatus.REJECTED, cause=cause)
+        for index, row in enumerate(rows)
+        if (cause := find_input_error(row))
+    }
+    valid_rows = {index: row for index, row in enumerate(rows) if index not in results}
+
+    matcher = ProductMatcher(session, list(valid_rows.values()))
+    # Rows with a title go first, because they create the products that the others refer to.
+    for index in sorted(valid_rows, key=lambda index: not rows[index].title):
+        results[index] = matcher.match_row(rows[index])
+    matcher.save_changes()
+
+    observations = [
+        build_observation(row, product_id, results[index], now)
+        for index, row in valid_rows.items()
+        if (product_id := results[index].product_id)
+    ]
+    batch = OfferBatch(session, observations, matcher.created_product_ids, origin, now)
+    batch.apply_observations()
+    batch.save_changes()
+
+    repriced_product_ids = {offer.product_id for offer in batch.changed_offers.values()}
+    update_offer_summaries(session, repriced_product_ids, now)
+
+    if moved_skus := matcher.list_moved_skus():
+        is_moved = tuple_(Offer.store_id, Offer.store_sku, Offer.product_id).in_(moved_skus)
+        withdraw_offers(session, is_moved, now)
+    return [results[index] for index in range(len(rows))]
+
+
+def build_observation(
+    row: OfferInput, product_id: UUID, result: WriteResult, now: datetime
+) -> Observation:
+    key = OfferKey(product_id, row.store_id, row.location_id, row.condition, row.deal_id)
+    seen_at = now if row.seen_at is None else min(row.seen_at, now)
+    return Observation(row, key, seen_at, is_dated=seen_at < now, result=result)
+
+
+def update_offer_summaries(session: Session, product_ids: Collection[UUID], now: datetime) -> None:
+    """Recompute the offer count and the lowest total that `products` stores."""
+    if not product_ids:
+        return
+    offers = select_compared_offers(
+        is_any_of(Offer.product_id, product_ids) & Offer.in_stock, now
+    ).subquery()
+    product = aliased(Product)
+    summaries = (
+        select(product.id.label("summarized_id"), offers)
+        .outerjoin(offers, (offers.c.product_id == product.id) & (offers.c.position == 1))
+        .where(is_any_of(product.id, product_ids))
+        .subquery()
+    )
+    session.execute(
+        update(Product)
+        .where(Product.id == summaries.c.summarized_id)
+        .values(
+            offer_count=func.coalesce(summaries.c.offer_count, 0),
+            lowest_total_cents=summaries.c.total_cents,
+            lowest_store_id=summaries.c.store_id,
+            lowest_condition=summaries.c.condition,
+            lowest_local=summaries.c.local,
+        )
+        .execution_options(synchronize_session=False)
+    )
+
+
+def withdraw_offers(
+    session: Session,
+    offer_filter: ColumnElement[bool],
+    now: datetime,
+    *,
+    withdrawn_at: SQLColumnExpression[datetime] | None = None,
+    limit: int | None = None,
+) -> int:
+    """Mark matching offers out of stock as of `withdrawn_at` or `now`; return their count."""
+    lock_catalog(session)
+    seen_at = literal(now) if withdrawn_at is None else withdrawn_at
+    statement = (
+        select(
+            Offer.product_id,
+            Offer.store_id,
+            Offer.store_sku,
+            Offer.location_id,
+            Offer.condition,
+            Offer.local,
+            Offer.deal_id,
+            Offer.ends_at,
+            seen_at.label("seen_at"),
+        )
+        .where(offer_filter, Offer.in_stock, Offer.seen_at <= now)
+        .limit(limit)
+    )
+    withdrawn_count = 0
+    with session.execute(statement.execution_options(yield_per=BATCH_SIZE)) as result:
+        for offers in result.mappings().partitions():
+            rows = [OfferInput(**offer, in_stock=False) for offer in offers]
+            write_offers(session, rows, now, OfferOrigin.CURATOR)
+            withdrawn_count += len(rows)
+    return withdrawn_count

@@ -1,0 +1,75 @@
+"""Keeps the offer of each live deal with a product in step with the deal."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import exists, func, select, update
+from sqlalchemy.orm import Session
+
+from lowtag.catalog.bulk import is_any_of
+from lowtag.catalog.inputs import OfferInput
+from lowtag.catalog.models import Offer, OfferOrigin
+from lowtag.catalog.writing import lock_catalog, withdraw_offers, write_offers
+from lowtag.deals.feed import DEALS_QUERY, build_live_conditions
+from lowtag.deals.models import Deal, DealState
+
+
+def synchronize_offers(session: Session, deal_ids: Sequence[UUID], now: datetime) -> None:
+    """Write the offers of those deals that are live, and end every other offer of theirs."""
+    live_deals = session.execute(
+        DEALS_QUERY.where(
+            is_any_of(Deal.id, deal_ids), Deal.product_id.is_not(None), *build_live_conditions(now)
+        )
+    )
+    rows = [
+        OfferInput(
+            deal_id=deal.id,
+            product_id=deal.product_id,
+            store_id=deal.store_id,
+            location_id=deal.location_id,
+            local=deal.local,
+            condition=deal.condition,
+            price_cents=deal.deal_price_cents,
+            url=deal.url,
+            ends_at=deal.expires_at,
+        )
+        for deal in live_deals
+    ]
+    results = write_offers(session, rows, now, OfferOrigin.DEAL) if rows else []
+    is_obsolete = is_any_of(Offer.deal_id, deal_ids) & ~is_any_of(
+        Offer.id, [result.offer_id for result in results]
+    )
+    session.execute(
+        update(Offer)
+        .where(is_obsolete)
+        .values(ends_at=func.least(Offer.ends_at, now))
+        .execution_options(synchronize_session=False)
+    )
+    withdraw_offers(session, is_obsolete, now)
+
+
+def sweep_deals(session: Session, now: datetime) -> int:
+    """Store the starts and ends that have passed, and return the number of such deals.
+
+    The feed and the product page are right without it. It updates stored lowest totals and search,
+    and adds the offers of scheduled deals.
+    """
+    lock_catalog(session)
+    ended_ids = session.scalars(
+        update(Deal)
+        .where(Deal.state == DealState.LIVE, Deal.expires_at <= now)
+        .values(state=DealState.EXPIRED)
+        .returning(Deal.id)
+    ).all()
+    started_ids = session.scalars(
+        select(Deal.id).where(
+            Deal.product_id.is_not(None),
+            ~exists().where(Offer.deal_id == Deal.id, Offer.in_stock),
+            *build_live_conditions(now),
+        )
+    ).all()
+    deal_ids = [*ended_ids, *started_ids]
+    if deal_ids:
+        synchronize_offers(session, deal_ids, now)
+    return len(deal_ids)
