@@ -1,4 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { registerSystemFont } from './fonts';
 
 export interface Options {
   fontScale: number;
@@ -57,6 +58,7 @@ export const test = base.extend<Options & { api: Api }>({
         return route.abort();
       },
     );
+    await page.addInitScript(registerSystemFont);
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {
       insets: safeAreaInsets,

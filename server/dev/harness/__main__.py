@@ -16,6 +16,7 @@ from pydantic import SecretStr
 
 from dev.api import create_dev_app
 from dev.database import open_temporary_database
+from dev.harness.catalog import router as catalog_router
 from dev.harness.router import router as harness_router
 from dev.settings import DevSettings
 from dev.smtp_sink import ReceivedMail, start_smtp_sink
@@ -35,6 +36,7 @@ async def serve_until_input_closes(media_directory: Path) -> None:
     app = create_dev_app(settings)
     app.state.mailbox = mailbox
     app.include_router(harness_router)
+    app.include_router(catalog_router)
 
     server = uvicorn.Server(
         uvicorn.Config(
