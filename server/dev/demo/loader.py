@@ -2,10 +2,24 @@
 
 from datetime import datetime
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from dev.demo.deals import load_deals
+from dev.demo.offers import load_offers, plan_offers
+from dev.demo.products import read_products
+from dev.demo.stores import MARKETPLACE, find_demo_store, load_stores
+from lowtag.catalog.models import Store
 from lowtag.core.settings import Settings
 
 
 def load_demo_data(session: Session, settings: Settings, now: datetime) -> None:
-    """Load or refresh the demo. The caller commits."""
+    """Load or refresh the demo, unless the database holds another catalog. The caller commits."""
+    has_stores = session.scalar(select(Store.id).limit(1)) is not None
+    if has_stores and find_demo_store(session, MARKETPLACE) is None:
+        return
+
+    stores = load_stores(session)
+    plans = [plan for product in read_products() for plan in plan_offers(product, stores)]
+    load_offers(session, plans, now)
+    load_deals(session, plans, now)
