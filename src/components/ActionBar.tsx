@@ -30,7 +30,7 @@ interface ActionBarItemProps extends Omit<
 export function ActionBarItem({ icon, label, ...props }: ActionBarItemProps) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} {...props} style={styles.item}>
+    <Touchable role="button" aria-label={label} {...props} style={styles.item}>
       <Icon name={icon} />
       <Text variant="caption" weight="semibold">
         {label}

@@ -36,7 +36,7 @@ export function AppProviders({
                   }
                 />
                 <ErrorBoundary>{children}</ErrorBoundary>
-                <ToastHost position="bottom" />
+                <ToastHost />
               </SafeAreaProvider>
             </GestureHandlerRootView>
           </ThemeProvider>

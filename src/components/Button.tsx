@@ -42,6 +42,7 @@ export function Button({
   const isPill = variant !== 'text';
   return (
     <Touchable
+      role="button"
       aria-label={label}
       aria-busy={isLoading}
       {...props}

@@ -27,6 +27,7 @@ export function CouponCode({ code, caption }: CouponCodeProps) {
   const copyCode = useCopyCode();
   return (
     <Touchable
+      role="button"
       aria-label={joinLabel(t('couponCode.copyLabel', { code }), caption)}
       onPress={() => copyCode(code)}
       style={styles.box}

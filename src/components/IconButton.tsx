@@ -31,6 +31,7 @@ export function IconButton({
   const styles = useStyles();
   return (
     <Touchable
+      role="button"
       {...props}
       aria-label={label}
       style={[styles.button, isRaised && styles.raised, style]}

@@ -64,6 +64,7 @@ export function ListRow({
     <View style={styles.row}>
       {onPress ? (
         <Touchable
+          role="button"
           aria-label={joinLabel(title, subtitle, value)}
           onPress={onPress}
           style={styles.content}

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { useId, type PropsWithChildren } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -26,6 +26,7 @@ export function Overlay({
   children,
 }: OverlayProps) {
   const styles = useStyles();
+  const hostId = useId();
   return (
     <Modal
       aria-label={label}
@@ -50,7 +51,7 @@ export function Overlay({
           style={StyleSheet.absoluteFill}
         />
         {children}
-        <ToastHost position="top" />
+        <ToastHost hostId={hostId} />
       </KeyboardAvoidingView>
     </Modal>
   );

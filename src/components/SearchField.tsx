@@ -71,6 +71,7 @@ export function SearchFieldButton({
   return (
     <View style={styles.box}>
       <Touchable
+        role="button"
         aria-label={placeholder}
         onPress={onPress}
         style={styles.button}

@@ -1,4 +1,4 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -12,24 +12,29 @@ import { Touchable } from './Touchable';
 const DURATION_MS = 3000;
 const DURATION_WITH_ACTION_MS = 7000;
 
-/** The app has one host and each overlay its own, since a modal covers the app's views. */
-export function ToastHost({ position }: { position: 'top' | 'bottom' }) {
+/**
+ * A modal covers the app's views, so each overlay has its own host, with a
+ * `hostId`. The app's host has none and renders while no overlay is open.
+ */
+export function ToastHost({ hostId }: { hostId?: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const hostId = useId();
   const { toast, hostIds, registerHost, dismissToast } = useStore(
     useStores().toast,
   );
 
-  useEffect(() => registerHost(hostId), [hostId, registerHost]);
+  useEffect(
+    () => (hostId ? registerHost(hostId) : undefined),
+    [hostId, registerHost],
+  );
 
   if (!toast || hostIds.at(-1) !== hostId) {
     return null;
   }
-  const offset =
-    position === 'top'
-      ? { top: insets.top + spacing.lg }
-      : { bottom: insets.bottom + sizes.actionBar + spacing.sm };
+  // In an overlay, the bottom belongs to the sheet's buttons and the keyboard.
+  const offset = hostId
+    ? { top: insets.top + spacing.lg }
+    : { bottom: insets.bottom + sizes.actionBar + spacing.sm };
   return (
     <View style={[styles.host, offset]}>
       <ToastMessage toast={toast} onDismiss={dismissToast} />
@@ -68,6 +73,7 @@ function ToastMessage({
       </Text>
       {action && (
         <Touchable
+          role="button"
           aria-label={action.label}
           onPress={() => {
             onDismiss();

@@ -11,17 +11,12 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a role, and pressed and disabled states. */
-export function Touchable({
-  role = 'button',
-  style,
-  ...props
-}: TouchableProps) {
+/** The base of every control, with pressed and disabled states. */
+export function Touchable({ style, ...props }: TouchableProps) {
   const styles = useStyles();
   return (
     <Pressable
       {...props}
-      role={role}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

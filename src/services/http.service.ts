@@ -5,6 +5,16 @@ import type { FieldError, Problem } from '../api';
 const REQUEST_TIMEOUT_MS = 10_000;
 const OFFLINE_ERROR_CODE = 'ERR_OFFLINE';
 
+/** A refusal that the app decides without a request. `code` is the one that the server would send. */
+export class ValidationError extends Error {
+  readonly code: string;
+
+  constructor(code: string, message: string) {
+    super(message);
+    this.code = code;
+  }
+}
+
 /** While `isOnline` returns false, requests fail at once instead of timing out. */
 export function createHttpClient(
   apiUrl: string,
@@ -29,6 +39,9 @@ export function createHttpClient(
  * `offline`, `timeout` or `unreachable`, and for anything else `unknown`.
  */
 export function getErrorCode(error: unknown): string {
+  if (error instanceof ValidationError) {
+    return error.code;
+  }
   if (!isAxiosError<Partial<Problem> | undefined>(error)) {
     return 'unknown';
   }

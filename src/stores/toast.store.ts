@@ -7,7 +7,7 @@ export interface Toast {
 
 export interface ToastState {
   toast: Toast | null;
-  /** Mounted hosts, in mount order. Only the last renders, so a toast covers an open sheet. */
+  /** The hosts of the open overlays, topmost last. */
   hostIds: string[];
   showToast: (toast: Toast) => void;
   dismissToast: () => void;

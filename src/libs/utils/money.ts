@@ -1,5 +1,5 @@
 const CENTS_PER_DOLLAR = 100;
-const MAX_PRICE_CENTS = 999_999_999;
+export const MAX_PRICE_CENTS = 999_999_999;
 
 // Commas are accepted only between groups of three digits, so "12,34" is
 // rejected instead of being read as 1234.

@@ -1,0 +1,113 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { DealResponse } from '../api';
+import { useConditionLabel } from '../libs/hooks/useConditionLabel';
+import { useNow } from '../libs/hooks/useDevice';
+import { createStyles, sizes, spacing } from '../libs/theme';
+import { getDiscountedListPrice } from '../libs/utils/deals';
+import { formatPrice } from '../libs/utils/money';
+import { joinLabel } from '../libs/utils/text';
+import { formatAge, formatTimeAgo } from '../libs/utils/time';
+import { DealBadge } from './DealBadge';
+import { ListPrice, Price } from './Price';
+import { ProductImage } from './ProductImage';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface DealCardProps {
+  deal: DealResponse;
+  /** Must be stable, or every card re-renders with its list. */
+  onPress: (deal: DealResponse) => void;
+}
+
+export const DealCard = memo(function DealCardContent({
+  deal,
+  onPress,
+}: DealCardProps) {
+  const styles = useStyles();
+  const { t } = useTranslation(['common', 'catalog']);
+  const now = useNow();
+  const condition = useConditionLabel(deal.condition);
+  const listPriceCents = getDiscountedListPrice(deal);
+  const percentOff =
+    deal.percent_off === null
+      ? undefined
+      : t('catalog:percentOff', { percent: deal.percent_off });
+  const label = joinLabel(
+    deal.title,
+    formatPrice(deal.deal_price_cents),
+    condition,
+    listPriceCents !== null &&
+      t('catalog:listPrice', { price: formatPrice(listPriceCents) }),
+    percentOff,
+    deal.hot && t('catalog:hot'),
+    deal.store.name,
+    formatTimeAgo(t, deal.published_at, now),
+  );
+  return (
+    <View>
+      <Touchable
+        role="button"
+        aria-label={label}
+        onPress={() => onPress(deal)}
+        style={styles.card}
+      >
+        <View style={styles.picture}>
+          <ProductImage url={deal.image_url} style={styles.image} />
+          <View style={styles.badge}>
+            <DealBadge deal={deal} />
+          </View>
+        </View>
+        <View style={styles.source}>
+          <Text
+            variant="footnote"
+            color="textMuted"
+            numberOfLines={1}
+            style={styles.storeName}
+          >
+            {deal.store.name}
+          </Text>
+          <Text variant="footnote" color="textMuted">
+            {` · ${formatAge(t, deal.published_at, now)}`}
+          </Text>
+        </View>
+        <Text weight="semibold" numberOfLines={2}>
+          {deal.title}
+        </Text>
+        <View style={styles.line}>
+          <Price cents={deal.deal_price_cents} />
+          {listPriceCents !== null && <ListPrice cents={listPriceCents} />}
+        </View>
+        <View style={styles.line}>
+          {percentOff && (
+            <Text variant="footnote" weight="semibold" color="accentText">
+              {percentOff}
+            </Text>
+          )}
+          {condition && (
+            <Text variant="footnote" weight="semibold" color="textMuted">
+              {condition}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+    </View>
+  );
+});
+
+const useStyles = createStyles(() => ({
+  card: { paddingBottom: spacing.lg },
+  picture: { marginBottom: spacing.sm },
+  image: { width: '100%', aspectRatio: sizes.cardImageRatio },
+  badge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
+  source: { flexDirection: 'row' },
+  storeName: { flexShrink: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+}));

@@ -1,0 +1,109 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { SearchResult } from '../api';
+import { useConditionLabel } from '../libs/hooks/useConditionLabel';
+import { createStyles, sizes, spacing } from '../libs/theme';
+import { formatPrice } from '../libs/utils/money';
+import { joinDetails, joinLabel } from '../libs/utils/text';
+import { Icon } from './Icon';
+import { Price } from './Price';
+import { ProductImage } from './ProductImage';
+import { Skeleton, SkeletonBlock } from './Skeleton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ProductRowProps {
+  product: SearchResult;
+  /** Must be stable, or every row re-renders with its list. */
+  onPress: (product: SearchResult) => void;
+}
+
+export const ProductRow = memo(function ProductRowContent({
+  product,
+  onPress,
+}: ProductRowProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('catalog');
+  const condition = useConditionLabel(product.lowest_condition);
+  const { lowest_price_cents: lowestCents, offer_count: offerCount } = product;
+  const availability =
+    lowestCents === null
+      ? t('nothingInStock')
+      : joinDetails(condition, t('offerCount', { count: offerCount }));
+  return (
+    <Touchable
+      role="button"
+      aria-label={joinLabel(
+        product.title,
+        lowestCents !== null && formatPrice(lowestCents),
+        availability,
+      )}
+      onPress={() => onPress(product)}
+      style={styles.row}
+    >
+      <ProductImage url={product.image_url} size={sizes.thumbnail} />
+      <View style={styles.text}>
+        <Text weight="semibold" numberOfLines={2}>
+          {product.title}
+        </Text>
+        {!!product.part_number && (
+          <Text variant="footnote" color="textMuted" numberOfLines={1}>
+            {product.part_number}
+          </Text>
+        )}
+        <View style={styles.priceLine}>
+          {lowestCents !== null && <Price cents={lowestCents} />}
+          <Text
+            variant="footnote"
+            color="textMuted"
+            weight={lowestCents === null ? 'semibold' : 'regular'}
+          >
+            {availability}
+          </Text>
+        </View>
+      </View>
+      <Icon name="chevron-right" color="textMuted" />
+    </Touchable>
+  );
+});
+
+export function ProductRowSkeleton({ rowCount }: { rowCount: number }) {
+  const styles = useStyles();
+  return (
+    <Skeleton style={styles.skeleton}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={styles.row}>
+          <SkeletonBlock width={sizes.thumbnail} height={sizes.thumbnail} />
+          <View style={[styles.text, styles.skeletonText]}>
+            <SkeletonBlock width="90%" />
+            <SkeletonBlock width="40%" />
+            <SkeletonBlock width="55%" height={spacing.xl} />
+          </View>
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.listGutter,
+    paddingVertical: spacing.md,
+    borderBottomWidth: sizes.border,
+    borderBottomColor: colors.border,
+  },
+  text: { flex: 1 },
+  priceLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+  skeleton: { flexShrink: 1, overflow: 'hidden' },
+  skeletonText: { gap: spacing.sm },
+}));

@@ -1,0 +1,62 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdapters } from '../libs/hooks/useDependencies';
+import { useReducedMotion } from '../libs/hooks/useDevice';
+import { useTheme, type Theme } from '../libs/theme';
+import { DealScreen } from '../screens/Deal/DealScreen';
+import { ProductScreen } from '../screens/Product/ProductScreen';
+import type { StackParameters } from '../types/routes';
+import { createLinking } from './linking';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackParameters>();
+
+function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
+  return {
+    ...(scheme === 'dark' ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: colors.text,
+      background: colors.background,
+      card: colors.background,
+      text: colors.text,
+      border: colors.border,
+      notification: colors.accentFill,
+    },
+  };
+}
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const adapters = useAdapters();
+  const theme = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const linking = useMemo(() => createLinking(adapters), [adapters]);
+  const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={navigationTheme}
+      documentTitle={{ formatter: options => options?.title ?? t('appName') }}
+      onReady={() => adapters.splashScreen.hide()}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+        }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Deal" component={DealScreen} />
+        <Stack.Screen name="Product" component={ProductScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,44 @@
+import {
+  getStateFromPath,
+  type LinkingOptions,
+} from '@react-navigation/native';
+
+import type { Adapters } from '../types/adapters';
+import type { StackParameters } from '../types/routes';
+
+const PATH_PREFIX = 'app';
+
+/** `lowtag://deals/1` and `{publicUrl}/app/deals/1` open the same screen. */
+function addPathPrefix(path: string): string {
+  return /^\/?app(\/|\?|$)/.test(path)
+    ? path
+    : `/${PATH_PREFIX}/${path.replace(/^\//, '')}`;
+}
+
+export function createLinking({
+  configuration,
+  incomingLinks,
+}: Adapters): LinkingOptions<StackParameters> {
+  return {
+    prefixes: ['lowtag://', configuration.publicUrl],
+    getInitialURL: () => incomingLinks.getInitialUrl(),
+    subscribe: listener => incomingLinks.subscribe(listener),
+    getStateFromPath: (path, options) =>
+      getStateFromPath(addPathPrefix(path), options),
+    config: {
+      path: PATH_PREFIX,
+      // Puts the tabs under a linked screen, so that Back leads to the feed.
+      initialRouteName: 'Tabs',
+      screens: {
+        Tabs: {
+          screens: {
+            Feed: '',
+            Search: 'search',
+          },
+        },
+        Deal: 'deals/:dealId',
+        Product: 'products/:productId',
+      },
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { BackButton } from '../../components/BackButton';
+import { DetailError } from '../../components/DetailError';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import type { StackScreenProps } from '../../types/routes';
+import { DealDetails } from './DealDetails';
+import { DealLayout } from './DealLayout';
+import { DealSkeleton } from './DealSkeleton';
+import { useDeal } from './useDeal';
+
+export function DealScreen({ route }: StackScreenProps<'Deal'>) {
+  const { t } = useTranslation('deal');
+  const {
+    data: deal,
+    error,
+    isRefetchError,
+    refetch,
+  } = useDeal(route.params.dealId);
+
+  if (!deal && error) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('title')} left={<BackButton />} />
+        <DetailError
+          error={error}
+          notFoundTitle={t('notFound.title')}
+          notFoundMessage={t('notFound.message')}
+          onRetry={refetch}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen isFullBleed>
+      <DealLayout deal={deal} hasRefreshFailed={isRefetchError}>
+        {deal ? <DealDetails deal={deal} /> : <DealSkeleton />}
+      </DealLayout>
+    </Screen>
+  );
+}

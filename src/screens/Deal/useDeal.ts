@@ -1,0 +1,37 @@
+import {
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { getDeal, type DealResponse } from '../../api';
+import { useApiClient } from '../../libs/hooks/useDependencies';
+import { flattenPages, type Page } from '../../libs/utils/listState';
+
+function findFeedDeal(
+  queryClient: QueryClient,
+  dealId: string,
+): DealResponse | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<DealResponse>>>({
+      queryKey: ['deals', 'feed'],
+    })
+    .flatMap(([, data]) => flattenPages(data))
+    .find(deal => deal.id === dealId);
+}
+
+/** Starts from the feed's copy, so a card opens at once and also offline. */
+export function useDeal(dealId: string): UseQueryResult<DealResponse> {
+  const client = useApiClient();
+  const queryClient = useQueryClient();
+  return useQuery({
+    queryKey: ['deals', 'detail', dealId],
+    queryFn: async ({ signal }) =>
+      (await getDeal({ client, signal, path: { deal_id: dealId } })).data,
+    initialData: () => findFeedDeal(queryClient, dealId),
+    // A curator can expire a deal at any time.
+    staleTime: 0,
+  });
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { OutdatedBanner } from '../../components/OutdatedBanner';
+import { Screen } from '../../components/Screen';
+import { SearchFieldButton } from '../../components/SearchField';
+import { TabHeader } from '../../components/TabHeader';
+import { FeedChips } from './FeedChips';
+import { FeedContent } from './FeedContent';
+import { useFeed } from './useFeed';
+
+export function FeedScreen() {
+  const { t } = useTranslation(['common', 'catalog']);
+  const navigation = useNavigation();
+  const feed = useFeed();
+  const openSearch = () =>
+    navigation.navigate('Tabs', {
+      screen: 'Search',
+      params: { shouldFocus: true },
+    });
+  return (
+    <Screen>
+      <TabHeader title={t('appName')} />
+      {feed.list.status === 'ready' && (
+        <OutdatedBanner hasRefreshFailed={feed.hasRefreshFailed} />
+      )}
+      <SearchFieldButton
+        placeholder={t('catalog:searchPlaceholder')}
+        onPress={openSearch}
+      />
+      <FeedChips filter={feed.filter} onChange={feed.setFilter} />
+      {/* The key starts each filter's list at its top. */}
+      <FeedContent
+        key={JSON.stringify(feed.filter)}
+        feed={feed}
+        onSearch={openSearch}
+      />
+    </Screen>
+  );
+}

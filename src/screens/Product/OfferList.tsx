@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ProductResponse } from '../../api';
+import { Banner } from '../../components/Banner';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { OfferRow } from './OfferRow';
+
+/** The server sorts the offers: in stock by total, then out of stock. */
+export function OfferList({ product }: { product: ProductResponse }) {
+  const { t } = useTranslation(['product', 'catalog']);
+  const { offers, lowest_price_cents: lowestCents } = product;
+
+  if (offers.length === 0) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="storefront-outline"
+        title={t('catalog:noOffers')}
+        message={t('noOffersMessage')}
+      />
+    );
+  }
+  return (
+    <Section
+      title={t('catalog:offerCount', { count: offers.length })}
+      accessory={
+        <Text variant="footnote" color="textMuted">
+          {t('totalsNote')}
+        </Text>
+      }
+    >
+      {lowestCents === null && (
+        <Banner
+          icon="package-variant-closed-remove"
+          title={t('outOfStockEverywhere')}
+        />
+      )}
+      <View>
+        {offers.map(offer => (
+          <OfferRow key={offer.id} offer={offer} lowestCents={lowestCents} />
+        ))}
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,138 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { OfferResponse } from '../../api';
+import { Badge } from '../../components/Badge';
+import { Price } from '../../components/Price';
+import { StoreAvatar } from '../../components/StoreAvatar';
+import { Text } from '../../components/Text';
+import { useConditionLabel } from '../../libs/hooks/useConditionLabel';
+import { useNow } from '../../libs/hooks/useDevice';
+import {
+  createStyles,
+  opacities,
+  radii,
+  sizes,
+  spacing,
+} from '../../libs/theme';
+import { formatPrice } from '../../libs/utils/money';
+import { joinDetails, joinLabel } from '../../libs/utils/text';
+import { formatTimeAgo } from '../../libs/utils/time';
+
+interface OfferRowProps {
+  offer: OfferResponse;
+  /** The product's lowest in-stock total. */
+  lowestCents: number | null;
+}
+
+function formatShipping(t: TFunction<'product'>, offer: OfferResponse): string {
+  if (offer.shipping_cents === null) {
+    return t('unlistedShipping');
+  }
+  return offer.shipping_cents === 0
+    ? t('freeShipping')
+    : t('paidShipping', {
+        price: formatPrice(offer.price_cents),
+        shipping: formatPrice(offer.shipping_cents),
+      });
+}
+
+function formatRank(
+  t: TFunction<'product'>,
+  offer: OfferResponse,
+  lowestCents: number | null,
+): string {
+  if (!offer.in_stock || lowestCents === null) {
+    return t('outOfStock');
+  }
+  return offer.total_cents === lowestCents
+    ? t('lowest')
+    : t('difference', { price: formatPrice(offer.total_cents - lowestCents) });
+}
+
+export function OfferRow({ offer, lowestCents }: OfferRowProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('product');
+  const { t: translateCommon } = useTranslation();
+  const now = useNow();
+  const condition = useConditionLabel(offer.condition);
+  const isLowest = offer.in_stock && offer.total_cents === lowestCents;
+  const textColor = offer.in_stock ? 'text' : 'textMuted';
+  const shipping = offer.in_stock && formatShipping(t, offer);
+  const age = t('checked', {
+    age: formatTimeAgo(translateCommon, offer.seen_at, now),
+  });
+  const rank = formatRank(t, offer, lowestCents);
+  return (
+    <View
+      accessible
+      role="group"
+      testID="offer"
+      aria-label={joinLabel(
+        offer.store.name,
+        formatPrice(offer.total_cents),
+        rank,
+        condition,
+        shipping,
+        age,
+      )}
+      style={[styles.row, isLowest && styles.lowest]}
+    >
+      <View style={!offer.in_stock && styles.dimmed}>
+        <StoreAvatar store={offer.store} />
+      </View>
+      <View style={styles.details}>
+        <View style={styles.store}>
+          <Text variant="callout" weight="bold" color={textColor}>
+            {offer.store.name}
+          </Text>
+          {condition && <Badge size="sm" label={condition} />}
+        </View>
+        <Text variant="footnote" color="textMuted">
+          {joinDetails(shipping, age)}
+        </Text>
+      </View>
+      <View style={styles.total}>
+        <Price cents={offer.total_cents} variant="headline" color={textColor} />
+        <Text
+          variant="footnote"
+          weight={isLowest ? 'bold' : 'regular'}
+          color={isLowest ? 'success' : 'textMuted'}
+        >
+          {rank}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    padding: spacing.md,
+    borderWidth: sizes.border,
+    borderColor: colors.transparent,
+    borderBottomColor: colors.border,
+  },
+  lowest: {
+    marginBottom: spacing.xxs,
+    borderRadius: radii.md,
+    borderColor: colors.success,
+    borderBottomColor: colors.success,
+    backgroundColor: colors.successSurface,
+  },
+  dimmed: { opacity: opacities.disabled },
+  // With large text the total wraps to a line of its own instead of squeezing this column.
+  details: { flex: 1, minWidth: '35%', gap: spacing.xxs },
+  store: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  total: { marginLeft: 'auto', alignItems: 'flex-end' },
+}));

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { BackButton } from '../../components/BackButton';
+import { DetailError } from '../../components/DetailError';
+import { OutdatedBanner } from '../../components/OutdatedBanner';
+import { PriceHistory } from '../../components/PriceHistory/PriceHistory';
+import { RefreshControl } from '../../components/RefreshControl';
+import { Screen, ScreenContent } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useProduct } from '../../libs/hooks/useCatalog';
+import { usePullToRefresh } from '../../libs/hooks/usePullToRefresh';
+import type { StackScreenProps } from '../../types/routes';
+import { OfferList } from './OfferList';
+import { ProductSkeleton } from './ProductSkeleton';
+import { ProductSummary } from './ProductSummary';
+
+export function ProductScreen({ route }: StackScreenProps<'Product'>) {
+  const { t } = useTranslation('product');
+  const {
+    data: product,
+    error,
+    isPending,
+    isLoadingError,
+    isRefetchError,
+    refetch,
+  } = useProduct(route.params.productId);
+  const pullToRefresh = usePullToRefresh(refetch);
+  return (
+    <Screen>
+      <ScreenHeader title={t('title')} left={<BackButton />} />
+      {isPending && <ProductSkeleton />}
+      {isLoadingError && (
+        <DetailError
+          error={error}
+          notFoundTitle={t('notFound.title')}
+          notFoundMessage={t('notFound.message')}
+          onRetry={refetch}
+        />
+      )}
+      {product && (
+        <>
+          <OutdatedBanner hasRefreshFailed={isRefetchError} />
+          <ScreenContent refreshControl={<RefreshControl {...pullToRefresh} />}>
+            <ProductSummary product={product} />
+            <OfferList product={product} />
+            <PriceHistory productId={product.id} />
+          </ScreenContent>
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+
+import { ScreenContent } from '../../components/Screen';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { createStyles, sizes, spacing } from '../../libs/theme';
+
+const ROW_COUNT = 4;
+
+export function ProductSkeleton() {
+  const styles = useStyles();
+  return (
+    <ScreenContent>
+      <Skeleton style={styles.column}>
+        <View style={styles.summary}>
+          <SkeletonBlock
+            width={sizes.thumbnailLarge}
+            height={sizes.thumbnailLarge}
+          />
+          <View style={[styles.column, styles.text]}>
+            <SkeletonBlock width="50%" />
+            <SkeletonBlock height={spacing.lg} />
+            <SkeletonBlock width="70%" height={spacing.lg} />
+          </View>
+        </View>
+        <SkeletonBlock width="25%" height={spacing.lg} />
+        {Array.from({ length: ROW_COUNT }, (_, index) => (
+          <SkeletonBlock key={index} height={sizes.row} />
+        ))}
+      </Skeleton>
+    </ScreenContent>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  column: { gap: spacing.md },
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    marginBottom: spacing.sm,
+  },
+  text: { flex: 1 },
+}));

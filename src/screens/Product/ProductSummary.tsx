@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import type { ProductResponse } from '../../api';
+import { ProductImage } from '../../components/ProductImage';
+import { Text } from '../../components/Text';
+import { createStyles, sizes, spacing } from '../../libs/theme';
+import { joinDetails } from '../../libs/utils/text';
+
+export function ProductSummary({ product }: { product: ProductResponse }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.summary}>
+      <ProductImage url={product.image_url} size={sizes.thumbnailLarge} />
+      <View style={styles.text}>
+        <Text variant="footnote" color="textMuted" selectable>
+          {joinDetails(product.brand, product.part_number)}
+        </Text>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="headline"
+          weight="bold"
+          selectable
+        >
+          {product.title}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  summary: { flexDirection: 'row', gap: spacing.lg },
+  text: { flex: 1, justifyContent: 'center', gap: spacing.xxs },
+}));

@@ -1,0 +1,99 @@
+import type { TFunction } from 'i18next';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { Chip, ChipRow } from '../../components/Chip';
+import { formatCompactPrice } from '../../libs/utils/money';
+import type { SearchFilters } from '../../libs/utils/searchCriteria';
+import { FilterSheet } from './FilterSheet';
+
+interface FilterBarProps {
+  criteria: SearchFilters;
+  onChange: (changes: SearchFilters) => void;
+}
+
+function formatPriceRange(
+  t: TFunction<'search'>,
+  { min, max }: SearchFilters,
+): string | undefined {
+  if (min !== undefined && max !== undefined) {
+    return t('filters.between', {
+      minimum: formatCompactPrice(min),
+      maximum: formatCompactPrice(max),
+    });
+  }
+  if (max !== undefined) {
+    return t('filters.under', { maximum: formatCompactPrice(max) });
+  }
+  return min === undefined
+    ? undefined
+    : t('filters.over', { minimum: formatCompactPrice(min) });
+}
+
+export function FilterBar({ criteria, onChange }: FilterBarProps) {
+  const { t } = useTranslation('search');
+  const { t: translateCatalog } = useTranslation('catalog');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = () => {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  };
+  return (
+    <>
+      <ChipRow>
+        <Chip
+          label={t(`filters.sorts.${criteria.sort ?? 'best_match'}`)}
+          trailingIcon="chevron-down"
+          onPress={openSheet}
+        />
+        <FilterChip
+          name={t('filters.category')}
+          value={
+            criteria.category &&
+            translateCatalog(`categories.${criteria.category}`)
+          }
+          onOpen={openSheet}
+          onRemove={() => onChange({ category: undefined })}
+        />
+        <FilterChip
+          name={t('filters.price')}
+          value={formatPriceRange(t, criteria)}
+          onOpen={openSheet}
+          onRemove={() => onChange({ min: undefined, max: undefined })}
+        />
+      </ChipRow>
+      {isSheetOpen && (
+        <FilterSheet
+          filters={criteria}
+          onApply={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+interface FilterChipProps {
+  name: string;
+  value: string | undefined;
+  onOpen: () => void;
+  onRemove: () => void;
+}
+
+/** Opens the sheet while its filter is unset, and removes the filter once it is set. */
+function FilterChip({ name, value, onOpen, onRemove }: FilterChipProps) {
+  const { t } = useTranslation();
+  if (value === undefined) {
+    return <Chip label={name} trailingIcon="chevron-down" onPress={onOpen} />;
+  }
+  return (
+    <Chip
+      isSelected
+      label={value}
+      aria-label={t('actions.removeFilter', { name: value })}
+      trailingIcon="close"
+      onPress={onRemove}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '../../components/Text';
+import { createStyles, spacing } from '../../libs/theme';
+import type { Search } from './useSearch';
+
+/** Says so when the server ran something other than the typed query. */
+export function ResultsHeader({
+  search: { interpretation },
+}: {
+  search: Search;
+}) {
+  const styles = useStyles();
+  const { t } = useTranslation(['search', 'catalog']);
+  return (
+    <View style={styles.header}>
+      <View aria-live="polite" style={styles.notes}>
+        {!!interpretation?.corrected_query && (
+          <Note
+            text={t('correctedQuery')}
+            emphasis={interpretation.corrected_query}
+          />
+        )}
+        {interpretation?.is_partial_match && <Note text={t('partialMatch')} />}
+        {interpretation?.inferred_category && (
+          <Note
+            text={t('inferredCategory')}
+            emphasis={t(
+              `catalog:categories.${interpretation.inferred_category}`,
+            )}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function Note({ text, emphasis }: { text: string; emphasis?: string }) {
+  return (
+    <Text color="textMuted">
+      {text}
+      {emphasis && <Text weight="bold">{` ${emphasis}`}</Text>}
+    </Text>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.listGutter,
+  },
+  notes: { flex: 1 },
+}));

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { FilterBar } from './FilterBar';
+import { QueryField } from './QueryField';
+import { SearchResults } from './SearchResults';
+import { SearchSuggestions } from './SearchSuggestions';
+import { useSearch, type SearchScreenProps } from './useSearch';
+
+export function SearchScreen(props: SearchScreenProps) {
+  const { t } = useTranslation();
+  const search = useSearch(props);
+  const { criteria, updateCriteria } = search;
+  return (
+    <Screen>
+      <TabHeader title={t('tabs.search')} />
+      <QueryField
+        query={criteria.q ?? ''}
+        shouldFocus={props.route.params?.shouldFocus}
+      />
+      {search.isIdle ? (
+        <SearchSuggestions onSelect={updateCriteria} />
+      ) : (
+        <>
+          <FilterBar criteria={criteria} onChange={updateCriteria} />
+          <SearchResults search={search} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { SearchCriteria } from '../libs/utils/searchCriteria';
+
+export type TabParameters = {
+  Feed: undefined;
+  /** `shouldFocus` opens the keyboard once; the screen then clears it. */
+  Search: (SearchCriteria & { shouldFocus?: boolean }) | undefined;
+};
+
+export type StackParameters = {
+  Tabs: NavigatorScreenParams<TabParameters> | undefined;
+  Deal: { dealId: string };
+  Product: { productId: string };
+};
+
+export type StackScreenProps<Name extends keyof StackParameters> =
+  NativeStackScreenProps<StackParameters, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // Types `useNavigation()` everywhere.
+    interface RootParamList extends StackParameters {}
+  }
+}
