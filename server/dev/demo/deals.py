@@ -13,6 +13,7 @@ from dev.demo.images import build_product_image_path
 from dev.demo.offers import OfferPlan
 from dev.demo.prices import create_random, round_to_retail_price, simulate_price
 from dev.demo.products import Availability
+from dev.demo.stores import ELECTRONICS
 from lowtag.catalog.models import Category, Condition, Product
 from lowtag.deals.models import Deal, DealState
 from lowtag.deals.schemas import DealFields
@@ -113,7 +114,7 @@ def plan_deal_without_product(offers: list[OfferPlan], now: datetime) -> DealPla
 def generate_deal_fields(
     offers: list[OfferPlan], product: Product, generator: random.Random, now: datetime
 ) -> DealFields:
-    """Return a deal at one of the product's `offers`, below its lowest price for a new item."""
+    """Return a deal at one of the product's `offers`, below the lowest new price."""
     local_offers = [offer for offer in offers if offer.location]
     online_offers = [offer for offer in offers if not offer.location]
     is_local = local_offers and generator.random() < 0.55
@@ -128,7 +129,7 @@ def generate_deal_fields(
         ).price_cents
         for other in offers
     )
-    price_ratio = generator.choice((0.96, 0.92, 0.88, 0.84, 0.8, 0.74, 0.66))
+    price_ratio = generator.choice((0.92, 0.87, 0.82, 0.78, 0.74, 0.7, 0.63))
     if offer.condition is not Condition.NEW:
         price_ratio = min(price_ratio, 0.74)
 
@@ -150,8 +151,12 @@ def plan_generated_deals(
         if offer.product.availability in (Availability.REGULAR, Availability.MARKETPLACE_ONLY):
             offers_by_gtin[offer.product.gtin].append(offer)
 
+    def draw_rank(gtin: str) -> float:
+        """Return a random sort key that favors electronics, the feed's main subject."""
+        return generator.random() * (1 if products[gtin].category in ELECTRONICS else 1.8)
+
     plans = []
-    gtins = generator.sample(sorted(offers_by_gtin), LIVE_DEAL_COUNT + EXPIRED_DEAL_COUNT)
+    gtins = sorted(offers_by_gtin, key=draw_rank)[: LIVE_DEAL_COUNT + EXPIRED_DEAL_COUNT]
     for index, gtin in enumerate(gtins):
         fields = generate_deal_fields(offers_by_gtin[gtin], products[gtin], generator, now)
         if index < LIVE_DEAL_COUNT:

@@ -16,8 +16,8 @@ from lowtag.catalog.models import Condition, Offer, StoreKind, StoreLocation
 from lowtag.catalog.writing import write_offers
 
 SKU_PREFIX = "demo-"
-HISTORY_DAYS = 365
-NEW_RELEASE_HISTORY_DAYS = 9
+HISTORY_DAYS = 372
+NEW_RELEASE_HISTORY_DAYS = 11
 FORCED_STOCK_DAYS = 45
 CONDITION_PRICE_RATIOS = {
     Condition.NEW: 1,

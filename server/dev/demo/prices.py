@@ -4,15 +4,17 @@ Every random choice is seeded by its subject and its calendar period, never by t
 later load continues the history that an earlier one wrote.
 """
 
+import math
 import random
 from collections.abc import Iterator
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from functools import cache
 
 SEED = "lowtag-demo"
 MARKET_PERIOD_DAYS = 45
 STORE_PERIOD_DAYS = 70
+SAMPLE_INTERVAL_DAYS = 4
 MINIMUM_PRICE_RATIO = 0.68
 
 # The first and last (month, day) of each sale, and its largest discount.
@@ -35,7 +37,7 @@ class DailyPrice:
 
 @dataclass(frozen=True)
 class Period:
-    """A price ratio that holds for some weeks. The ranges hold day indexes within the period."""
+    """A price ratio that holds for some weeks. `stock_gap` holds day indexes within the period."""
 
     price_ratio: float
     stock_gap: range
@@ -98,10 +100,11 @@ def simulate_price(product_key: str, store_key: str, list_cents: int, day: date)
 def simulate_price_changes(
     product_key: str, store_key: str, list_cents: int, first_day: date, last_day: date
 ) -> Iterator[DailyPrice]:
-    """Yield the price on `first_day`, then each change up to and including `last_day`."""
+    """Yield the first sampled price from `first_day` on, then each change up to `last_day`."""
+    first_sample = math.ceil(first_day.toordinal() / SAMPLE_INTERVAL_DAYS) * SAMPLE_INTERVAL_DAYS
     previous_state = None
-    for day_index in range((last_day - first_day).days + 1):
-        price = simulate_price(product_key, store_key, list_cents, first_day + timedelta(day_index))
+    for ordinal in range(first_sample, last_day.toordinal() + 1, SAMPLE_INTERVAL_DAYS):
+        price = simulate_price(product_key, store_key, list_cents, date.fromordinal(ordinal))
         if (price.price_cents, price.in_stock) != previous_state:
             previous_state = (price.price_cents, price.in_stock)
             yield price
