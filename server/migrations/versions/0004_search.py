@@ -1,8 +1,68 @@
 """Create the search index."""
 
+import sqlalchemy as sa
+from alembic import op
+
 revision = "0004"
 down_revision = "0003"
 
+# prefix_terms(7, 'usb cable', 'ab12') has the lexemes 7/usb, 7/cable and 7/ab12.
+# The high COST keeps the planner from evaluating the function in a sequential scan.
+CREATE_PREFIX_TERMS = """
+CREATE FUNCTION prefix_terms(bucket smallint, VARIADIC term_lists text[]) RETURNS tsvector
+LANGUAGE plpgsql IMMUTABLE STRICT COST 10000 AS $$
+DECLARE
+    terms text := ' ' || array_to_string(term_lists, ' ');
+BEGIN
+    RETURN replace(terms, ' ', ' ' || bucket || '/')::tsvector;
+END
+$$
+"""
+
 
 def upgrade() -> None:
-    pass
+    op.execute(CREATE_PREFIX_TERMS)
+    op.create_table(
+        "search_documents",
+        sa.Column(
+            "product_id",
+            sa.Uuid,
+            sa.ForeignKey("products.id", ondelete="CASCADE"),
+            primary_key=True,
+        ),
+        sa.Column("text_hash", sa.BigInteger, nullable=False),
+        sa.Column("words", sa.Text, nullable=False),
+        sa.Column("codes", sa.Text, nullable=False),
+        sa.Column("ranking_terms", sa.Text, nullable=False),
+        sa.Column("title_length", sa.Integer, nullable=False),
+        sa.Column("rank_bucket", sa.SmallInteger, nullable=False),
+        sa.Column("price_cents", sa.BigInteger, nullable=False),
+        sa.Column("price_bucket", sa.SmallInteger, nullable=False),
+    )
+    # Free space in each page lets a price change within a bucket skip both indexes.
+    op.execute("ALTER TABLE search_documents SET (fillfactor = 85)")
+    for name, expression in [
+        ("search_documents_rank_idx", "prefix_terms(rank_bucket, words, codes, ranking_terms)"),
+        ("search_documents_price_idx", "prefix_terms(price_bucket, words, codes)"),
+    ]:
+        # With fastupdate, every index lookup would scan the entries of the latest import.
+        op.create_index(
+            name,
+            "search_documents",
+            [sa.text(expression)],
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+        )
+
+    op.create_table(
+        "search_word_counts",
+        sa.Column("id", sa.BigInteger, sa.Identity(), primary_key=True),
+        sa.Column("word", sa.Text(collation="C"), nullable=False),
+        sa.Column("product_count", sa.Integer, nullable=False),
+    )
+    op.create_index(
+        "search_word_counts_word_idx",
+        "search_word_counts",
+        ["word"],
+        postgresql_include=["product_count"],
+    )

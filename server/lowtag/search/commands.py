@@ -1,0 +1,21 @@
+import typer
+from rich.progress import track
+from sqlalchemy import select
+
+from lowtag.catalog.models import Product
+from lowtag.core.database import open_command_session
+from lowtag.search.indexing import rebuild_search_documents
+
+BATCH_SIZE = 2000
+
+commands = typer.Typer()
+
+
+@commands.command()
+def rebuild_search_index() -> None:
+    """Index every product again, after a change to how terms or buckets are derived."""
+    with open_command_session() as session:
+        product_ids = session.scalars(select(Product.id).order_by(Product.id)).all()
+        for start in track(range(0, len(product_ids), BATCH_SIZE), description="Indexing"):
+            rebuild_search_documents(session, product_ids[start : start + BATCH_SIZE])
+            session.commit()

@@ -1,0 +1,65 @@
+"""The search index. `prefix_terms` is a SQL function, defined in the migration."""
+
+from uuid import UUID
+
+from sqlalchemy import (
+    BigInteger,
+    ForeignKey,
+    Identity,
+    Index,
+    SmallInteger,
+    Text,
+    text,
+)
+from sqlalchemy.orm import Mapped, mapped_column
+
+from lowtag.core.database import Model
+
+
+class SearchDocument(Model):
+    """One product's terms and sort keys. `refresh_search_documents` is the only writer."""
+
+    __tablename__ = "search_documents"
+    __table_args__ = (
+        Index(
+            "search_documents_rank_idx",
+            text("prefix_terms(rank_bucket, VARIADIC ARRAY[words, codes, ranking_terms])"),
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+        ),
+        Index(
+            "search_documents_price_idx",
+            text("prefix_terms(price_bucket, VARIADIC ARRAY[words, codes])"),
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+        ),
+    )
+
+    product_id: Mapped[UUID] = mapped_column(
+        ForeignKey("products.id", ondelete="CASCADE"), primary_key=True
+    )
+    text_hash: Mapped[int] = mapped_column(BigInteger)
+    """A hash of the product's indexed columns, which tells whether the terms are current."""
+    # The three lists of `ProductTerms`, each joined by spaces.
+    words: Mapped[str]
+    codes: Mapped[str]
+    ranking_terms: Mapped[str]
+    title_length: Mapped[int]
+    rank_bucket: Mapped[int] = mapped_column(SmallInteger)
+    price_cents: Mapped[int] = mapped_column(BigInteger)
+    """The product's lowest price, or `NO_PRICE_CENTS` when nothing is in stock."""
+    price_bucket: Mapped[int] = mapped_column(SmallInteger)
+
+
+class WordCount(Model):
+    """A share of the number of products that have a word. A word's rows are summed on read.
+
+    `word` is not unique, so concurrent imports never wait for each other's rows.
+    """
+
+    __tablename__ = "search_word_counts"
+    __table_args__ = (Index(None, "word", postgresql_include=["product_count"]),)
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    word: Mapped[str] = mapped_column(Text(collation="C"))
+    product_count: Mapped[int]
