@@ -6,16 +6,14 @@ from hashlib import blake2b
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, select, text, update
+from sqlalchemy import delete, select, text, update
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.models import Product
 from lowtag.search.buckets import NO_PRICE_CENTS, get_price_bucket, get_rank_bucket
-from lowtag.search.models import SearchDocument
+from lowtag.search.models import PRODUCT_IDS, SearchDocument
 from lowtag.search.terms import ProductText, extract_terms
 from lowtag.search.vocabulary import add_word_counts
-
-PRODUCT_IDS = any_(bindparam("product_ids", type_=ARRAY(Uuid)))
 
 SELECT_PRODUCTS = (
     select(
@@ -90,9 +88,8 @@ def refresh_search_documents(session: Session, product_ids: Collection[UUID]) ->
     for row in session.execute(SELECT_PRODUCTS, {"product_ids": list(product_ids)}):
         product = ProductText(row.title, row.category, row.brand, row.part_number, row.gtin)
         text_hash = hash_product_text(product)
-        in_stock = row.lowest_total_cents is not None
-        price_cents = row.lowest_total_cents if in_stock else NO_PRICE_CENTS
-        rank_bucket = get_rank_bucket(row.category, in_stock, row.offer_count, text_hash)
+        price_cents = row.lowest_total_cents or NO_PRICE_CENTS
+        rank_bucket = get_rank_bucket(product, row.offer_count, text_hash)
         sort_keys = SortKeys(row.id, rank_bucket, price_cents, get_price_bucket(price_cents))
         if text_hash != row.text_hash:
             new_documents.append(NewDocument(sort_keys, text_hash, product))

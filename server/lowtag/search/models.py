@@ -3,17 +3,24 @@
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     BigInteger,
     ForeignKey,
     Identity,
     Index,
     SmallInteger,
     Text,
+    Uuid,
+    any_,
+    bindparam,
     text,
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lowtag.core.database import Model
+
+PRODUCT_IDS = any_(bindparam("product_ids", type_=ARRAY(Uuid)))
+"""`column == PRODUCT_IDS` sends any number of ids as one parameter."""
 
 
 class SearchDocument(Model):

@@ -7,6 +7,7 @@ from dataclasses import dataclass, replace
 from lowtag.catalog.codes import list_gtin_candidates
 from lowtag.catalog.models import Category
 from lowtag.search.terms import (
+    BRAND_PREFIX,
     CATEGORY_BY_NOUN,
     CATEGORY_PREFIX,
     CODE_PREFIX,
@@ -145,7 +146,10 @@ def match_type(query: ParsedQuery) -> str:
     has_any_type = match_any(match_term(TYPE_PREFIX + stem) for stem in query.stems)
     alternatives = [match_all([match_words(query, SUBJECT_PREFIX), has_any_type])]
     if query.noun is not None:
-        alternatives.append(match_all([match_words(query), match_term(TYPE_PREFIX + query.noun)]))
+        is_noun = match_any(
+            match_term(prefix + query.noun) for prefix in (TYPE_PREFIX, BRAND_PREFIX)
+        )
+        alternatives.append(match_all([match_words(query), is_noun]))
     return match_any(alternatives)
 
 

@@ -21,6 +21,7 @@ from lowtag.search.text import (
 # No word starts with an underscore, so a prefix search for a word never matches these terms.
 CODE_PREFIX = "_code."
 TYPE_PREFIX = "_type."
+BRAND_PREFIX = "_brand."
 SUBJECT_PREFIX = "_subject."
 CATEGORY_PREFIX = "_category."
 
@@ -44,6 +45,22 @@ CATEGORY_BY_NOUN: dict[str, Category] = {
     **dict.fromkeys(["smartphone", "phone", "cellphone", "iphone"], Category.SMARTPHONES),
     "tv": Category.TVS,
     "shoe": Category.SHOES,
+}
+# A title with the key is also found by the value, but not the reverse.
+BROADER_WORDS = {
+    **dict.fromkeys(["sdhc", "sdxc", "microsd", "microsdhc", "microsdxc"], "sd"),
+    **dict.fromkeys(["earbud", "earphone"], "headphone"),
+    "smartwatch": "watch",
+    "desktop": "computer",
+}
+ABBREVIATIONS = {
+    "playstation 3": "ps3",
+    "playstation 4": "ps4",
+    "playstation 5": "ps5",
+    "solid state": "ssd",
+    "solid-state": "ssd",
+    "hard drive": "hdd",
+    "gb memory": "ram",
 }
 COLORS = frozenset(
     {"black", "white", "gray", "silver", "gold", "red", "blue", "green", "pink", "purple"}
@@ -76,8 +93,10 @@ def extract_terms(product: ProductText) -> ProductTerms:
     title = normalize_text(product.title[:MAX_TITLE_LENGTH])
     brand = normalize_text(product.brand or "").strip()
     synonyms = CATEGORY_SYNONYMS.get(product.category, frozenset())
-    words = extract_words(f"{brand} {title}") | synonyms
     subject = extract_subject(title, brand)
+    brand_words = extract_words(brand)
+    words = extract_words(title) | brand_words | synonyms
+    subject_words = extract_words(subject) | brand_words | synonyms
 
     codes = {
         *extract_title_codes(product.title[:MAX_TITLE_LENGTH]),
@@ -86,14 +105,16 @@ def extract_terms(product: ProductText) -> ProductTerms:
         CATEGORY_PREFIX + product.category,
     }
     ranking_terms = {
-        *(SUBJECT_PREFIX + word for word in extract_words(f"{brand} {subject}") | synonyms),
+        *(SUBJECT_PREFIX + word for word in subject_words),
+        *(BRAND_PREFIX + word for word in brand_words),
         *(TYPE_PREFIX + word for word in extract_type_words(subject, product.category)),
     }
     return ProductTerms(words, codes - words, ranking_terms)
 
 
 def extract_words(normalized_text: str) -> set[str]:
-    return {word for chunk in normalized_text.split() for word in extract_chunk_words(chunk)}
+    words = {word for chunk in normalized_text.split() for word in extract_chunk_words(chunk)}
+    return words | {word for phrase, word in ABBREVIATIONS.items() if phrase in normalized_text}
 
 
 @lru_cache(maxsize=CACHED_CHUNK_COUNT)
@@ -101,6 +122,7 @@ def extract_chunk_words(chunk: str) -> tuple[str, ...]:
     """Return stems, the joined form (`wi-fi` is also `wifi`) and the numbers of measurements."""
     words = split_words(chunk)
     stems = set(map(stem_word, words))
+    stems.update([BROADER_WORDS[stem] for stem in stems if stem in BROADER_WORDS])
     if len(words) == 2 and "-" in chunk:
         stems.add(stem_word(compact_code(chunk)))
     for measurement in filter(None, map(MEASUREMENT_PATTERN.fullmatch, words)):
@@ -124,7 +146,9 @@ def extract_type_words(subject: str, category: Category) -> set[str]:
     if type_words:
         return type_words
     noun = find_last_noun(stems)
-    return set() if noun is None or noun in CATEGORY_BY_NOUN else {noun}
+    if noun is None or noun in CATEGORY_BY_NOUN:
+        return set()
+    return {noun, BROADER_WORDS.get(noun, noun)}
 
 
 def find_last_noun(stems: Sequence[str]) -> str | None:

@@ -4,6 +4,8 @@ import re
 import unicodedata
 from functools import lru_cache
 
+from lowtag.catalog.codes import DIGIT, NON_ALPHANUMERIC
+
 MAX_WORD_LENGTH = 40
 CACHED_WORD_COUNT = 20_000
 
@@ -38,7 +40,7 @@ def split_words(normalized_text: str) -> list[str]:
 def compact_code(text: str) -> str:
     """Return the letters and digits of a part number: `AB-12 34` is `ab1234`."""
     folded_text = unicodedata.normalize("NFKD", text).casefold()
-    return "".join(filter(str.isalnum, folded_text))[:MAX_WORD_LENGTH]
+    return NON_ALPHANUMERIC.sub("", folded_text)[:MAX_WORD_LENGTH]
 
 
 @lru_cache(maxsize=CACHED_WORD_COUNT)
@@ -55,4 +57,4 @@ def stem_word(word: str) -> str:
 
 
 def has_digit(word: str) -> bool:
-    return any(map(str.isdigit, word))
+    return DIGIT.search(word) is not None
