@@ -14,6 +14,7 @@ from lowtag.catalog.models import Offer, OfferOrigin, Product
 from lowtag.catalog.offers import OfferBatch
 from lowtag.catalog.queries import select_compared_offers
 from lowtag.catalog.records import Observation, OfferKey
+from lowtag.search.indexing import refresh_search_documents
 
 CATALOG_LOCK_ID = 0x4C6F77746167
 BATCH_SIZE = 5000
@@ -61,6 +62,7 @@ def write_offers(
 
     repriced_product_ids = {offer.product_id for offer in batch.changed_offers.values()}
     update_offer_summaries(session, repriced_product_ids, now)
+    refresh_search_documents(session, repriced_product_ids | matcher.changed_products.keys())
 
     if moved_skus := matcher.list_moved_skus():
         is_moved = tuple_(Offer.store_id, Offer.store_sku, Offer.product_id).in_(moved_skus)

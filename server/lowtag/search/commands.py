@@ -3,10 +3,9 @@ from rich.progress import track
 from sqlalchemy import select
 
 from lowtag.catalog.models import Product
+from lowtag.catalog.writing import BATCH_SIZE, lock_catalog
 from lowtag.core.database import open_command_session
-from lowtag.search.indexing import rebuild_search_documents
-
-BATCH_SIZE = 2000
+from lowtag.search.indexing import refresh_search_documents
 
 commands = typer.Typer()
 
@@ -17,5 +16,6 @@ def rebuild_search_index() -> None:
     with open_command_session() as session:
         product_ids = session.scalars(select(Product.id).order_by(Product.id)).all()
         for start in track(range(0, len(product_ids), BATCH_SIZE), description="Indexing"):
-            rebuild_search_documents(session, product_ids[start : start + BATCH_SIZE])
+            lock_catalog(session)
+            refresh_search_documents(session, product_ids[start : start + BATCH_SIZE], force=True)
             session.commit()

@@ -2,113 +2,92 @@
 
 from collections import Counter
 from collections.abc import Collection, Sequence
+from dataclasses import dataclass
 from hashlib import blake2b
-from typing import NamedTuple
+from typing import cast
 from uuid import UUID
 
-from sqlalchemy import delete, select, text, update
+import psycopg
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
+from lowtag.catalog.bulk import build_row_source, is_any_of
 from lowtag.catalog.models import Product
 from lowtag.search.buckets import NO_PRICE_CENTS, get_price_bucket, get_rank_bucket
-from lowtag.search.models import PRODUCT_IDS, SearchDocument
+from lowtag.search.models import SearchDocument
 from lowtag.search.terms import ProductText, extract_terms
 from lowtag.search.vocabulary import add_word_counts
 
-SELECT_PRODUCTS = (
-    select(
-        Product.id,
-        Product.title,
-        Product.category,
-        Product.brand,
-        Product.part_number,
-        Product.gtin,
-        Product.lowest_total_cents,
-        Product.offer_count,
-        SearchDocument.text_hash,
-        SearchDocument.rank_bucket,
-        SearchDocument.price_cents,
-    )
-    .outerjoin(SearchDocument)
-    .where(Product.id == PRODUCT_IDS)
-)
-LOCK_PRODUCTS = (
-    select(Product.id)
-    .where(Product.id == PRODUCT_IDS)
-    .order_by(Product.id)
-    .with_for_update(key_share=True)
-)
-INVALIDATE_DOCUMENTS = (
-    update(SearchDocument).where(SearchDocument.product_id == PRODUCT_IDS).values(text_hash=-1)
-)
-DELETE_DOCUMENTS = (
-    delete(SearchDocument)
-    .where(SearchDocument.product_id == PRODUCT_IDS)
-    .returning(SearchDocument.words)
-    .execution_options(synchronize_session=False)
-)
+SELECT_PRODUCTS = select(
+    Product.id,
+    Product.title,
+    Product.category,
+    Product.brand,
+    Product.part_number,
+    Product.gtin,
+    Product.lowest_total_cents,
+    Product.offer_count,
+    SearchDocument.text_hash,
+    SearchDocument.rank_bucket,
+    SearchDocument.price_cents,
+).outerjoin(SearchDocument)
+
+# COPY lets PostgreSQL index one row while Python derives the terms of the next.
 COPY_DOCUMENTS = """
     COPY search_documents (
         product_id, rank_bucket, price_cents, price_bucket,
         text_hash, title_length, words, codes, ranking_terms
     ) FROM STDIN
 """
-UPDATE_SORT_KEYS = text("""
-    UPDATE search_documents
-    SET (rank_bucket, price_cents, price_bucket) =
-        (new.rank_bucket, new.price_cents, new.price_bucket)
-    FROM unnest(
-        CAST(:product_id AS uuid[]), CAST(:rank_bucket AS smallint[]),
-        CAST(:price_cents AS bigint[]), CAST(:price_bucket AS smallint[])
-    ) AS new (product_id, rank_bucket, price_cents, price_bucket)
-    WHERE search_documents.product_id = new.product_id
-""")
 
 
-class SortKeys(NamedTuple):
+@dataclass(slots=True)
+class SortKeys:
     product_id: UUID
     rank_bucket: int
     price_cents: int
     price_bucket: int
 
 
-class NewDocument(NamedTuple):
-    sort_keys: SortKeys
-    text_hash: int
+@dataclass(slots=True)
+class NewDocument:
     product: ProductText
+    text_hash: int
+    sort_keys: SortKeys
 
 
-def refresh_search_documents(session: Session, product_ids: Collection[UUID]) -> None:
-    """Index the current text and price of `product_ids`, whose rows the caller has locked.
+def refresh_search_documents(
+    session: Session, product_ids: Collection[UUID], *, force: bool = False
+) -> None:
+    """Index the current text and price of `product_ids`. The caller holds the catalog's lock.
 
-    A product whose text is unchanged costs no tokenizing, and an unchanged one costs no write.
+    Terms are derived only for a product whose text changed, or for all of them with `force`.
     """
+    if not product_ids:
+        return
     new_documents: list[NewDocument] = []
+    outdated_product_ids: list[UUID] = []
     changed_sort_keys: list[SortKeys] = []
-    for row in session.execute(SELECT_PRODUCTS, {"product_ids": list(product_ids)}):
+    for row in session.execute(SELECT_PRODUCTS.where(is_any_of(Product.id, product_ids))):
         product = ProductText(row.title, row.category, row.brand, row.part_number, row.gtin)
         text_hash = hash_product_text(product)
         price_cents = row.lowest_total_cents or NO_PRICE_CENTS
         rank_bucket = get_rank_bucket(product, row.offer_count, text_hash)
         sort_keys = SortKeys(row.id, rank_bucket, price_cents, get_price_bucket(price_cents))
-        if text_hash != row.text_hash:
-            new_documents.append(NewDocument(sort_keys, text_hash, product))
+        if force or text_hash != row.text_hash:
+            new_documents.append(NewDocument(product, text_hash, sort_keys))
+            if row.text_hash is not None:
+                outdated_product_ids.append(row.id)
         elif (rank_bucket, price_cents) != (row.rank_bucket, row.price_cents):
             changed_sort_keys.append(sort_keys)
 
     if new_documents:
-        replace_documents(session, new_documents)
+        old_word_counts = delete_documents(session, outdated_product_ids)
+        word_count_changes = insert_documents(session, new_documents)
+        word_count_changes.subtract(old_word_counts)
+        add_word_counts(session, word_count_changes)
     if changed_sort_keys:
-        columns = map(list, zip(*changed_sort_keys, strict=True))
-        session.execute(UPDATE_SORT_KEYS, dict(zip(SortKeys._fields, columns, strict=True)))
-
-
-def rebuild_search_documents(session: Session, product_ids: Collection[UUID]) -> None:
-    """Lock `product_ids` and derive their terms again, even if their text is unchanged."""
-    parameters = {"product_ids": list(product_ids)}
-    session.execute(LOCK_PRODUCTS, parameters)
-    session.connection().execute(INVALIDATE_DOCUMENTS, parameters)
-    refresh_search_documents(session, product_ids)
+        update_sort_keys(session, changed_sort_keys)
 
 
 def hash_product_text(product: ProductText) -> int:
@@ -117,16 +96,43 @@ def hash_product_text(product: ProductText) -> int:
     return int.from_bytes(digest)
 
 
-def replace_documents(session: Session, documents: Sequence[NewDocument]) -> None:
-    word_count_changes: Counter[str] = Counter()
-    product_ids = [document.sort_keys.product_id for document in documents]
-    for old_words in session.scalars(DELETE_DOCUMENTS, {"product_ids": product_ids}):
-        word_count_changes.subtract(old_words.split())
+def delete_documents(session: Session, product_ids: Collection[UUID]) -> Counter[str]:
+    """Return how many of the deleted documents had each word."""
+    statement = (
+        delete(SearchDocument)
+        .where(is_any_of(SearchDocument.product_id, product_ids))
+        .returning(SearchDocument.words)
+    )
+    word_lists = session.connection().scalars(statement)
+    return Counter(word for words in word_lists for word in words.split())
 
-    with session.connection().connection.cursor() as cursor, cursor.copy(COPY_DOCUMENTS) as copy:
-        for sort_keys, text_hash, product in documents:
-            terms = extract_terms(product)
-            word_count_changes.update(terms.words)
-            term_lists = map(" ".join, (terms.words, terms.codes, terms.ranking_terms))
-            copy.write_row((*sort_keys, text_hash, len(product.title), *term_lists))
-    add_word_counts(session, word_count_changes)
+
+def insert_documents(session: Session, documents: Sequence[NewDocument]) -> Counter[str]:
+    """Return how many of `documents` have each word."""
+    word_counts: Counter[str] = Counter()
+    connection = cast(psycopg.Connection, session.connection().connection.driver_connection)
+    with connection.cursor() as cursor, cursor.copy(COPY_DOCUMENTS) as copy:
+        for document in documents:
+            keys, terms = document.sort_keys, extract_terms(document.product)
+            word_counts.update(terms.words)
+            copy.write_row(
+                (
+                    *(keys.product_id, keys.rank_bucket, keys.price_cents, keys.price_bucket),
+                    *(document.text_hash, len(document.product.title)),
+                    *map(" ".join, (terms.words, terms.codes, terms.ranking_terms)),
+                )
+            )
+    return word_counts
+
+
+def update_sort_keys(session: Session, sort_keys: Sequence[SortKeys]) -> None:
+    source = build_row_source(SearchDocument, sort_keys)
+    session.connection().execute(
+        update(SearchDocument)
+        .where(SearchDocument.product_id == source.c.product_id)
+        .values(
+            rank_bucket=source.c.rank_bucket,
+            price_cents=source.c.price_cents,
+            price_bucket=source.c.price_bucket,
+        )
+    )

@@ -3,24 +3,16 @@
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     BigInteger,
     ForeignKey,
-    Identity,
     Index,
     SmallInteger,
     Text,
-    Uuid,
-    any_,
-    bindparam,
     text,
 )
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lowtag.core.database import Model
-
-PRODUCT_IDS = any_(bindparam("product_ids", type_=ARRAY(Uuid)))
-"""`column == PRODUCT_IDS` sends any number of ids as one parameter."""
 
 
 class SearchDocument(Model):
@@ -58,15 +50,10 @@ class SearchDocument(Model):
     price_bucket: Mapped[int] = mapped_column(SmallInteger)
 
 
-class WordCount(Model):
-    """A share of the number of products that have a word. A word's rows are summed on read.
+class SearchWord(Model):
+    """A stem of the catalog's vocabulary."""
 
-    `word` is not unique, so concurrent imports never wait for each other's rows.
-    """
+    __tablename__ = "search_words"
 
-    __tablename__ = "search_word_counts"
-    __table_args__ = (Index(None, "word", postgresql_include=["product_count"]),)
-
-    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
-    word: Mapped[str] = mapped_column(Text(collation="C"))
+    word: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     product_count: Mapped[int]

@@ -7,8 +7,9 @@ from itertools import combinations, pairwise
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from lowtag.catalog.bulk import is_any_of
 from lowtag.search.buckets import NO_PRICE_CENTS
-from lowtag.search.models import PRODUCT_IDS, SearchDocument
+from lowtag.search.models import SearchDocument
 from lowtag.search.query import (
     ParsedQuery,
     exclude_earlier_passes,
@@ -34,9 +35,7 @@ MIN_RELATIVE_SCORE = 0.6
 EXTRA_WORD_PENALTY = 0.3
 SCORE_SCALE = 1_000_000
 
-SELECT_TERMS = select(SearchDocument.product_id, SearchDocument.words, SearchDocument.codes).where(
-    SearchDocument.product_id == PRODUCT_IDS
-)
+SELECT_TERMS = select(SearchDocument.product_id, SearchDocument.words, SearchDocument.codes)
 
 
 def find_partial_matches(
@@ -60,11 +59,10 @@ def find_partial_matches(
         match.result.id: match.result
         for match in scan_by_rank(session, passes, filters, CANDIDATE_COUNT)
     }
+    statement = SELECT_TERMS.where(is_any_of(SearchDocument.product_id, results))
     scores = {
         product_id: score_terms(query, weights, set(title_words.split()), set(codes.split()))
-        for product_id, title_words, codes in session.execute(
-            SELECT_TERMS, {"product_ids": list(results)}
-        )
+        for product_id, title_words, codes in session.execute(statement)
     }
 
     min_score = max(MIN_SCORE, MIN_RELATIVE_SCORE * max(scores.values(), default=0))

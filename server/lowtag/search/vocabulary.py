@@ -6,49 +6,34 @@ from collections.abc import Iterable
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-# Merges each word's rows into one. SKIP LOCKED leaves alone the rows that another transaction
-# is merging, and a later batch picks them up.
+# Words hold no spaces, and the driver sends one joined string much faster than an array.
 ADD_WORD_COUNTS = text("""
-    WITH merged AS (
-        DELETE FROM search_word_counts
-        WHERE id = ANY(ARRAY(
-            SELECT id FROM search_word_counts WHERE word = ANY(string_to_array(:words, ' '))
-            FOR UPDATE SKIP LOCKED
-        ))
-        RETURNING word, product_count
-    )
-    INSERT INTO search_word_counts (word, product_count)
-    SELECT word, sum(product_count)
-    FROM (
-        SELECT * FROM merged
-        UNION ALL
-        SELECT * FROM unnest(string_to_array(:words, ' '), CAST(:changes AS integer[]))
-    ) AS shares
-    GROUP BY word
-    HAVING sum(product_count) <> 0
+    INSERT INTO search_words AS existing (word, product_count)
+    SELECT * FROM unnest(string_to_array(:words, ' '), string_to_array(:changes, ' ')::integer[])
+    ON CONFLICT (word) DO UPDATE SET product_count = existing.product_count + excluded.product_count
 """)
 
+# The range holds the words that extend `prefix`: chr(1114111) is the last Unicode character.
 SELECT_WORD_COUNTS = text("""
     (
-        SELECT word, sum(product_count) FROM search_word_counts
-        WHERE word = ANY(string_to_array(:words, ' '))
-        GROUP BY word HAVING sum(product_count) > 0
+        SELECT word, product_count FROM search_words
+        WHERE word = ANY(string_to_array(:words, ' ')) AND product_count > 0
     ) UNION ALL (
-        SELECT word, sum(product_count) FROM search_word_counts
-        WHERE word > :prefix AND word < :prefix || chr(1114111)
-        GROUP BY word HAVING sum(product_count) > 0
-        ORDER BY sum(product_count) DESC, word LIMIT :completion_count
+        SELECT word, product_count FROM search_words
+        WHERE word > :prefix AND word < :prefix || chr(1114111) AND product_count > 0
+        ORDER BY product_count DESC, word
+        LIMIT :completion_count
     )
 """)
 
 
 def add_word_counts(session: Session, changes: Counter[str]) -> None:
     words = [word for word, change in changes.items() if change]
-    if words:
-        session.execute(
-            ADD_WORD_COUNTS,
-            {"words": " ".join(words), "changes": [changes[word] for word in words]},
-        )
+    parameters = {
+        "words": " ".join(words),
+        "changes": " ".join(str(changes[word]) for word in words),
+    }
+    session.execute(ADD_WORD_COUNTS, parameters)
 
 
 def get_word_counts(
@@ -56,4 +41,4 @@ def get_word_counts(
 ) -> Counter[str]:
     """Count `words`, and the `completion_count` most common words that extend `prefix`."""
     parameters = {"words": " ".join(words), "prefix": prefix, "completion_count": completion_count}
-    return Counter(dict(session.execute(SELECT_WORD_COUNTS, parameters).tuples().all()))
+    return Counter(dict(session.execute(SELECT_WORD_COUNTS, parameters).all()))

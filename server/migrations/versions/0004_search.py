@@ -55,14 +55,7 @@ def upgrade() -> None:
         )
 
     op.create_table(
-        "search_word_counts",
-        sa.Column("id", sa.BigInteger, sa.Identity(), primary_key=True),
-        sa.Column("word", sa.Text(collation="C"), nullable=False),
+        "search_words",
+        sa.Column("word", sa.Text(collation="C"), primary_key=True),
         sa.Column("product_count", sa.Integer, nullable=False),
-    )
-    op.create_index(
-        "search_word_counts_word_idx",
-        "search_word_counts",
-        ["word"],
-        postgresql_include=["product_count"],
     )
