@@ -10,6 +10,7 @@ from lowtag.accounts.commands import commands as account_commands
 from lowtag.catalog.commands import commands as catalog_commands
 from lowtag.core.errors import LowtagError
 from lowtag.imports.commands import commands as import_commands
+from lowtag.search.commands import commands as search_commands
 from lowtag.sources.commands import commands as source_commands
 
 app = typer.Typer(
@@ -21,6 +22,7 @@ app = typer.Typer(
 app.add_typer(catalog_commands)
 app.add_typer(import_commands)
 app.add_typer(source_commands)
+app.add_typer(search_commands)
 app.add_typer(account_commands)
 
 
