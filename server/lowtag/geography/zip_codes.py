@@ -25,7 +25,7 @@ def locate_zip(text: str, *, field: str = "zip") -> ZipLocation:
     if match is None:
         raise InvalidInputError("invalid_zip", f"{field} must have 5 digits", field=field)
     zip_code = match[1]
-    entries = zipcodes.matching(zip_code)
+    entries = zipcodes.matching(zip_code)  # type: ignore[no-untyped-call]
     if not entries:
         raise InvalidInputError("unknown_zip", f"ZIP code {zip_code} does not exist", field=field)
     entry = entries[0]

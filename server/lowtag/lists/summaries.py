@@ -1,0 +1,42 @@
+"""What a list row shows of its product."""
+
+import uuid
+from collections.abc import Sequence
+from datetime import datetime
+
+from sqlalchemy import and_, select
+from sqlalchemy.orm import Session
+
+from lowtag.catalog.models import Offer, Product, Store
+from lowtag.catalog.queries import STORE_BUNDLE, select_compared_offers
+from lowtag.lists.schemas import ProductSummary
+
+
+def list_product_summaries(
+    session: Session, product_ids: Sequence[uuid.UUID], now: datetime
+) -> list[ProductSummary]:
+    offers = select_compared_offers(Offer.product_id.in_(product_ids), now).subquery()
+    is_lowest = and_(offers.c.product_id == Product.id, offers.c.position == 1, offers.c.in_stock)
+    rows = session.execute(
+        select(
+            Product.id,
+            Product.title,
+            Product.brand,
+            Product.category,
+            Product.image_url,
+            offers.c.total_cents.label("lowest_price_cents"),
+            offers.c.condition.label("lowest_condition"),
+            offers.c.local.label("lowest_local"),
+            STORE_BUNDLE,
+        )
+        .select_from(Product)
+        .outerjoin(offers, is_lowest)
+        .outerjoin(Store, Store.id == offers.c.store_id)
+        .where(Product.id.in_(product_ids))
+    )
+    return [
+        ProductSummary.model_validate(
+            {**row._mapping, "lowest_store": row.store if row.store.id else None}
+        )
+        for row in rows
+    ]

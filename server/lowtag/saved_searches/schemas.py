@@ -1,0 +1,30 @@
+import uuid
+from datetime import datetime
+from typing import Annotated
+
+from pydantic import Field, FiniteFloat, StringConstraints
+
+from lowtag.core.schemas import RequestSchema, SafeText
+from lowtag.sync.schemas import MAX_RECORDS_PER_REQUEST, DeviceTime, RecordInput, RecordResponse
+
+SearchText = Annotated[SafeText, StringConstraints(strip_whitespace=True, max_length=200)]
+
+
+class SavedSearchInput(RecordInput):
+    id: uuid.UUID
+    query: SearchText
+    filters: dict[SearchText, SearchText | bool | int | FiniteFloat | None] = Field(
+        {}, max_length=20, description="Query parameters of `/products/search`, other than `q`."
+    )
+    created_at: DeviceTime | None = Field(None, description="Defaults to `updated_at`.")
+
+
+class SavedSearchesRequest(RequestSchema):
+    items: list[SavedSearchInput] = Field(max_length=MAX_RECORDS_PER_REQUEST)
+
+
+class SavedSearchRecord(RecordResponse):
+    id: uuid.UUID
+    query: str
+    filters: dict[str, str | bool | int | float | None]
+    created_at: datetime
