@@ -9,14 +9,20 @@ import type { Adapters, Unsubscribe } from '../types/adapters';
 import { createAppearanceStore } from './appearance.store';
 import { createDeviceStore, watchDevice } from './device.store';
 import { createRecentSearchesStore } from './recentSearches.store';
+import {
+  createSyncedStores,
+  hydrateSyncedStores,
+  startSync,
+} from './sync.stores';
 import { createToastStore } from './toast.store';
 
-function createStores(adapters: Adapters) {
+function createStores(adapters: Adapters, apiClient: Client) {
   return {
     appearance: createAppearanceStore(adapters.storage),
     device: createDeviceStore(adapters),
     recentSearches: createRecentSearchesStore(adapters.storage),
     toast: createToastStore(),
+    ...createSyncedStores(adapters, apiClient),
   };
 }
 
@@ -34,14 +40,15 @@ export interface Dependencies {
 
 export function createDependencies(adapters: Adapters): Dependencies {
   const { apiUrl } = adapters.configuration;
-  const stores = createStores(adapters);
   const httpClient = createHttpClient(
     apiUrl,
-    () => stores.device.getState().isOnline,
+    (): boolean => stores.device.getState().isOnline,
   );
+  const apiClient = createClient({ axios: httpClient, throwOnError: true });
+  const stores = createStores(adapters, apiClient);
   return {
     adapters,
-    apiClient: createClient({ axios: httpClient, throwOnError: true }),
+    apiClient,
     i18n: createI18n(),
     queryClient: createQueryClient(),
     stores,
@@ -53,6 +60,7 @@ export async function hydrateStores(stores: Stores): Promise<void> {
   await Promise.all([
     stores.appearance.persist.rehydrate(),
     stores.recentSearches.persist.rehydrate(),
+    hydrateSyncedStores(stores),
   ]);
 }
 
@@ -63,6 +71,7 @@ export function startDependencies({
   stores,
 }: Dependencies): Unsubscribe {
   const stopWatchingDevice = watchDevice(stores.device, adapters);
+  const stopSync = startSync(stores, stores.device);
   const stopRefetching = stores.device.subscribe((device, previous) => {
     const canRefetch = device.isOnline && device.isActive;
     if (canRefetch && !(previous.isOnline && previous.isActive)) {
@@ -71,6 +80,7 @@ export function startDependencies({
   });
   return () => {
     stopRefetching();
+    stopSync();
     stopWatchingDevice();
     queryClient.clear();
   };

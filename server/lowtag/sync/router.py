@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter, FastAPI, Query, Request
+from fastapi import APIRouter, FastAPI, Query, Request, Response
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
 from lowtag.accounts.dependencies import CurrentUser
@@ -35,11 +35,14 @@ router.include_router(preferences_router)
 
 @router.get("/sync")
 def get_changes(
+    response: Response,
     user: CurrentUser,
     session: DatabaseSession,
     now: RequestTime,
     since: Annotated[int, Query(ge=0)] = 0,
 ) -> changes.SyncResponse:
+    # Polls repeat one URL, which the platform's HTTP cache must never answer.
+    response.headers["Cache-Control"] = "no-store"
     return changes.get_changes(session, user, since, now)
 
 

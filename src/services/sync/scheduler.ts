@@ -1,0 +1,96 @@
+import type { Adapters, Unsubscribe } from '../../types/adapters';
+
+const POLL_INTERVAL_MS = 5000;
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+export type SchedulerAdapters = Pick<Adapters, 'configuration' | 'eventStream'>;
+
+interface SchedulerOptions {
+  token: string;
+  /** Resolves to whether the cycle succeeded; never rejects. */
+  runCycle(): Promise<boolean>;
+  getRevision(): number | null;
+}
+
+export interface Scheduler {
+  /** Resolves after a cycle that started after this call, or after a failed one. */
+  requestCycle(): Promise<void>;
+  /** Polls and listens for events while enabled. Requested cycles run in either state. */
+  setEnabled(isEnabled: boolean): void;
+}
+
+function getDelayMs(failureCount: number): number {
+  if (failureCount === 0) {
+    return POLL_INTERVAL_MS;
+  }
+  const delayMs = FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1);
+  // Jitter keeps devices from retrying in step after an outage.
+  return Math.min(delayMs, MAX_RETRY_DELAY_MS) * (0.75 + Math.random() / 4);
+}
+
+/** Runs one cycle at a time, so responses are applied in the order of their requests. */
+export function createScheduler(
+  { configuration, eventStream }: SchedulerAdapters,
+  { token, runCycle, getRevision }: SchedulerOptions,
+): Scheduler {
+  let isEnabled = false;
+  let isCycleRequested = false;
+  let failureCount = 0;
+  let runningCycles: Promise<void> | null = null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let closeStream: Unsubscribe | null = null;
+
+  async function runCycles() {
+    clearTimeout(timer);
+    do {
+      isCycleRequested = false;
+      failureCount = (await runCycle()) ? 0 : failureCount + 1;
+    } while (isCycleRequested && failureCount === 0);
+    runningCycles = null;
+    if (isEnabled) {
+      timer = setTimeout(poll, getDelayMs(failureCount));
+    }
+  }
+
+  function requestCycle(): Promise<void> {
+    isCycleRequested = true;
+    runningCycles ??= runCycles();
+    return runningCycles;
+  }
+
+  function poll() {
+    // Reopening only here limits reconnection attempts to the rate of polls.
+    closeStream ??= eventStream.openStream({
+      url: `${configuration.apiUrl}/events`,
+      token,
+      onOpen: () => void requestCycle(),
+      onEvent({ type, data }) {
+        if (type === 'sync' && Number(data) !== getRevision()) {
+          void requestCycle();
+        }
+      },
+      onClose() {
+        closeStream = null;
+      },
+    });
+    void requestCycle();
+  }
+
+  return {
+    requestCycle,
+    setEnabled(value) {
+      if (value === isEnabled) {
+        return;
+      }
+      isEnabled = value;
+      if (isEnabled) {
+        poll();
+      } else {
+        clearTimeout(timer);
+        closeStream?.();
+        closeStream = null;
+      }
+    },
+  };
+}

@@ -1,0 +1,187 @@
+import type { UserResponse } from '../../api';
+import type { Client } from '../../api/client';
+import { createCycle } from './cycle';
+import type { KindName } from './kinds';
+import { createMutex, type RunExclusive } from './mutex';
+import { NO_PARTITIONS, type Partitions } from './partitions';
+import {
+  openReplica,
+  type BuildChange,
+  type Replica,
+  type ReplicaAdapters,
+} from './replica';
+import {
+  createScheduler,
+  type Scheduler,
+  type SchedulerAdapters,
+} from './scheduler';
+
+const GUEST_ID = 'guest';
+
+export interface SyncStatus {
+  /** The current owner's records, with pending edits on top. */
+  partitions: Partitions;
+  /** Edits that the server has not confirmed. Always 0 for a guest. */
+  pendingEditCount: number;
+  /** False until an account's records have reached this device once. */
+  hasLoaded: boolean;
+  /** Whether the last cycle failed. */
+  hasFailed: boolean;
+  /** Guest lists that the account could not take. They stay on the device. */
+  unmergedListCount: number;
+}
+
+export const INITIAL_SYNC_STATUS: SyncStatus = {
+  partitions: NO_PARTITIONS,
+  pendingEditCount: 0,
+  hasLoaded: false,
+  hasFailed: false,
+  unmergedListCount: 0,
+};
+
+/** Reports an edit that was dropped. */
+export interface SyncNotice {
+  id: string;
+  kind: KindName;
+  label: string;
+  /** The problem document's code, or `record_deleted`. */
+  code: string;
+}
+
+interface SyncListener {
+  onStatusChange(status: Partial<SyncStatus>): void;
+  onNotice(notice: SyncNotice): void;
+  onUserReceived(user: UserResponse): Promise<void>;
+}
+
+export interface Credentials {
+  token: string;
+  userId: string;
+}
+
+export interface SyncService {
+  /** Switches to an account's records, or to the guest's for null. Call it before any edit. */
+  setAccount(credentials: Credentials | null): Promise<void>;
+  /** Removes a former account's cached records, and its queue if `shouldDropEdits` is set. */
+  forgetAccount(userId: string, shouldDropEdits: boolean): Promise<void>;
+  /** Resolves once the edit is on disk and visible. */
+  addEdit(buildChange: BuildChange): Promise<void>;
+  /** Runs a cycle now. Never rejects; a failure sets `hasFailed`. */
+  synchronize(): Promise<void>;
+  /** Enables the poll and the event stream. */
+  setEnabled(isEnabled: boolean): void;
+}
+
+interface Connection {
+  account: Replica;
+  scheduler: Scheduler;
+  abortController: AbortController;
+}
+
+export function createSyncService(
+  adapters: ReplicaAdapters & SchedulerAdapters,
+  client: Client,
+  { onStatusChange, onNotice, onUserReceived }: SyncListener,
+): SyncService {
+  const runExclusive = createMutex();
+  let guest: Replica;
+  let connection: Connection | null = null;
+  let isEnabled = false;
+
+  function publishRecords() {
+    const account = connection?.account;
+    onStatusChange({
+      partitions: (account ?? guest).getView(),
+      pendingEditCount: account?.getEdits().length ?? 0,
+      hasLoaded: !account || account.getRevision() !== null,
+    });
+  }
+
+  function createConnection(account: Replica, token: string): Connection {
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    // The explicit header keeps a late request from using the next account's token.
+    const headers = { Authorization: `Bearer ${token}` };
+    const runUpdate: RunExclusive = task =>
+      runExclusive(async () => {
+        if (signal.aborted) {
+          throw new Error('The account changed during the sync cycle.');
+        }
+        return task().finally(publishRecords);
+      });
+    const runCycle = createCycle({
+      account,
+      guest,
+      clock: adapters.clock,
+      requestOptions: { client, headers, signal },
+      runUpdate,
+      onUserReceived,
+      onEditDropped: ({ id, kind, label }, code) =>
+        onNotice({ id, kind, label, code }),
+      onListsUnmerged: unmergedListCount =>
+        onStatusChange({ unmergedListCount }),
+    });
+    const scheduler = createScheduler(adapters, {
+      token,
+      getRevision: account.getRevision,
+      async runCycle() {
+        const hasFailed = await runCycle().then(
+          () => false,
+          () => true,
+        );
+        if (!signal.aborted) {
+          onStatusChange({ hasFailed });
+        }
+        return !hasFailed;
+      },
+    });
+    return { account, scheduler, abortController };
+  }
+
+  return {
+    setAccount: credentials =>
+      runExclusive(async () => {
+        connection?.abortController.abort();
+        connection?.scheduler.setEnabled(false);
+        connection = null;
+        guest = await openReplica(adapters, GUEST_ID);
+        if (credentials) {
+          const account = await openReplica(adapters, credentials.userId);
+          connection = createConnection(account, credentials.token);
+          connection.scheduler.setEnabled(isEnabled);
+        }
+        onStatusChange({ hasFailed: false, unmergedListCount: 0 });
+        publishRecords();
+      }),
+
+    forgetAccount: (userId, shouldDropEdits) =>
+      runExclusive(async () => {
+        const account = await openReplica(adapters, userId);
+        if (shouldDropEdits) {
+          await account.removeEdits(account.getEdits());
+        }
+        // A waiting queue needs the cache to recognize records that are deleted meanwhile.
+        if (account.getEdits().length === 0) {
+          await account.clearCache();
+        }
+      }),
+
+    addEdit: buildChange =>
+      runExclusive(async () => {
+        await (connection?.account ?? guest).addEdit(buildChange);
+        publishRecords();
+        if (connection) {
+          void connection.scheduler.requestCycle();
+        } else {
+          await guest.compactEdits();
+        }
+      }),
+
+    synchronize: async () => connection?.scheduler.requestCycle(),
+
+    setEnabled(value) {
+      isEnabled = value;
+      connection?.scheduler.setEnabled(isEnabled);
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import type { SavedSearchRecord } from '../api';
+import { ValidationError } from '../services/http.service';
+import { selectRecords, type Partitions } from '../services/sync/partitions';
+import type { SyncService } from '../services/sync/sync.service';
+import type { IdGenerator } from '../types/adapters';
+
+export const MAX_SAVED_SEARCH_COUNT = 50;
+
+/** `filters` holds the query parameters of `/products/search`, other than `q`. */
+export interface Search {
+  query: string;
+  filters: Record<string, SavedSearchRecord['filters'][string] | undefined>;
+}
+
+/** For a signed-in user. */
+export interface SavedSearchActions {
+  /** Does nothing if an equal search is saved. */
+  saveSearch(search: Search): Promise<void>;
+  deleteSavedSearch(searchId: string): Promise<void>;
+}
+
+function listSetFilters({ filters }: Search) {
+  return Object.entries(filters).flatMap(([name, value]) =>
+    value === undefined || value === null ? [] : [[name, value] as const],
+  );
+}
+
+function serializeSearch(search: Search): string {
+  const query = search.query.trim().toLowerCase();
+  return JSON.stringify([query, listSetFilters(search).sort()]);
+}
+
+export function selectSavedSearch(
+  partitions: Partitions,
+  search: Search,
+): SavedSearchRecord | undefined {
+  return selectRecords(partitions, 'saved_searches').find(
+    saved => serializeSearch(saved) === serializeSearch(search),
+  );
+}
+
+export function createSavedSearchActions(
+  sync: SyncService,
+  idGenerator: IdGenerator,
+): SavedSearchActions {
+  const kind = 'saved_searches';
+  return {
+    saveSearch: search =>
+      sync.addEdit((partitions, time) => {
+        if (selectSavedSearch(partitions, search)) {
+          return null;
+        }
+        if (selectRecords(partitions, kind).length >= MAX_SAVED_SEARCH_COUNT) {
+          throw new ValidationError(
+            'saved_search_limit_reached',
+            `A user has at most ${MAX_SAVED_SEARCH_COUNT} saved searches`,
+          );
+        }
+        const record = {
+          id: idGenerator.generateId(),
+          query: search.query.trim(),
+          filters: Object.fromEntries(listSetFilters(search)),
+          created_at: time,
+          updated_at: time,
+          deleted_at: null,
+        };
+        return { kind, record, label: record.query };
+      }),
+    deleteSavedSearch: searchId =>
+      sync.addEdit((partitions, time) => {
+        const search = selectRecords(partitions, kind).find(
+          saved => saved.id === searchId,
+        );
+        if (!search) {
+          return null;
+        }
+        const record = { ...search, updated_at: time, deleted_at: time };
+        return { kind, record, label: record.query };
+      }),
+  };
+}

@@ -1,0 +1,96 @@
+import type { StoreApi } from 'zustand';
+
+import type { Client } from '../api/client';
+import { createSessionStorage } from '../services/session.service';
+import {
+  createSyncService,
+  type SyncService,
+} from '../services/sync/sync.service';
+import type { Adapters, Unsubscribe } from '../types/adapters';
+import type { DeviceState } from './device.store';
+import { createListActions, selectListedProductIds } from './lists.actions';
+import { createListProductsStore } from './lists.products.store';
+import { createPreferenceActions } from './preferences.actions';
+import { createSavedSearchActions } from './savedSearches.actions';
+import { createSessionStore } from './session.store';
+import { createSyncStore } from './sync.store';
+
+/** Creates the stores and actions of everything that the shopper owns. */
+export function createSyncedStores(adapters: Adapters, client: Client) {
+  const { idGenerator, storage } = adapters;
+  const sync = createSyncStore();
+  const syncService: SyncService = createSyncService(adapters, client, {
+    onStatusChange: status => sync.setState(status),
+    onNotice: notice =>
+      sync.setState(({ notices }) => ({ notices: [...notices, notice] })),
+    onUserReceived: user => session.getState().updateUser(user),
+  });
+  const session = createSessionStore(
+    client,
+    createSessionStorage(adapters),
+    syncService,
+  );
+  session.subscribe(({ user }, previous) => {
+    if (user?.id !== previous.user?.id) {
+      sync.setState({ notices: [] });
+    }
+  });
+  const listProducts = createListProductsStore(client, storage);
+  return {
+    session,
+    sync,
+    syncService,
+    listProducts,
+    listActions: createListActions(syncService, listProducts, idGenerator),
+    savedSearchActions: createSavedSearchActions(syncService, idGenerator),
+    preferenceActions: createPreferenceActions(syncService),
+  };
+}
+
+export type SyncedStores = ReturnType<typeof createSyncedStores>;
+
+export async function hydrateSyncedStores({
+  session,
+  sync,
+  listProducts,
+}: SyncedStores): Promise<void> {
+  await session.getState().restoreSession();
+  const productIds = selectListedProductIds(sync.getState().partitions);
+  await listProducts.getState().loadProducts(productIds);
+}
+
+/** Fetches the products of items from other devices, so that their lists work offline too. */
+function prefetchListProducts({ sync, listProducts }: SyncedStores) {
+  const requestedIds = new Set<string>();
+  return sync.subscribe((status, previous) => {
+    const hasRecovered = previous.hasFailed && !status.hasFailed;
+    if (status.partitions === previous.partitions && !hasRecovered) {
+      return;
+    }
+    const { products, fetchProducts } = listProducts.getState();
+    const missingIds = [...selectListedProductIds(status.partitions)].filter(
+      id => !products.has(id) && !requestedIds.has(id),
+    );
+    missingIds.forEach(id => requestedIds.add(id));
+    fetchProducts(missingIds).catch(() =>
+      missingIds.forEach(id => requestedIds.delete(id)),
+    );
+  });
+}
+
+/** Syncs while the app is in the foreground and online, until the returned function is called. */
+export function startSync(
+  stores: SyncedStores,
+  device: StoreApi<DeviceState>,
+): Unsubscribe {
+  const followDevice = ({ isActive, isOnline }: DeviceState) =>
+    stores.syncService.setEnabled(isActive && isOnline);
+  const stopPrefetching = prefetchListProducts(stores);
+  const stopFollowingDevice = device.subscribe(followDevice);
+  followDevice(device.getState());
+  return () => {
+    stopPrefetching();
+    stopFollowingDevice();
+    stores.syncService.setEnabled(false);
+  };
+}
