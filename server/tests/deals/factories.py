@@ -14,3 +14,7 @@ def create_draft(session, now=NOW, curator_id=None, **fields):
 
 def create_live_deal(session, now=NOW, **fields):
     return service.publish_deal(session, create_draft(session, now, **fields).id, now)
+
+
+def edit_deal(session, deal, now=NOW, **fields):
+    return service.update_deal(session, deal.id, DealFields(**fields), deal.version, now)
