@@ -9,7 +9,8 @@ from sqlalchemy import func, select, union, update
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.bulk import is_any_of
-from lowtag.catalog.matching import SKU_KEY_PREFIX
+from lowtag.catalog.inputs import OfferInput
+from lowtag.catalog.matching import build_listing_key
 from lowtag.catalog.models import Listing, Offer, OfferOrigin, Product
 from lowtag.catalog.writing import BATCH_SIZE, lock_catalog, withdraw_offers
 
@@ -27,16 +28,12 @@ class SnapshotResult:
 
 
 def mark_offers_listed(
-    session: Session,
-    store_id: UUID,
-    now: datetime,
-    *,
-    store_skus: Collection[str] = (),
-    gtins: Collection[str] = (),
+    session: Session, store_id: UUID, rows: Collection[OfferInput], now: datetime
 ) -> None:
-    """Count the offers of rejected rows as present in a snapshot, without changing them."""
+    """Count the offers of rejected `rows` as present in a snapshot, without changing them."""
     lock_catalog(session)
-    listing_keys = [SKU_KEY_PREFIX + sku for sku in store_skus if "\x00" not in sku]
+    listing_keys = [key for key in map(build_listing_key, rows) if "\x00" not in key]
+    gtins = [row.gtin for row in rows if row.gtin]
     product_ids = union(
         select(Listing.product_id).where(
             Listing.store_id == store_id, is_any_of(Listing.key, listing_keys)

@@ -7,10 +7,8 @@ from typing import TYPE_CHECKING, Any, TypeVar
 
 from pydantic_core import to_json
 from sqlalchemy import (
-    ARRAY,
     JSON,
     ColumnElement,
-    SQLColumnExpression,
     TableValuedAlias,
     Text,
     any_,
@@ -23,7 +21,7 @@ from sqlalchemy import (
     update,
 )
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import QueryableAttribute, Session
 
 from lowtag.core.database import Model
 
@@ -33,9 +31,15 @@ if TYPE_CHECKING:
 RecordT = TypeVar("RecordT", bound="DataclassInstance")
 
 
-def is_any_of(column: SQLColumnExpression[Any], values: Iterable[object]) -> ColumnElement[bool]:
+def bind_json(values: Iterable[object]) -> ColumnElement[Any]:
+    return cast(literal(to_json(list(values)).decode(), Text), JSON)
+
+
+def is_any_of(column: QueryableAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
     """`column IN values` with a single array parameter, however many values there are."""
-    return column == any_(literal(list(values), ARRAY(column.expression.type)))
+    # psycopg serializes a list element by element in Python, which is several times slower.
+    elements = select(cast(func.json_array_elements_text(bind_json(values)), column.type))
+    return column == any_(func.array(elements.scalar_subquery()))
 
 
 def load_records(
@@ -50,7 +54,7 @@ def build_row_source(model: type[Model], rows: Iterable[object]) -> TableValuedA
     """Send `rows` as one JSON parameter, which PostgreSQL reads as rows of `model`."""
     return func.json_populate_recordset(
         literal_column(f"NULL::{model.__tablename__}"),
-        cast(literal(to_json(list(rows)).decode(), Text), JSON),
+        bind_json(rows),
     ).table_valued(*model.__table__.c.keys())
 
 

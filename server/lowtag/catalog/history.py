@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 from datetime import datetime, timedelta
-from itertools import groupby
+from itertools import groupby, starmap
 from operator import attrgetter
 from typing import NamedTuple
 from uuid import UUID
@@ -50,7 +50,7 @@ def load_offer_steps(session: Session, product_id: UUID, now: datetime) -> list[
     deal_ends = select(Offer.ends_at, Offer.id, null()).where(
         Offer.product_id == product_id, Offer.ends_at <= now
     )
-    return [OfferStep(*row) for row in session.execute(union_all(points, deal_ends).order_by("at"))]
+    return list(starmap(OfferStep, session.execute(union_all(points, deal_ends).order_by("at"))))
 
 
 def build_lowest_steps(offer_steps: Iterable[OfferStep]) -> list[Step]:

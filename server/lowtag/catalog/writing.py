@@ -18,6 +18,10 @@ from lowtag.search.indexing import refresh_search_documents
 
 CATALOG_LOCK_ID = 0x4C6F77746167
 BATCH_SIZE = 5000
+RETAINED_COLUMNS = Offer.__table__.c[
+    "product_id", "store_id", "store_sku", "location_id", "condition", "local", "deal_id", "ends_at"
+]
+"""What a row repeats to address an existing offer and change nothing else about it."""
 
 
 def lock_catalog(session: Session) -> None:
@@ -118,17 +122,7 @@ def withdraw_offers(
     lock_catalog(session)
     seen_at = literal(now) if withdrawn_at is None else withdrawn_at
     statement = (
-        select(
-            Offer.product_id,
-            Offer.store_id,
-            Offer.store_sku,
-            Offer.location_id,
-            Offer.condition,
-            Offer.local,
-            Offer.deal_id,
-            Offer.ends_at,
-            seen_at.label("seen_at"),
-        )
+        select(*RETAINED_COLUMNS, seen_at.label("seen_at"))
         .where(offer_filter, Offer.in_stock, Offer.seen_at <= now)
         .limit(limit)
     )

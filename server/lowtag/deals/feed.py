@@ -1,6 +1,7 @@
 """What shoppers read: the feed and single deals. Start and expiry are evaluated here."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel
@@ -27,7 +28,7 @@ STORE_OFFER_URL = (
     .limit(1)
     .scalar_subquery()
 )
-FALLBACK_COLUMNS = {
+FALLBACK_COLUMNS: dict[str, ColumnElement[Any]] = {
     "url": func.coalesce(Deal.url, STORE_OFFER_URL, Store.website_url),
     "image_url": func.coalesce(Deal.image_url, Product.image_url),
     "category": DEAL_CATEGORY,

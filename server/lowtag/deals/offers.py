@@ -72,4 +72,6 @@ def sweep_deals(session: Session, now: datetime) -> int:
     deal_ids = [*ended_ids, *started_ids]
     if deal_ids:
         synchronize_offers(session, deal_ids, now)
+    # An expiry that raced with an edit can have left its offer in stock.
+    withdraw_offers(session, Offer.deal_id.is_not(None) & (Offer.ends_at <= now), now)
     return len(deal_ids)

@@ -115,13 +115,7 @@ def _import_batch(
         if result.status is WriteStatus.REJECTED:
             rejected_rows.append(row)
     if options.full_snapshot and rejected_rows:
-        mark_offers_listed(
-            session,
-            parser.store_id,
-            parser.now,
-            store_skus=[row.store_sku for row in rejected_rows if row.store_sku],
-            gtins=[row.gtin for row in rejected_rows if row.gtin],
-        )
+        mark_offers_listed(session, parser.store_id, rejected_rows, parser.now)
 
 
 def _apply_snapshot(session: Session, parser: OfferRowParser, options: ImportOptions) -> None:

@@ -65,7 +65,7 @@ def test_forced_snapshot_ignores_the_guard(session, store, import_skus):
 
 
 def test_rejected_row_counts_as_present(session, store, import_skus):
-    mark_offers_listed(session, store.id, NOW, store_skus=["e"])
+    mark_offers_listed(session, store.id, [OfferInput(store_id=store.id, store_sku="e")], NOW)
 
     finish_snapshot(session, store.id, NOW, NOW, force=True)
 
