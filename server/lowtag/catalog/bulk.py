@@ -1,12 +1,13 @@
 """Reads and writes many rows in one statement, as plain dataclasses instead of ORM objects."""
 
-from collections.abc import Collection, Iterable, Mapping
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import fields
 from itertools import starmap
 from typing import TYPE_CHECKING, Any, TypeVar
 
 from pydantic_core import to_json
 from sqlalchemy import (
+    ARRAY,
     JSON,
     ColumnElement,
     TableValuedAlias,
@@ -31,15 +32,9 @@ if TYPE_CHECKING:
 RecordT = TypeVar("RecordT", bound="DataclassInstance")
 
 
-def bind_json(values: Iterable[object]) -> ColumnElement[Any]:
-    return cast(literal(to_json(list(values)).decode(), Text), JSON)
-
-
 def is_any_of(column: QueryableAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
     """`column IN values` with a single array parameter, however many values there are."""
-    # psycopg serializes a list element by element in Python, which is several times slower.
-    elements = select(cast(func.json_array_elements_text(bind_json(values)), column.type))
-    return column == any_(func.array(elements.scalar_subquery()))
+    return column == any_(literal(list(values), ARRAY(column.type)))
 
 
 def load_records(
@@ -47,14 +42,16 @@ def load_records(
 ) -> list[RecordT]:
     """Load the columns of `model` that the dataclass `record_type` has as fields."""
     columns = [model.__table__.c[field.name] for field in fields(record_type)]
-    return list(starmap(record_type, session.execute(select(*columns).where(*filters)).all()))
+    return list(
+        starmap(record_type, session.connection().execute(select(*columns).where(*filters)).all())
+    )
 
 
 def build_row_source(model: type[Model], rows: Iterable[object]) -> TableValuedAlias:
     """Send `rows` as one JSON parameter, which PostgreSQL reads as rows of `model`."""
     return func.json_populate_recordset(
         literal_column(f"NULL::{model.__tablename__}"),
-        bind_json(rows),
+        cast(literal(to_json(list(rows)).decode(), Text), JSON),
     ).table_valued(*model.__table__.c.keys())
 
 
@@ -70,7 +67,7 @@ def save_records(session: Session, model: type[Model], records: Collection[Recor
     session.execute(statement.on_conflict_do_update(index_elements=key_names, set_=new_values))
 
 
-def update_rows(session: Session, model: type[Model], rows: list[Mapping[str, object]]) -> None:
+def update_rows(session: Session, model: type[Model], rows: Sequence[Mapping[str, object]]) -> None:
     """Set the given columns of the rows with the given `id`. All `rows` have the same keys."""
     if not rows:
         return

@@ -111,8 +111,9 @@ class Listing(Model):
 
     __tablename__ = "listings"
 
-    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), primary_key=True)
     key: Mapped[str] = mapped_column(primary_key=True)
+    """From `build_listing_key`. It leads the primary key, since a store can have millions."""
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), primary_key=True)
     product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), index=True)
     is_primary: Mapped[bool]
     """This listing created the product, so its rows may replace the product's description."""

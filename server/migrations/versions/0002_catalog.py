@@ -71,7 +71,7 @@ def upgrade() -> None:
         sa.Column("is_primary", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(["product_id"], ["products.id"]),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"]),
-        sa.PrimaryKeyConstraint("store_id", "key"),
+        sa.PrimaryKeyConstraint("key", "store_id"),
     )
     op.create_index("listings_product_id_idx", "listings", ["product_id"])
     op.create_table(
