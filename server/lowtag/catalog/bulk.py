@@ -42,9 +42,8 @@ def load_records(
 ) -> list[RecordT]:
     """Load the columns of `model` that the dataclass `record_type` has as fields."""
     columns = [model.__table__.c[field.name] for field in fields(record_type)]
-    return list(
-        starmap(record_type, session.connection().execute(select(*columns).where(*filters)).all())
-    )
+    rows = session.connection().execute(select(*columns).where(*filters)).all()
+    return list(starmap(record_type, rows))
 
 
 def build_row_source(model: type[Model], rows: Iterable[object]) -> TableValuedAlias:

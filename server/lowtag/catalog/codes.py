@@ -4,7 +4,7 @@ import re
 from contextlib import suppress
 
 from biip import ParseError
-from biip.gtin import Gtin
+from biip.checksums import gs1_standard_check_digit
 from biip.upc import Upc
 
 GTIN_LENGTH = 14
@@ -29,8 +29,9 @@ def list_gtin_candidates(code: str) -> list[str]:
     if len(digits) == SHORT_CODE_LENGTH:
         with suppress(ParseError):
             candidates.append(Upc.parse(digits).as_gtin_14())
-    with suppress(ParseError):
-        candidates.append(Gtin.parse(digits.zfill(GTIN_LENGTH)).as_gtin_14())
+    gtin = digits.zfill(GTIN_LENGTH)
+    if gs1_standard_check_digit(gtin[:-1]) == int(gtin[-1]):
+        candidates.append(gtin)
     return candidates
 
 

@@ -12,7 +12,7 @@ STORE_BUNDLE: Bundle[Store] = Bundle("store", *Store.__table__.columns)
 """Selects a store's columns as the nested row `store`."""
 
 OFFER_TOTAL = Offer.price_cents + func.coalesce(Offer.shipping_cents, 0)
-OFFER_ORDER = (Offer.in_stock.desc(), OFFER_TOTAL, Offer.local, Offer.id)
+OFFER_ORDER = (Offer.in_stock.desc(), OFFER_TOTAL, Offer.local, Offer.deal_id, Offer.id)
 
 
 def select_compared_offers(
@@ -20,16 +20,10 @@ def select_compared_offers(
 ) -> Select[*tuple[object, ...]]:
     """Select the offers that a shopper compares, with `total_cents`, `position` and `offer_count`.
 
-    A chain's locations count as one offer, the best, and a deal that has ended counts as none.
+    A store appears once for each condition, online and locally, with its best offer. A deal that
+    has ended is left out.
     """
-    row_key = (
-        Offer.product_id,
-        Offer.store_id,
-        Offer.store_sku,
-        Offer.condition,
-        Offer.local,
-        Offer.deal_id,
-    )
+    row_key = (Offer.product_id, Offer.store_id, Offer.condition, Offer.local)
     best_offers = (
         select(*Offer.__table__.columns, OFFER_TOTAL.label("total_cents"))
         .where(product_filter, or_(Offer.ends_at.is_(None), Offer.ends_at > now))

@@ -43,6 +43,8 @@ class Deal(Model):
     condition: Mapped[Condition]
     local: Mapped[bool]
     featured: Mapped[bool]
+    price_changed: Mapped[bool] = mapped_column(server_default="false")
+    """The store now charges more or is out of stock. `lowtag.sources` maintains it."""
     state: Mapped[DealState]
     """Stays `live` after `expires_at` until the worker's sweep; read it with `get_deal_state`."""
     starts_at: Mapped[datetime]

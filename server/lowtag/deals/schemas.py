@@ -71,6 +71,7 @@ class DealResponse(ResponseSchema):
     percent_off: int | None
     hot: bool
     featured: bool
+    price_changed: bool = Field(description="The store now charges more or is out of stock.")
     coupon_code: str | None
     source_site: str | None
     note: str

@@ -27,6 +27,7 @@ def upgrade() -> None:
         sa.Column("condition", sa.String(32), nullable=False),
         sa.Column("local", sa.Boolean(), nullable=False),
         sa.Column("featured", sa.Boolean(), nullable=False),
+        sa.Column("price_changed", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("state", sa.String(32), nullable=False),
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),

@@ -42,6 +42,14 @@ def test_published_deal_is_an_offer(client, product, deal):
     assert get_offer_totals(client, product) == [11_900, 20_000]
 
 
+def test_deal_replaces_the_regular_offer_of_its_store(session, client, product):
+    create_live_deal(
+        session, product_id=product.id, store_id=product.lowest_store_id, deal_price_cents=11_900
+    )
+
+    assert get_offer_totals(client, product) == [11_900]
+
+
 def test_publishing_records_a_price_change_for_alerts(session, deal):
     assert count_rows(session, PriceChange) == 2
 
