@@ -19,6 +19,7 @@ from lowtag.health.router import router as health_router
 from lowtag.links.router import router as links_router
 from lowtag.lists.router import router as lists_router
 from lowtag.notifications.router import router as notifications_router
+from lowtag.preferences.router import router as preferences_router
 from lowtag.saved_searches.router import router as saved_searches_router
 from lowtag.search.router import router as search_router
 from lowtag.sources.router import router as sources_router
@@ -36,6 +37,7 @@ ROUTERS = (
     sync_router,
     lists_router,
     saved_searches_router,
+    preferences_router,
     curation_router,
     links_router,
     sources_router,

@@ -9,7 +9,6 @@ from sse_starlette import EventSourceResponse, ServerSentEvent
 
 from lowtag.accounts.dependencies import CurrentUser
 from lowtag.core.dependencies import DatabaseSession, RequestTime
-from lowtag.preferences.router import router as preferences_router
 from lowtag.sync import changes
 from lowtag.sync.events import EventBroker
 
@@ -30,7 +29,6 @@ async def run_event_broker(app: FastAPI) -> AsyncIterator[None]:
 
 
 router = APIRouter(tags=["sync"], lifespan=run_event_broker)
-router.include_router(preferences_router)
 
 
 @router.get("/sync")
