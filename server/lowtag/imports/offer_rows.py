@@ -1,5 +1,6 @@
 """Turns a record of an offer file into the catalog's input type."""
 
+import re
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -31,6 +32,8 @@ TOTAL_ROW_LABELS = {"total", "totals", "subtotal", "grand total"}
 # A date in a time zone ahead of UTC can be up to a day ahead.
 MAX_CLOCK_SKEW = timedelta(days=1)
 
+_OTHER_SCHEME = re.compile(r"(?!https?:)[a-z]+:", re.IGNORECASE)
+
 
 @dataclass(frozen=True)
 class OfferRowParser:
@@ -49,6 +52,7 @@ class OfferRowParser:
             part_number=self._parse_or_warn(record, "part_number", parse_code),
             brand=clean_text(record.values.get("brand")),
             title=clean_text(record.values.get("title")),
+            url=self._parse_link(record),
         )
 
     def add_details(self, row: OfferInput, record: Record) -> None:
@@ -58,7 +62,8 @@ class OfferRowParser:
             raise InvalidValueError(record.fault)
         if row.gtin is None and (row.store_sku or row.title or "").lower() in TOTAL_ROW_LABELS:
             raise InvalidValueError("the row is a total, not a product")
-        row.url = parse_field(values, "url", _parse_url)
+        if row.url is None and _OTHER_SCHEME.match(url := values.get("url", "")):
+            raise InvalidValueError(f"url {quote_value(url)} is not an http or https address")
         row.location_id = parse_field(values, "store_code", self._find_location_id)
         row.condition = parse_field(values, "condition", parse_condition) or Condition.NEW
         row.seen_at = parse_field(values, "seen_at", self._parse_seen_at)
@@ -80,6 +85,12 @@ class OfferRowParser:
             if not record.fault:
                 self.report.add_warning(record.line, f"{error}; the value is ignored")
             return None
+
+    def _parse_link(self, record: Record) -> str | None:
+        """A malformed link is ignored. Another scheme is left for `add_details` to reject."""
+        if _OTHER_SCHEME.match(record.values.get("url", "")):
+            return None
+        return self._parse_or_warn(record, "url", _parse_url)
 
     def _find_location_id(self, text: str) -> UUID:
         location_id = self.location_ids.get(parse_code(text) or "")

@@ -102,6 +102,20 @@ def test_damaged_gtin_is_reported_and_ignored(session, import_offers):
     assert list_column(session, Product.gtin) == [None]
 
 
+def test_malformed_link_is_reported_and_ignored(session, import_offers):
+    report = import_offers("id,title,link,price\nA,Kettle,see store,20\n")
+
+    assert (report.warning_count, list_column(session, Offer.url)) == (1, [None])
+
+
+def test_row_without_a_title_keeps_the_category(session, import_offers):
+    import_offers(HEADER + "A,Norvik Laptop,500\n")
+
+    import_offers("id,price\nA,450\n")
+
+    assert list_column(session, Product.category) == ["laptops"]
+
+
 def test_ids_damaged_to_one_value_do_not_merge_products(session, import_offers):
     import_offers(HEADER + "8.85E+11,Kettle,20\n8.85E+11,Toaster,30\n")
 
