@@ -87,7 +87,8 @@ def classify_path(path: str) -> Category | None:
 
 def classify_title(title: str) -> Category:
     """Classify by the first clause that names a product. Its last term is the head noun."""
-    subject = _OTHER_PRODUCT.split(_MEMORY_SIZE.sub("", title.lower()), maxsplit=1)[0]
+    text = _MEMORY_SIZE.sub("", title.lower())
+    subject = _OTHER_PRODUCT.split(text, maxsplit=1)[0]
     subject_terms = _find_terms(subject, _TITLE_TERMS)
     if all(_TITLE_TERMS[term] in (None, Category.OTHER) for term in subject_terms):
         return Category.OTHER
@@ -100,9 +101,10 @@ def classify_title(title: str) -> Category:
     if category is Category.HOME:
         return category
     is_accessory = not _ACCESSORIES.keys().isdisjoint(subject_terms)
-    # An "iPad Jacket" is no garment.
-    is_device_cover = category not in _DEVICES and not _DEVICES.isdisjoint(categories)
-    return Category.OTHER if is_accessory or is_device_cover else category
+    # An "iPad Jacket" is no garment, and an "iPad Feather for iPad 2" is no tablet.
+    target = text.partition(" for ")[2] if category in _DEVICES else text
+    is_for_device = not _DEVICES.isdisjoint(_find_categories(target))
+    return Category.OTHER if is_accessory or is_for_device else category
 
 
 def _find_categories(text: str) -> list[Category]:

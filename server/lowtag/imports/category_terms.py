@@ -34,7 +34,8 @@ PRODUCT_TERMS = {
         nightstand coffee_table dining_table desk tv_stand mattress pillow comforter duvet blanket
         sheet_set towel rug curtain sewing_machine steam_iron tv_console tv_cabinet
         tv_bench cabinet shelf lamp vacuum_cleaner k_cup pan pot brewer
-        coffee steamer fire_pit fireplace smoker mug tumbler coat_rack clothing_rack range
+        coffee steamer fire_pit fireplace smoker mug tumbler coat_rack clothing_rack gas_range
+        electric_range convection_range induction_range fuel_range
         """,
     # Products outside the categories, and terms that contain another category's term.
     Category.OTHER: """
@@ -46,7 +47,8 @@ PRODUCT_TERMS = {
         apple_tv fire_tv_stick tv_stick tv_box streaming graphics_tablet graphic_tablet
         drawing_tablet pen_tablet hair_dryer pressure_washer hot_shoe quick_shoe file_jacket
         project_jacket hi_hat tv_show converter booster system tripod sodimm transmitter
-        extender gimbal stabilizer xbox playstation nintendo range_extender pan_tilt
+        extender gimbal stabilizer xbox playstation nintendo pan_tilt
+        replacement_lamp projector_lamp lens_hood lens_jacket kindle_jacket desk_mount tv_out
         """,
 }
 
@@ -56,12 +58,12 @@ ACCESSORY_TERMS = """
     stand holder cradle stylus replacement warranty protection_plan gift_card cartridge
     cooling_pad privacy_filter cleaner cleaning cart riser mat film kickstand portfolio
     padfolio handbag duffel attache bumper faceplate strap clip grip installation
+    sling purse folder envelope manila transfer
     """
 """A title with one of these names something for a device, wherever the device's term is."""
 
 NEUTRAL_TERMS = """
-    long_sleeve short_sleeve half_sleeve cap_sleeve cable_knit dual_boot dynamic_range long_range
-    full_range operating_system
+    long_sleeve short_sleeve half_sleeve cap_sleeve cable_knit dual_boot operating_system
     """
 """Terms that contain another term but say nothing about the category."""
 

@@ -48,7 +48,7 @@ def read_records(file: BinaryIO, schema: FileSchema) -> Generator[Record]:
 
 
 def _read_text_records(file: BinaryIO, schema: FileSchema) -> Iterator[Record]:
-    text = io.TextIOWrapper(file, _detect_encoding(file), newline="")
+    text = io.TextIOWrapper(file, detect_encoding(file), newline="")
     try:
         is_xml = text.read(1024).lstrip().startswith("<")
         text.seek(0)
@@ -58,7 +58,7 @@ def _read_text_records(file: BinaryIO, schema: FileSchema) -> Iterator[Record]:
             text.detach()
 
 
-def _detect_encoding(file: BinaryIO) -> str:
+def detect_encoding(file: BinaryIO) -> str:
     sample = _read_prefix(file, ENCODING_SAMPLE_BYTES)
     result = chardet.detect(sample, include_encodings=ENCODINGS, max_bytes=ENCODING_SAMPLE_BYTES)
     return result["encoding"] or "utf-8"

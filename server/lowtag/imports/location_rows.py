@@ -54,7 +54,7 @@ def parse_location(record: Record) -> LocationRow:
 
 def parse_zip(text: str) -> str:
     """Return the five digits of a ZIP or ZIP+4 code, restoring leading zeros."""
-    match = _ZIP.fullmatch((parse_code(text) or "").removesuffix(".0"))
+    match = _ZIP.fullmatch(parse_code(text) or "")
     if match is None:
         raise InvalidValueError(f"{quote_value(text)} is not a ZIP or ZIP+4 code")
     return match[1].zfill(5)

@@ -58,6 +58,6 @@ def _describe_fault(text: str) -> str:
         return "is in scientific notation; write it like 1299.99"
     if re.search(r"\d ?(?:[-\N{EN DASH}]|to) ?\$?\d", text):
         return "is a range, not one amount"
-    if re.search(r"\d", text):
+    if re.search(r"\d", text) and not text.startswith("#"):
         return "is ambiguous; write one amount, like 1299.99"
     return "is not an amount"

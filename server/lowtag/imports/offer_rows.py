@@ -134,8 +134,7 @@ def _parse_gtin(text: str) -> str | None:
     code = parse_code(text)
     if code is None:
         return None
-    # Data frame exports write a numeric column that has gaps as floats.
-    gtin = normalize_gtin(code.removesuffix(".0"))
+    gtin = normalize_gtin(code)
     if gtin is None:
         raise InvalidValueError(f"{quote_value(text)} has a wrong length or check digit")
     return gtin

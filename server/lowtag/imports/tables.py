@@ -60,7 +60,7 @@ def read_delimited_records(text: TextIO, schema: FileSchema) -> Iterator[Record]
                 yield Record(line, values)
         elif "".join(cells).strip():
             # A stray delimiter shifts the cells, so the price column can hold another number.
-            fault = f"the row has {len(cells)} cells and the header has {min_cell_count}"
+            fault = f"the header has {min_cell_count} cells and the row has {len(cells)}"
             if (last_line := header.line + reader.line_num) > line:
                 fault += f"; a quote extends it to line {last_line}"
             yield Record(line, select_values(header.mapping, cells + [""] * max_cell_count), fault)
@@ -86,10 +86,8 @@ def _read_first_table(workbook: CalamineWorkbook, schema: FileSchema) -> Iterato
         sheet = workbook.get_sheet_by_name(metadata.name, load_merged_cells=False)
         if metadata.visible != SheetVisibleEnum.Visible or sheet.start is None:
             continue
-        rows = (
-            (line, [_format_cell(cell) for cell in row])
-            for line, row in enumerate(sheet.iter_rows(preserve_errors=True), 1)
-        )
+        sheet_rows = sheet.iter_rows(preserve_errors=True)
+        rows = enumerate(([_format_cell(cell) for cell in row] for row in sheet_rows), 1)
         candidates = (_build_header(schema, *row) for row in islice(rows, MAX_HEADER_LINE))
         try:
             header = _select_header(candidates, schema)

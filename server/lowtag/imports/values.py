@@ -61,13 +61,16 @@ def clean_text(text: str | None) -> str | None:
 
 
 def parse_code(text: str) -> str | None:
-    """Return an identifier without the `="..."` or `'` that keeps it text in a spreadsheet."""
+    """Return an identifier without a spreadsheet's additions: `="123"`, `'123` or `123.0`."""
     if "+" in text and _SCIENTIFIC_NOTATION.fullmatch(text):
         raise InvalidValueError(
             f"{quote_value(text)} lost digits to scientific notation; format the column as text"
         )
     if text.startswith('="'):
         text = text[2:].removesuffix('"')
+    # Data frame exports write a numeric column that has gaps as floats.
+    if text.endswith(".0") and text[:-2].isdigit():
+        return text[:-2]
     return clean_text(text.removeprefix("'"))
 
 

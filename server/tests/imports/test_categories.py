@@ -30,6 +30,7 @@ def test_title_is_classified_by_its_product(title, expected_category):
         "iPhone 15 - Leather Case",
         "Full-Motion TV Wall Mount",
         "Leather iPad Jacket",
+        "iPad Feather for iPad 2",
         "Graphics Tablet",
         "",
     ],

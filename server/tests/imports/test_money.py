@@ -54,6 +54,7 @@ def test_amount_is_parsed_to_cents(text, expected_cents):
         ("90.00 GBP", "is not in USD"),
         ("€12,50", "is not in USD"),
         ("CA$20", "is not in USD"),
+        ("#DIV/0!", "is not an amount"),
         ("NaN", "is not an amount"),
         ("885909950805", "exceeds"),
     ],

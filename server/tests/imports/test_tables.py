@@ -86,7 +86,7 @@ def test_empty_preferred_column_falls_back_to_its_synonym():
 def test_unquoted_delimiter_is_a_fault_instead_of_a_shifted_price():
     [record] = list_records("title,price,link\nLumio TV, 55,499.00,\n")
 
-    assert record.fault == "the row has 4 cells and the header has 3"
+    assert record.fault == "the header has 3 cells and the row has 4"
 
 
 def test_unclosed_quote_names_the_lines_that_it_spans():

@@ -99,6 +99,6 @@ def test_cleaned_text_has_no_nul_or_line_break(text):
     assert {"\x00", "\n", "\r"}.isdisjoint(clean_text(text) or "")
 
 
-@pytest.mark.parametrize("text", ['="00123"', "'00123"])
-def test_code_loses_its_spreadsheet_text_marker(text):
+@pytest.mark.parametrize("text", ['="00123"', "'00123", "00123.0"])
+def test_code_loses_what_a_spreadsheet_added(text):
     assert parse_code(text) == "00123"
