@@ -69,7 +69,7 @@ export const DealCard = memo(function DealCardContent({
           >
             {deal.store.name}
           </Text>
-          <Text variant="footnote" color="textMuted">
+          <Text variant="footnote" color="textMuted" style={styles.age}>
             {` · ${formatAge(t, deal.published_at, now)}`}
           </Text>
         </View>
@@ -103,6 +103,7 @@ const useStyles = createStyles(() => ({
   image: { width: '100%', aspectRatio: sizes.cardImageRatio },
   badge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
   source: { flexDirection: 'row' },
+  age: { flexShrink: 0 },
   storeName: { flexShrink: 1 },
   line: {
     flexDirection: 'row',

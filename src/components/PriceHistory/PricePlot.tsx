@@ -51,7 +51,7 @@ export function PricePlot({
         />
       ))}
       <Path
-        d={buildAreaPath(series.steps, scales, sizes.chart)}
+        d={buildAreaPath(series.steps, scales, getY(scales.ticks[0]))}
         fill={colors.accentFill}
         fillOpacity={opacities.area}
       />

@@ -5,6 +5,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 const COUNTDOWN_LIMIT_MS = 7 * DAY_MS;
+const IMPLIED_YEAR_LIMIT_MS = 182 * DAY_MS;
 
 const AGE_UNITS = [
   { name: 'year', durationMs: 365 * DAY_MS },
@@ -21,14 +22,14 @@ function toEpochMs(timestamp: Timestamp): number {
   return new Date(timestamp).getTime();
 }
 
-/** "Mar 5", with the year when it is not the year of `now`. */
+/** "Mar 5", with the year when it is more than half a year from `now`. */
 export function formatDate(timestamp: Timestamp, now: number): string {
   const date = new Date(timestamp);
-  const isCurrentYear = date.getFullYear() === new Date(now).getFullYear();
+  const isNear = Math.abs(date.getTime() - now) <= IMPLIED_YEAR_LIMIT_MS;
   return date.toLocaleDateString('en-US', {
     month: 'short',
     day: 'numeric',
-    year: isCurrentYear ? undefined : 'numeric',
+    year: isNear ? undefined : 'numeric',
   });
 }
 

@@ -17,7 +17,7 @@ import {
   spacing,
 } from '../../libs/theme';
 import { formatPrice } from '../../libs/utils/money';
-import { joinDetails, joinLabel } from '../../libs/utils/text';
+import { joinLabel } from '../../libs/utils/text';
 import { formatTimeAgo } from '../../libs/utils/time';
 
 interface OfferRowProps {
@@ -63,6 +63,8 @@ export function OfferRow({ offer, lowestCents }: OfferRowProps) {
   const age = t('checked', {
     age: formatTimeAgo(translateCommon, offer.seen_at, now),
   });
+  // A store can have both its regular offer and a deal.
+  const dealLabel = offer.deal_id !== null && t('deal');
   const rank = formatRank(t, offer, lowestCents);
   return (
     <View
@@ -73,6 +75,7 @@ export function OfferRow({ offer, lowestCents }: OfferRowProps) {
         offer.store.name,
         formatPrice(offer.total_cents),
         rank,
+        dealLabel,
         condition,
         shipping,
         age,
@@ -87,10 +90,16 @@ export function OfferRow({ offer, lowestCents }: OfferRowProps) {
           <Text variant="callout" weight="bold" color={textColor}>
             {offer.store.name}
           </Text>
+          {dealLabel && <Badge size="sm" tone="accent" label={dealLabel} />}
           {condition && <Badge size="sm" label={condition} />}
         </View>
-        <Text variant="footnote" color="textMuted">
-          {joinDetails(shipping, age)}
+        {shipping && (
+          <Text variant="footnote" color="textMuted">
+            {shipping}
+          </Text>
+        )}
+        <Text variant="caption" color="textMuted">
+          {age}
         </Text>
       </View>
       <View style={styles.total}>
@@ -113,7 +122,8 @@ const useStyles = createStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderWidth: sizes.border,
     borderColor: colors.transparent,
     borderBottomColor: colors.border,
@@ -127,7 +137,7 @@ const useStyles = createStyles(colors => ({
   },
   dimmed: { opacity: opacities.disabled },
   // With large text the total wraps to a line of its own instead of squeezing this column.
-  details: { flex: 1, minWidth: '35%', gap: spacing.xxs },
+  details: { flex: 1, minWidth: '35%' },
   store: {
     flexDirection: 'row',
     flexWrap: 'wrap',

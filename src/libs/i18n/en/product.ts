@@ -2,6 +2,7 @@ export const product = {
   title: 'Compare prices',
   totalsNote: 'Totals include shipping',
   outOfStock: 'Out of stock',
+  deal: 'Deal',
   lowest: 'Lowest',
   difference: '+{{price}}',
   freeShipping: 'Free shipping',
