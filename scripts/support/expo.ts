@@ -4,4 +4,6 @@ export const EXPO_ENVIRONMENT = {
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_TYPESCRIPT_SETUP: '1',
   EXPO_OFFLINE: '1',
+  // Otherwise each start downloads the desktop DevTools and advertises itself on the network.
+  EXPO_UNSTABLE_HEADLESS: '1',
 };
