@@ -34,8 +34,8 @@ def matches_search(
     terms = product_terms.words | product_terms.codes
     if any(CODE_PREFIX + code in terms for code in (query.code, *query.gtins)):
         return True
-    names_device = query.noun in CATEGORY_BY_NOUN and filters.category is None
-    if names_device and product.category is not CATEGORY_BY_NOUN[query.noun or ""]:
+    named_category = CATEGORY_BY_NOUN.get(query.noun or "")
+    if filters.category is None and named_category not in (None, product.category):
         return False
     return has_code(query.code, terms) or all(has_keyword(item, terms) for item in query.keywords)
 

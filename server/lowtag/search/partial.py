@@ -55,6 +55,8 @@ def find_partial_matches(
     passes = build_candidate_passes(
         sorted(weights, key=lambda word: (word_counts[word], word)), word_counts
     )
+    if not passes:
+        return []
     results = {
         match.result.id: match.result
         for match in scan_by_rank(session, passes, filters, CANDIDATE_COUNT)
