@@ -1,0 +1,165 @@
+"""Reads an RSS or Atom document into items of plain text."""
+
+import io
+import re
+from calendar import timegm
+from collections.abc import Mapping
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from html.parser import HTMLParser
+from itertools import chain, repeat
+from typing import Any, BinaryIO
+
+import feedparser  # type: ignore[import-untyped]
+
+from lowtag.fetching.client import MEGABYTE
+from lowtag.imports.errors import UnreadableFileError
+from lowtag.imports.files import detect_encoding
+from lowtag.imports.values import clean_text
+
+MAX_FEED_BYTES = 5 * MEGABYTE
+MAX_ITEM_COUNT = 1000
+MAX_DESCRIPTION_LENGTH = 20_000
+
+ITEM_START = re.compile(r"<(?:\w+:)?(?:item|entry)[\s>]")
+FEED_END = re.compile(r"</(?:\w+:)?(?:rss|feed|RDF)\s*>")
+PRICE_WITH_CURRENCY = re.compile(
+    r"""<((?:\w+:)?price)\s+currency\s*=\s*["']([A-Z]{3})["']\s*>([^<]*)"""
+)
+WEB_ADDRESS = re.compile(r"https?://[^\s\[\]<>\"]+")
+
+
+@dataclass(frozen=True)
+class FeedItem:
+    line: int
+    guid: str | None
+    link: str | None
+    title: str | None
+    description: str
+    published_at: datetime | None
+    categories: list[str]
+    image_urls: list[str]
+    description_links: list[str]
+    exit_hosts: list[str]
+    """The hosts that the description's affiliate links declare as their destination."""
+    elements: Mapping[str, str]
+    """The publisher's own elements, by lowercase name without the namespace prefix."""
+
+
+class DescriptionParser(HTMLParser):
+    def __init__(self) -> None:
+        super().__init__()
+        self.text_parts: list[str] = []
+        self.attribute_values: dict[str, list[str]] = {
+            "a.href": [],
+            "a.data-product-exitwebsite": [],
+            "img.src": [],
+        }
+
+    def handle_starttag(self, tag: str, attrs: list[tuple[str, str | None]]) -> None:
+        self.text_parts.append(" ")
+        attributes = dict(attrs)
+        is_tracking_pixel = attributes.get("width") in ("0", "1")
+        for name, value in attributes.items():
+            values = self.attribute_values.get(f"{tag}.{name}")
+            if values is not None and value and not is_tracking_pixel:
+                values.append(value)
+
+    def handle_endtag(self, tag: str) -> None:
+        self.text_parts.append(" ")
+
+    def handle_data(self, data: str) -> None:
+        self.text_parts.append(data)
+
+
+def read_feed(file: BinaryIO) -> list[FeedItem]:
+    """Read a seekable file from its start. Raise UnreadableFileError if it is not a whole feed."""
+    document = decode_document(file)
+    if "<!ENTITY" in document:
+        raise UnreadableFileError("the feed declares XML entities, which are not supported")
+    lines = list_item_lines(document)
+    if len(lines) > MAX_ITEM_COUNT:
+        raise UnreadableFileError(f"the feed has more than {MAX_ITEM_COUNT:,} items")
+    # feedparser drops the text of an unknown element that has attributes.
+    document = PRICE_WITH_CURRENCY.sub(r"<\1>\3 \2", document)
+    try:
+        feed = feedparser.parse(
+            io.BytesIO(document.lstrip().encode()),
+            response_headers={"content-type": "application/xml; charset=utf-8"},
+            sanitize_html=False,
+            resolve_relative_uris=False,
+        )
+    except (ValueError, OverflowError) as error:
+        raise UnreadableFileError(f"the feed's XML is malformed: {error}") from error
+    if not feed.get("version"):
+        raise UnreadableFileError("the file is not an RSS or Atom feed")
+    if feed.bozo and not FEED_END.search(document):
+        raise UnreadableFileError("the feed is truncated: its root element has no end tag")
+    return list(map(build_item, feed.entries, chain(lines, repeat(0))))
+
+
+def decode_document(file: BinaryIO) -> str:
+    file.seek(0)
+    content = file.read(MAX_FEED_BYTES + 1)
+    if not content:
+        raise UnreadableFileError("the file is empty")
+    if len(content) > MAX_FEED_BYTES:
+        raise UnreadableFileError(f"the feed is larger than {MAX_FEED_BYTES // MEGABYTE} MB")
+    try:
+        return content.decode(detect_encoding(file))
+    except UnicodeError as error:
+        raise UnreadableFileError(
+            "the file is not text in UTF-8, UTF-16 or Windows-1252"
+        ) from error
+
+
+def list_item_lines(document: str) -> list[int]:
+    return [
+        line_number
+        for line_number, line in enumerate(document.splitlines(), start=1)
+        for _ in ITEM_START.finditer(line)
+    ]
+
+
+def build_item(entry: Any, line: int) -> FeedItem:
+    markup = entry.content[0].value if entry.get("content") else entry.get("summary", "")
+    parser = DescriptionParser()
+    # HTMLParser raises AssertionError on a marked section that it does not know.
+    parser.feed(markup.replace("<![", "<!"))
+    parser.close()
+    description = clean_text("".join(parser.text_parts)[:MAX_DESCRIPTION_LENGTH]) or ""
+    elements = {
+        name.rpartition("_")[2]: text
+        for name, value in entry.items()
+        if isinstance(value, str) and (text := clean_text(value))
+    }
+    categories = [tag.term for tag in entry.get("tags", []) if tag.term]
+    published_time = entry.get("published_parsed")
+    return FeedItem(
+        line=line,
+        guid=clean_text(entry.get("id")),
+        link=clean_text(entry.get("link")),
+        title=clean_text(entry.get("title")),
+        description=description,
+        published_at=published_time and datetime.fromtimestamp(timegm(published_time), UTC),
+        categories=[elements.get("category", ""), *categories],
+        image_urls=[
+            *list_media_images(entry),
+            elements.get("imagelink", ""),
+            *parser.attribute_values["img.src"],
+        ],
+        description_links=parser.attribute_values["a.href"] + WEB_ADDRESS.findall(description),
+        exit_hosts=parser.attribute_values["a.data-product-exitwebsite"],
+        elements=elements,
+    )
+
+
+def list_media_images(entry: Any) -> list[str]:
+    attachments = [*entry.get("media_content", []), *entry.get("enclosures", [])]
+    images = [
+        attachment
+        for attachment in attachments
+        if (attachment.get("medium") or attachment.get("type", "")).startswith("image")
+    ]
+    images += entry.get("media_thumbnail", [])
+    return [image.get("url") or image.get("href", "") for image in images]
