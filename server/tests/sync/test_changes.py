@@ -1,7 +1,11 @@
 import asyncio
 
 import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import event, select
+from sqlalchemy.exc import OperationalError
 
+from lowtag.lists.models import ShoppingList
 from lowtag.sync.changes import prune_tombstones
 from lowtag.sync.events import Event, EventBroker
 from lowtag.sync.service import advance_revision
@@ -87,8 +91,19 @@ def test_a_commit_on_another_connection_reaches_only_its_users_streams(
         with broker.subscribe(user.id) as queue, broker.subscribe(other_user.id) as other_queue:
             with committing_session_factory.begin() as session:
                 advance_revision(session, user.id)
-            event = await queue.get()
+            received_event = await queue.get()
         listener.cancel()
-        return event, other_queue.qsize()
+        return received_event, other_queue.qsize()
 
     assert asyncio.run(asyncio.wait_for(receive_events(), 30)) == (Event("sync", "1"), 0)
+
+
+def test_a_rejected_commit_answers_500(app, client, session_factory):
+    def reject_commit(session):
+        if session.scalar(select(ShoppingList.id)):
+            raise OperationalError("COMMIT", None, ConnectionError())
+
+    event.listen(session_factory, "before_commit", reject_commit)
+    tolerant_client = TestClient(app, raise_server_exceptions=False, headers=client.headers)
+
+    assert put_records(tolerant_client, "/lists", build_list()).status_code == 500

@@ -4,9 +4,9 @@ from types import SimpleNamespace
 
 import pytest
 from fastapi.testclient import TestClient
-from lowtag.catalog.models import Category, Product
 from sqlalchemy import func, select
 
+from lowtag.catalog.models import Category, Product
 from lowtag.core.database import Model
 from lowtag.main import create_app
 from tests.accounts.factories import create_user, sign_in
