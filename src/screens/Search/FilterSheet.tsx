@@ -69,23 +69,7 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps) {
           onChange={sort.onChange}
         />
       </Section>
-      <Section title={t('filters.category')}>
-        <ChipGroup>
-          {[null, ...CATEGORIES].map(value => (
-            <Chip
-              key={value ?? 'all'}
-              role="radio"
-              label={
-                value
-                  ? t(`catalog:categories.${value}`)
-                  : t('filters.allCategories')
-              }
-              isSelected={value === category.value}
-              onPress={() => category.onChange(value)}
-            />
-          ))}
-        </ChipGroup>
-      </Section>
+      {/* Above the categories, so that the fields stay in view with the keyboard open. */}
       <Section title={t('filters.priceHeading')}>
         <View style={styles.priceFields}>
           {PRICE_FIELDS.map(name => (
@@ -102,6 +86,23 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps) {
             </View>
           ))}
         </View>
+      </Section>
+      <Section title={t('filters.category')}>
+        <ChipGroup>
+          {[null, ...CATEGORIES].map(value => (
+            <Chip
+              key={value ?? 'all'}
+              role="radio"
+              label={
+                value
+                  ? t(`catalog:categories.${value}`)
+                  : t('filters.allCategories')
+              }
+              isSelected={value === category.value}
+              onPress={() => category.onChange(value)}
+            />
+          ))}
+        </ChipGroup>
       </Section>
     </BottomSheet>
   );
