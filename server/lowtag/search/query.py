@@ -172,13 +172,15 @@ def build_ranked_passes(query: ParsedQuery, word_counts: Counter[str]) -> list[s
     is_common_phrase = not has_digit(query.code) and all(
         word_counts[stem] >= COMMON_WORD_COUNT for stem in query.stems
     )
-    passes = [
-        *([] if is_common_phrase else [match_exact_code(query)]),
-        match_type(query),
-        match_words(query, SUBJECT_PREFIX),
-        match_any([match_words(query), match_term(query.code)]),
-        match_loosely(query, is_last_word_complete=False),
-    ]
+    has_only_known_words = all(
+        word_counts[keyword.joined] or all(word_counts[stem] for stem in keyword.stems)
+        for keyword in query.keywords
+    )
+    passes = [] if is_common_phrase else [match_exact_code(query)]
+    if has_only_known_words:
+        passes += [match_type(query), match_words(query, SUBJECT_PREFIX)]
+    passes.append(match_any([match_words(query), match_term(query.code)]))
+    passes.append(match_loosely(query, is_last_word_complete=False))
     return exclude_earlier_passes(passes)
 
 
