@@ -14,9 +14,9 @@ NON_PRICE_PREFIX = re.compile(
     r"""(?: \b(?: save[sd]?(?:\ you)? | savings?\ of | up\ to | as\ much\ as | over | under | above
                 | (?:less|more)\ than | orders?(?:\ of)? | purchases?(?:\ of)? | spend
                 | min(?:imum)? | on | off | by | extra | get | earn | worth | with | w/ | plus
-                | after | was | reg(?:ularly|ular\ price)? | list(?:\ price)? | msrp | orig(?:inally)?
-                | retail | normally | usually | (?:more|down|drops?|dropped|reduced)\ from
-                | shipping | s[&/]h )
+                | after | was | reg(?:ularly|ular\ price)? | list(?:\ price)? | msrp
+                | orig(?:inally)? | retail | normally | usually
+                | (?:more|down|drops?|dropped|reduced)\ from | shipping | s[&/]h )
             [.:]? \ ? (?:just\ |an?\ )?
           | (?<![A-Z])\+\ ?
           | \b(?!US)[A-Z]{1,3}
