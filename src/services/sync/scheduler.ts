@@ -64,7 +64,7 @@ export function createScheduler(
     closeStream ??= eventStream.openStream({
       url: `${configuration.apiUrl}/events`,
       token,
-      onOpen: () => void requestCycle(),
+      onOpen: requestCycle,
       onEvent({ type, data }) {
         if (type === 'sync' && Number(data) !== getRevision()) {
           void requestCycle();
