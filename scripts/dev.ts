@@ -6,7 +6,13 @@ import concurrently from 'concurrently';
 import { EXPO_ENVIRONMENT } from './support/expo';
 import { isPortFree } from './support/ports';
 
-const PORTS = { api: 8000, metro: 8081, preview: 8082, mail: 1025 };
+const PORTS = {
+  api: 8000,
+  metro: 8081,
+  preview: 8082,
+  mail: 1025,
+  source: 8010,
+};
 
 function exitWithMessage(message: string): never {
   console.error(message);
@@ -78,6 +84,11 @@ function listProcesses(isLan: boolean) {
       name: 'mail',
       cwd: 'server',
       command: `poetry run python -m dev.smtp_sink`,
+    },
+    {
+      name: 'source',
+      cwd: 'server',
+      command: `poetry run uvicorn dev.demo_source.server:create_demo_source --factory --log-level warning --port ${PORTS.source}`,
     },
     {
       name: 'metro',

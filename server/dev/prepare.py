@@ -7,6 +7,7 @@ from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from dev.database import create_database_if_missing, migrate_database
 from dev.demo.loader import load_demo_data
+from dev.demo_source.loader import load_demo_sources
 from dev.settings import DevSettings
 from lowtag.core.clock import get_system_time
 from lowtag.core.database import create_database_engine, create_session_factory
@@ -38,6 +39,7 @@ def prepare_development() -> None:
     migrate_database(settings.database_url.get_secret_value())
     with create_session_factory(create_database_engine(settings)).begin() as session:
         load_demo_data(session, settings, get_system_time())
+        load_demo_sources(session, get_system_time())
 
 
 if __name__ == "__main__":

@@ -15,6 +15,7 @@ from lowtag.core.settings import Settings
 from lowtag.coupons.router import router as coupons_router
 from lowtag.curation.router import router as curation_router
 from lowtag.deals.router import router as deals_router
+from lowtag.fetching.client import Fetcher
 from lowtag.health.router import router as health_router
 from lowtag.links.router import router as links_router
 from lowtag.lists.router import router as lists_router
@@ -47,7 +48,9 @@ ROUTERS = (
 )
 
 
-def create_app(settings: Settings | None = None, clock: Clock = get_system_time) -> FastAPI:
+def create_app(
+    settings: Settings | None = None, clock: Clock = get_system_time, fetcher: Fetcher | None = None
+) -> FastAPI:
     settings = settings or Settings()
     engine = create_database_engine(settings)
 
@@ -66,6 +69,7 @@ def create_app(settings: Settings | None = None, clock: Clock = get_system_time)
     )
     app.state.settings = settings
     app.state.clock = clock
+    app.state.fetcher = fetcher or Fetcher()
     app.state.session_factory = create_session_factory(engine)
     add_problem_handlers(app)
     for router in ROUTERS:

@@ -12,8 +12,10 @@ from sqlalchemy import event, text
 from sqlalchemy.orm import sessionmaker
 
 from dev.database import open_temporary_database
+from dev.demo_source.fetching import resolve_no_host
 from lowtag.core.database import Model, create_database_engine, create_session_factory
 from lowtag.core.settings import DatabaseSettings, Settings
+from lowtag.fetching.client import Fetcher
 from lowtag.main import create_app
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -79,7 +81,7 @@ def session(session_factory):
 
 @pytest.fixture
 def app(settings, clock, session_factory):
-    app = create_app(settings, clock)
+    app = create_app(settings, clock, Fetcher(resolve=resolve_no_host))
     app.state.session_factory = session_factory
     return app
 

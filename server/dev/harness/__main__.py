@@ -16,10 +16,12 @@ from pydantic import SecretStr
 
 from dev.api import create_dev_app
 from dev.database import open_temporary_database
+from dev.demo_source.fetching import resolve_no_host
 from dev.harness.catalog import router as catalog_router
 from dev.harness.router import router as harness_router
 from dev.settings import DevSettings
 from dev.smtp_sink import ReceivedMail, start_smtp_sink
+from lowtag.fetching.client import Fetcher
 
 KEEP_ALIVE_TIMEOUT_SECONDS = 3600
 
@@ -33,7 +35,7 @@ async def serve_until_input_closes(media_directory: Path) -> None:
         public_url=f"http://127.0.0.1:{listener.getsockname()[1]}",
         media_directory=media_directory,
     )
-    app = create_dev_app(settings)
+    app = create_dev_app(settings, Fetcher(resolve=resolve_no_host))
     app.state.mailbox = mailbox
     app.include_router(harness_router)
     app.include_router(catalog_router)
