@@ -19,6 +19,7 @@ from lowtag.fetching.client import Fetcher
 from lowtag.health.router import router as health_router
 from lowtag.links.router import router as links_router
 from lowtag.lists.router import router as lists_router
+from lowtag.local.router import router as local_router
 from lowtag.notifications.router import router as notifications_router
 from lowtag.preferences.router import router as preferences_router
 from lowtag.saved_searches.router import router as saved_searches_router
@@ -45,6 +46,7 @@ ROUTERS = (
     notifications_router,
     alerts_router,
     coupons_router,
+    local_router,
 )
 
 
