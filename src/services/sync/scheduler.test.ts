@@ -64,3 +64,11 @@ test('a closed stream reopens with the next poll', async () => {
 
   expect(eventStream.openStreams).toHaveLength(1);
 });
+
+test('an event does not skip the backoff', async () => {
+  const { runCycle, eventStream } = await startScheduler(false);
+
+  eventStream.emitEvent({ type: 'sync', data: '8' });
+
+  expect(runCycle).not.toHaveBeenCalled();
+});

@@ -66,7 +66,9 @@ export function createScheduler(
       token,
       onOpen: requestCycle,
       onEvent({ type, data }) {
-        if (type === 'sync' && Number(data) !== getRevision()) {
+        const isNewRevision = type === 'sync' && Number(data) !== getRevision();
+        // A write whose response was lost emits an event too, which must not skip the backoff.
+        if (isNewRevision && failureCount === 0) {
           void requestCycle();
         }
       },
