@@ -1,0 +1,61 @@
+export const authentication = {
+  fields: {
+    email: 'Email',
+    password: 'Password',
+    currentPassword: 'Current password',
+    newPassword: 'New password',
+    passwordHint: 'At least {{limit}} characters',
+    code: '6-digit code',
+  },
+  validation: {
+    email: 'Enter an email like name@example.com',
+    passwordMissing: 'Enter your password',
+    passwordTooShort: 'Use at least {{limit}} characters',
+    passwordTooLong: 'Use at most {{limit}} characters',
+    code: 'Enter the 6 digits from the email',
+  },
+  reasons: {
+    default: 'Keep your lists, alerts and searches on all your devices.',
+    savedSearch:
+      'With an account, your saved searches are on all your devices.',
+    alert: 'With an account, we can tell you when the price drops.',
+  },
+  login: {
+    title: 'Welcome back',
+    submit: 'Sign in',
+    forgotPassword: 'Forgot password?',
+    registrationPrompt: 'New to Lowtag?',
+    register: 'Create an account',
+  },
+  registration: {
+    title: 'Create your account',
+    submit: 'Create account',
+    loginPrompt: 'Already have an account?',
+  },
+  reset: {
+    title: 'Reset your password',
+    message: 'Enter your account’s email and we’ll send you a code.',
+    sendCode: 'Send code',
+    codeTitle: 'Check your email',
+    codeMessage: 'If {{email}} has an account, a code is on its way there.',
+    submit: 'Reset password',
+    changeEmail: 'Use another email',
+  },
+  code: { resend: 'Send a new code', resent: 'We sent a new code' },
+  change: {
+    title: 'Change password',
+    message: 'Your other devices will be signed out.',
+    submit: 'Save password',
+    done: 'Password changed',
+  },
+  expiry: {
+    title: 'You’ve been signed out',
+    message: 'Sign in again to get your lists back. Nothing was lost.',
+  },
+  errors: {
+    email_taken: 'This email already has an account. Sign in instead.',
+    invalid_credentials: 'That email and password don’t match. Try again.',
+    wrong_password: 'That isn’t your current password',
+    invalid_code: 'That code is wrong or has expired',
+  },
+} as const;

@@ -1,0 +1,108 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ActionBar } from '../../components/ActionBar';
+import { BackButton } from '../../components/BackButton';
+import { Button } from '../../components/Button';
+import { FormError } from '../../components/FormError';
+import { Icon, type IconName } from '../../components/Icon';
+import { Screen, ScreenContent } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
+import type { FormSubmit } from '../../libs/hooks/useFormSubmit';
+import { createStyles, radii, sizes, spacing } from '../../libs/theme';
+
+interface FormLayoutProps extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  message: string;
+  submitLabel: string;
+  form: FormSubmit;
+}
+
+/** The button and the form's error are pinned, so they stay visible above the keyboard. */
+export function FormLayout({
+  icon,
+  title,
+  message,
+  submitLabel,
+  form,
+  children,
+}: FormLayoutProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('appName')} left={<BackButton />} />
+      <ScreenContent>
+        <View style={styles.heading}>
+          <View style={styles.icon}>
+            <Icon name={icon} size="lg" color="onAccentFill" />
+          </View>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="title"
+            weight="bold"
+            align="center"
+          >
+            {title}
+          </Text>
+          <Text color="textMuted" align="center">
+            {message}
+          </Text>
+        </View>
+        {children}
+      </ScreenContent>
+      <ActionBar>
+        <View style={styles.actions}>
+          <FormError message={form.formError} />
+          <Button
+            label={submitLabel}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </View>
+      </ActionBar>
+    </Screen>
+  );
+}
+
+interface FormLinkProps {
+  prompt: string;
+  label: string;
+  onPress: () => void;
+}
+
+/** A question and the link to the form that answers it. */
+export function FormLink({ prompt, label, onPress }: FormLinkProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.link}>
+      <Text color="textMuted">{prompt}</Text>
+      <Button variant="text" label={label} onPress={onPress} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  heading: { alignItems: 'center', gap: spacing.xs },
+  icon: {
+    width: sizes.row,
+    height: sizes.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.sm,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.accentFill,
+  },
+  actions: { flex: 1, gap: spacing.md },
+  link: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.sm,
+  },
+}));

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { SessionExpiryBanner } from '../../components/SessionExpiryBanner';
+import { createStyles } from '../../libs/theme';
+import type { StackScreenProps } from '../../types/routes';
+import { EmailField, PasswordField } from './CredentialFields';
+import { FormLayout, FormLink } from './FormLayout';
+import { useLoginForm } from './useAuthenticationForms';
+
+export function LoginScreen({ navigation, route }: StackScreenProps<'Login'>) {
+  const styles = useStyles();
+  const { t } = useTranslation('authentication');
+  const { reason, email } = route.params ?? {};
+  const form = useLoginForm(email);
+  return (
+    <FormLayout
+      icon="tag"
+      title={t('login.title')}
+      message={t(`reasons.${reason ?? 'default'}`)}
+      submitLabel={t('login.submit')}
+      form={form}
+    >
+      <SessionExpiryBanner />
+      <EmailField
+        control={form.control}
+        name="email"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <View>
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t('fields.password')}
+          onSubmitEditing={form.submitForm}
+        />
+        <Button
+          variant="text"
+          label={t('login.forgotPassword')}
+          style={styles.forgotPassword}
+          onPress={() =>
+            navigation.navigate('PasswordReset', {
+              email: form.getValues('email'),
+            })
+          }
+        />
+      </View>
+      <FormLink
+        prompt={t('login.registrationPrompt')}
+        label={t('login.register')}
+        onPress={() =>
+          navigation.replace('Registration', {
+            reason,
+            email: form.getValues('email'),
+          })
+        }
+      />
+    </FormLayout>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  forgotPassword: { alignSelf: 'flex-end' },
+}));

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+
+import { PasswordField } from './CredentialFields';
+import { FormLayout } from './FormLayout';
+import { usePasswordChangeForm } from './useAuthenticationForms';
+
+export function PasswordChangeScreen() {
+  const { t } = useTranslation('authentication');
+  const form = usePasswordChangeForm();
+  return (
+    <FormLayout
+      icon="lock-outline"
+      title={t('change.title')}
+      message={t('change.message')}
+      submitLabel={t('change.submit')}
+      form={form}
+    >
+      <PasswordField
+        control={form.control}
+        name="current_password"
+        label={t('fields.currentPassword')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('new_password')}
+      />
+      <PasswordField
+        isNew
+        control={form.control}
+        name="new_password"
+        label={t('fields.newPassword')}
+        onSubmitEditing={form.submitForm}
+      />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import type { StackScreenProps } from '../../types/routes';
+import { EmailField, PasswordField } from './CredentialFields';
+import { FormLayout, FormLink } from './FormLayout';
+import { useRegistrationForm } from './useAuthenticationForms';
+
+export function RegistrationScreen({
+  navigation,
+  route,
+}: StackScreenProps<'Registration'>) {
+  const { t } = useTranslation('authentication');
+  const { reason, email } = route.params ?? {};
+  const form = useRegistrationForm(email);
+  return (
+    <FormLayout
+      icon="tag"
+      title={t('registration.title')}
+      message={t(`reasons.${reason ?? 'default'}`)}
+      submitLabel={t('registration.submit')}
+      form={form}
+    >
+      <EmailField
+        control={form.control}
+        name="email"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <PasswordField
+        isNew
+        control={form.control}
+        name="password"
+        label={t('fields.password')}
+        onSubmitEditing={form.submitForm}
+      />
+      <FormLink
+        prompt={t('registration.loginPrompt')}
+        label={t('login.submit')}
+        onPress={() =>
+          navigation.replace('Login', {
+            reason,
+            email: form.getValues('email'),
+          })
+        }
+      />
+    </FormLayout>
+  );
+}

@@ -1,0 +1,93 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useFormSubmit } from '../../libs/hooks/useFormSubmit';
+import { useSession } from '../../libs/hooks/useSession';
+import { useToast } from '../../libs/hooks/useToast';
+import { createAccountFieldSchemas } from '../../libs/utils/accountFields';
+
+// Fields have the API's names, so that a server error finds its field. No form navigates after
+// a sign-in: the navigator removes the guest's screens.
+
+function useFieldSchemas() {
+  return createAccountFieldSchemas(useTranslation('authentication').t);
+}
+
+export function useLoginForm(initialEmail = '') {
+  const { email, password } = useFieldSchemas();
+  const form = useForm({
+    resolver: zodResolver(z.object({ email, password })),
+    defaultValues: { email: initialEmail, password: '' },
+  });
+  return { ...form, ...useFormSubmit(form, useSession().signIn) };
+}
+
+export function useRegistrationForm(initialEmail = '') {
+  const { email, newPassword } = useFieldSchemas();
+  const form = useForm({
+    resolver: zodResolver(z.object({ email, password: newPassword })),
+    defaultValues: { email: initialEmail, password: '' },
+  });
+  return { ...form, ...useFormSubmit(form, useSession().signUp) };
+}
+
+export function useResetCodeForm(
+  initialEmail: string,
+  onCodeSent: (email: string) => void,
+) {
+  const { requestPasswordResetCode } = useSession();
+  const form = useForm({
+    resolver: zodResolver(z.object({ email: useFieldSchemas().email })),
+    defaultValues: { email: initialEmail },
+  });
+  const submission = useFormSubmit(form, async ({ email }) => {
+    await requestPasswordResetCode(email);
+    onCodeSent(email);
+  });
+  return { ...form, ...submission };
+}
+
+export function usePasswordResetForm(email: string) {
+  const { t } = useTranslation('authentication');
+  const { requestPasswordResetCode, resetPassword } = useSession();
+  const showToast = useToast();
+  const { code, newPassword } = useFieldSchemas();
+  const form = useForm({
+    resolver: zodResolver(z.object({ code, new_password: newPassword })),
+    defaultValues: { code: '', new_password: '' },
+  });
+  const submission = useFormSubmit(form, async values => {
+    await resetPassword({ email, ...values });
+    showToast({ message: t('change.done') });
+  });
+  return {
+    ...form,
+    ...submission,
+    sendCode: () => requestPasswordResetCode(email),
+  };
+}
+
+export function usePasswordChangeForm() {
+  const { t } = useTranslation('authentication');
+  const navigation = useNavigation();
+  const { changePassword } = useSession();
+  const showToast = useToast();
+  const { password, newPassword } = useFieldSchemas();
+  const form = useForm({
+    resolver: zodResolver(
+      z.object({ current_password: password, new_password: newPassword }),
+    ),
+    defaultValues: { current_password: '', new_password: '' },
+  });
+  const submission = useFormSubmit(form, async values => {
+    await changePassword(values);
+    showToast({ message: t('change.done') });
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  });
+  return { ...form, ...submission };
+}
