@@ -70,11 +70,8 @@ def decide_notification(
         observed_cents=cents,
     )
 
-    if tracking.baseline_cents is None:
-        is_drop = has_target
-    else:
-        is_drop = cents < tracking.baseline_cents
-
+    # Without a baseline, a target is newly met, while a first total is only recorded.
+    is_drop = has_target if tracking.baseline_cents is None else cents < tracking.baseline_cents
     cooldown_end = tracking.last_notified_at and tracking.last_notified_at + COOLDOWN
     if cooldown_end is not None and now < cooldown_end:
         if is_drop and notified_cents is not None and cents < notified_cents:

@@ -38,7 +38,10 @@ class Alert(SyncedModel):
     ends_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     state: Mapped[AlertState] = mapped_column(
-        Computed("CASE WHEN paused THEN 'paused' WHEN triggered THEN 'triggered' ELSE 'active' END")
+        Computed(
+            "CASE WHEN paused THEN 'paused' WHEN triggered THEN 'triggered' ELSE 'active' END",
+            persisted=True,
+        )
     )
 
     # The fields of `decision.Tracking`. Only the server writes them, and it leaves `updated_at`

@@ -12,7 +12,7 @@ from lowtag.alerts.decision import Tracking, get_target_cents
 from lowtag.alerts.models import Alert
 from lowtag.catalog.bulk import build_row_source
 from lowtag.catalog.models import Product
-from lowtag.notifications.recipients import select_home_zip, select_email_consent
+from lowtag.notifications.recipients import select_email_consent, select_home_zip
 from lowtag.sync.service import RecordRow
 
 TRACKING_COLUMNS = tuple(field.name for field in fields(Tracking))

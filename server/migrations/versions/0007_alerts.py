@@ -33,7 +33,7 @@ def upgrade() -> None:
         sa.Column("paused", sa.Boolean, nullable=False),
         sa.Column("ends_at", TIMESTAMP),
         sa.Column("created_at", TIMESTAMP, nullable=False),
-        sa.Column("state", ENUM, sa.Computed(ALERT_STATE), nullable=False),
+        sa.Column("state", ENUM, sa.Computed(ALERT_STATE, persisted=True), nullable=False),
         sa.Column("triggered", sa.Boolean, nullable=False, server_default="false"),
         sa.Column("last_notified_at", TIMESTAMP),
         sa.Column("notified_price_cents", sa.Integer),
