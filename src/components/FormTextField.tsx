@@ -7,7 +7,10 @@ import {
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+export interface FormTextFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends Omit<
   TextFieldProps,
   'ref' | 'value' | 'error' | 'onChangeText' | 'onBlur'
 > {

@@ -10,7 +10,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../libs/hooks/useDependencies';
 import { useReducedMotion } from '../libs/hooks/useDevice';
+import { useUser } from '../libs/hooks/useSession';
 import { useTheme, type Theme } from '../libs/theme';
+import { LoginScreen } from '../screens/Authentication/LoginScreen';
+import { PasswordChangeScreen } from '../screens/Authentication/PasswordChangeScreen';
+import { PasswordResetScreen } from '../screens/Authentication/PasswordResetScreen';
+import { RegistrationScreen } from '../screens/Authentication/RegistrationScreen';
 import { DealScreen } from '../screens/Deal/DealScreen';
 import { ProductScreen } from '../screens/Product/ProductScreen';
 import type { StackParameters } from '../types/routes';
@@ -38,6 +43,7 @@ export function RootNavigator() {
   const adapters = useAdapters();
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
+  const isSignedIn = useUser() !== null;
   const linking = useMemo(() => createLinking(adapters), [adapters]);
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   return (
@@ -56,6 +62,22 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Deal" component={DealScreen} />
         <Stack.Screen name="Product" component={ProductScreen} />
+        {/* A sign-in or sign-out closes the screens of the other group. */}
+        {isSignedIn ? (
+          <Stack.Screen
+            name="PasswordChange"
+            component={PasswordChangeScreen}
+          />
+        ) : (
+          <Stack.Group>
+            <Stack.Screen name="Login" component={LoginScreen} />
+            <Stack.Screen name="Registration" component={RegistrationScreen} />
+            <Stack.Screen
+              name="PasswordReset"
+              component={PasswordResetScreen}
+            />
+          </Stack.Group>
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/Icon';
+import { useSessionExpiryNotice } from '../libs/hooks/useSessionExpiryNotice';
 import {
   createStyles,
   fontWeights,
@@ -42,6 +43,7 @@ export function Tabs() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useSessionExpiryNotice();
   return (
     <Tab.Navigator
       screenOptions={{

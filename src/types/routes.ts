@@ -9,8 +9,17 @@ export type TabParameters = {
   Search: (SearchCriteria & { shouldFocus?: boolean }) | undefined;
 };
 
+/** The action that sent a guest to sign in. */
+export type LoginReason = 'savedSearch' | 'alert';
+
+type LoginParameters = { reason?: LoginReason; email?: string } | undefined;
+
 export type StackParameters = {
   Tabs: NavigatorScreenParams<TabParameters> | undefined;
+  Login: LoginParameters;
+  Registration: LoginParameters;
+  PasswordReset: { email: string } | undefined;
+  PasswordChange: undefined;
   Deal: { dealId: string };
   Product: { productId: string };
 };

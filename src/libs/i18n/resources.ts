@@ -1,3 +1,4 @@
+import { authentication } from './en/authentication';
 import { catalog } from './en/catalog';
 import { common } from './en/common';
 import { deal } from './en/deal';
@@ -10,6 +11,7 @@ import { search } from './en/search';
  * the feature's problem documents to text; see `useErrorMessage`.
  */
 export const resources = {
+  authentication,
   catalog,
   common,
   deal,
