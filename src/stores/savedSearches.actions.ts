@@ -60,6 +60,7 @@ export function createSavedSearchActions(
           id: idGenerator.generateId(),
           query: search.query.trim(),
           filters: Object.fromEntries(listSetFilters(search)),
+          notify: false,
           created_at: time,
           updated_at: time,
           deleted_at: null,

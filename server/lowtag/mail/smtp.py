@@ -15,16 +15,15 @@ LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
 logger = structlog.get_logger()
 
 
-async def send_message(settings: Settings, message: EmailMessage) -> None:
-    """Send over verified TLS: implicit for `smtps://`, STARTTLS for `smtp://`.
+def create_smtp_client(settings: Settings) -> aiosmtplib.SMTP:
+    """Use verified TLS: implicit for `smtps://`, STARTTLS for `smtp://`.
 
-    Only `smtp://` to a loopback host is unencrypted. Raises `aiosmtplib.SMTPException`.
+    Only `smtp://` to a loopback host is unencrypted.
     """
     url = urlsplit(settings.smtp_url.get_secret_value())
     if url.scheme not in DEFAULT_PORTS:
         raise ValueError("SMTP_URL must start with smtp:// or smtps://")
-    await aiosmtplib.send(
-        message,
+    return aiosmtplib.SMTP(
         hostname=url.hostname,
         port=url.port or DEFAULT_PORTS[url.scheme],
         username=unquote(url.username) if url.username else None,
@@ -33,6 +32,11 @@ async def send_message(settings: Settings, message: EmailMessage) -> None:
         start_tls=url.scheme == "smtp" and url.hostname not in LOOPBACK_HOSTS,
         timeout=SMTP_TIMEOUT_SECONDS,
     )
+
+
+async def send_message(settings: Settings, message: EmailMessage) -> None:
+    async with create_smtp_client(settings) as client:
+        await client.send_message(message)
 
 
 async def send_message_or_log_failure(settings: Settings, message: EmailMessage) -> None:

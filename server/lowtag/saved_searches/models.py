@@ -14,4 +14,6 @@ class SavedSearch(SyncedModel):
     id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
     query: Mapped[str]
     filters: Mapped[dict[str, object]] = mapped_column(JSONB)
+    notify: Mapped[bool] = mapped_column(server_default="false")
+    """Whether a newly published deal that matches notifies the user."""
     created_at: Mapped[datetime]

@@ -16,6 +16,7 @@ class SavedSearchInput(RecordInput):
     filters: dict[SearchText, SearchText | bool | int | FiniteFloat | None] = Field(
         {}, max_length=20, description="Query parameters of `/products/search`, other than `q`."
     )
+    notify: bool = False
     created_at: DeviceTime | None = Field(None, description="Defaults to `updated_at`.")
 
 
@@ -27,4 +28,5 @@ class SavedSearchRecord(RecordResponse):
     id: uuid.UUID
     query: str
     filters: dict[str, str | bool | int | float | None]
+    notify: bool
     created_at: datetime

@@ -61,6 +61,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid, primary_key=True),
         sa.Column("query", sa.Text, nullable=False),
         sa.Column("filters", JSONB, nullable=False),
+        sa.Column("notify", sa.Boolean, nullable=False, server_default="false"),
         sa.Column("created_at", TIMESTAMP, nullable=False),
     )
     create_synced_table(
