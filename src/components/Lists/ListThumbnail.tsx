@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import type { ListItemRecord } from '../../api';
+import { useListProducts } from '../../libs/hooks/useLists';
+import { createStyles, radii, spacing, ThemeProvider } from '../../libs/theme';
+import { Icon } from '../Icon';
+import { ProductImage } from '../ProductImage';
+
+const MAX_IMAGE_COUNT = 4;
+
+interface ListThumbnailProps {
+  items: readonly ListItemRecord[];
+  size: number;
+}
+
+/** A mosaic of the list's first product images. */
+export function ListThumbnail({ items, size }: ListThumbnailProps) {
+  const styles = useStyles();
+  const products = useListProducts();
+  const urls = items
+    .flatMap(item => products.get(item.product_id)?.image_url ?? [])
+    .slice(0, MAX_IMAGE_COUNT);
+  const imageSize = urls.length === 1 ? size : size / 2;
+  return (
+    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+      {urls.length === 0 && (
+        // `imageBackground` is light in both schemes.
+        <ThemeProvider scheme="light">
+          <Icon name="playlist-check" color="textMuted" />
+        </ThemeProvider>
+      )}
+      {urls.map((url, index) => (
+        <ProductImage
+          key={index}
+          url={url}
+          size={imageSize}
+          style={styles.image}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  frame: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.md,
+    backgroundColor: colors.imageBackground,
+  },
+  image: { padding: spacing.xxs },
+}));

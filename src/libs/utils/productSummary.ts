@@ -1,0 +1,46 @@
+import type {
+  DealResponse,
+  ProductResponse,
+  ProductSummary,
+  SearchResult,
+} from '../../api';
+
+// A list shows these summaries until the server's own has arrived, which offline can take long.
+
+/** Returns null for a deal without a product. */
+export function summarizeDeal(deal: DealResponse): ProductSummary | null {
+  if (deal.product_id === null) {
+    return null;
+  }
+  const isLive = deal.state === 'live';
+  return {
+    id: deal.product_id,
+    title: deal.title,
+    brand: null,
+    category: deal.category,
+    image_url: deal.image_url,
+    lowest_price_cents: isLive ? deal.deal_price_cents : null,
+    lowest_condition: isLive ? deal.condition : null,
+    lowest_local: isLive ? deal.local : null,
+    lowest_store: isLive ? deal.store : null,
+  };
+}
+
+export function summarizeProduct(
+  product: ProductResponse | SearchResult,
+): ProductSummary {
+  const { id, title, brand, category, image_url, lowest_price_cents } = product;
+  const offers = 'offers' in product ? product.offers : [];
+  const lowestOffer = offers.find(offer => offer.in_stock);
+  return {
+    id,
+    title,
+    brand,
+    category,
+    image_url,
+    lowest_price_cents,
+    lowest_condition: lowestOffer?.condition ?? null,
+    lowest_local: lowestOffer?.local ?? null,
+    lowest_store: lowestOffer?.store ?? null,
+  };
+}

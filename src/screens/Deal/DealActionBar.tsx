@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import type { DealResponse } from '../../api';
+import { ActionBar } from '../../components/ActionBar';
+import { AddToListBarItem } from '../../components/Lists/AddToListActions';
+import { Text } from '../../components/Text';
+import { createStyles } from '../../libs/theme';
+
+export function DealActionBar({ deal }: { deal: DealResponse }) {
+  const styles = useStyles();
+  const { t } = useTranslation('lists');
+  return (
+    <ActionBar>
+      {deal.product_id === null && (
+        <Text variant="footnote" color="textMuted" style={styles.reason}>
+          {t('add.noProduct')}
+        </Text>
+      )}
+      <AddToListBarItem deal={deal} />
+    </ActionBar>
+  );
+}
+
+const useStyles = createStyles(() => ({ reason: { width: '100%' } }));

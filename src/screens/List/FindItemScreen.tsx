@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { BackButton } from '../../components/BackButton';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SearchField } from '../../components/SearchField';
+import { useList } from '../../libs/hooks/useLists';
+import type { StackScreenProps } from '../../types/routes';
+import { FoundItems } from './FoundItems';
+import { MissingList } from './MissingList';
+import { useItemSearch } from './useItemSearch';
+
+/** A search whose results are added to one list, without leaving the screen. */
+export function FindItemScreen({ route }: StackScreenProps<'FindItem'>) {
+  const { t } = useTranslation(['lists', 'catalog']);
+  const list = useList(route.params.listId);
+  const { text, setText, isIdle, results } = useItemSearch();
+
+  if (!list) {
+    return <MissingList />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={t('find.title')} left={<BackButton />} />
+      <SearchField
+        autoFocus
+        placeholder={t('catalog:searchPlaceholder')}
+        value={text}
+        onChangeText={setText}
+      />
+      {isIdle ? (
+        <EmptyState
+          icon="magnify"
+          title={t('find.idleTitle')}
+          message={t('find.idleMessage', { name: list.name })}
+        />
+      ) : (
+        <FoundItems list={list} results={results} />
+      )}
+    </Screen>
+  );
+}

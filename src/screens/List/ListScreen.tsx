@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '../../components/ActionBar';
+import { BackButton } from '../../components/BackButton';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useList, useListItems } from '../../libs/hooks/useLists';
+import type { StackScreenProps } from '../../types/routes';
+import { FindItemButton } from './FindItemButton';
+import { ListItems } from './ListItems';
+import { ListMenuButton } from './ListMenuButton';
+import { MissingList } from './MissingList';
+
+export function ListScreen({ route }: StackScreenProps<'List'>) {
+  const { t } = useTranslation();
+  const { listId } = route.params;
+  const list = useList(listId);
+  const hasItems = useListItems(listId).length > 0;
+  const [isRemoving, setIsRemoving] = useState(false);
+
+  if (!list) {
+    return <MissingList />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader
+        title={list.name}
+        left={<BackButton />}
+        right={
+          isRemoving ? (
+            <Button
+              variant="text"
+              label={t('actions.done')}
+              onPress={() => setIsRemoving(false)}
+            />
+          ) : (
+            <ListMenuButton
+              list={list}
+              onRemoveItems={hasItems ? () => setIsRemoving(true) : undefined}
+            />
+          )
+        }
+      />
+      <ListItems listId={listId} isRemoving={isRemoving} />
+      <ActionBar>
+        <FindItemButton listId={listId} />
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { SavedSearchRecord } from '../../api';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { useRemoveSavedSearch } from '../../libs/hooks/useRemoveSavedSearch';
+import { formatPriceRange } from '../../libs/utils/priceRange';
+import { parseSearchCriteria } from '../../libs/utils/searchCriteria';
+import { joinDetails } from '../../libs/utils/text';
+
+export function SavedSearchRow({ search }: { search: SavedSearchRecord }) {
+  const { t } = useTranslation(['saved', 'catalog']);
+  const { t: translateSearch } = useTranslation('search');
+  const navigation = useNavigation();
+  const removeSavedSearch = useRemoveSavedSearch();
+  const criteria = parseSearchCriteria({
+    ...search.filters,
+    q: search.query || undefined,
+  });
+  const category =
+    criteria.category && t(`catalog:categories.${criteria.category}`);
+  const title = criteria.q ?? category ?? '';
+  const filters = joinDetails(
+    criteria.q && category,
+    formatPriceRange(translateSearch, criteria),
+    criteria.sort && translateSearch(`filters.sorts.${criteria.sort}`),
+  );
+  return (
+    <ListRow
+      icon="magnify"
+      title={title}
+      subtitle={filters}
+      onPress={() =>
+        navigation.navigate('Tabs', { screen: 'Search', params: criteria })
+      }
+      trailing={
+        <IconButton
+          icon="trash-can-outline"
+          color="textMuted"
+          label={t('searches.remove', { title })}
+          onPress={() => removeSavedSearch(search)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { SyncPlaceholder } from '../../components/SyncPlaceholder';
+import { useSavedSearches } from '../../libs/hooks/useSavedSearches';
+import { useSyncState } from '../../libs/hooks/useSync';
+import { SavedSearchRow } from './SavedSearchRow';
+import { SegmentContent } from './SegmentContent';
+
+export function SearchesSegment() {
+  const { t } = useTranslation('saved');
+  const navigation = useNavigation();
+  const searches = useSavedSearches();
+  const hasLoaded = useSyncState(state => state.hasLoaded);
+
+  if (searches.length > 0) {
+    return (
+      <SegmentContent>
+        {[...searches].reverse().map(search => (
+          <SavedSearchRow key={search.id} search={search} />
+        ))}
+      </SegmentContent>
+    );
+  }
+  if (!hasLoaded) {
+    return <SyncPlaceholder />;
+  }
+  const openSearch = () =>
+    navigation.navigate('Tabs', {
+      screen: 'Search',
+      params: { shouldFocus: true },
+    });
+  return (
+    <EmptyState
+      icon="bookmark-plus-outline"
+      title={t('searches.emptyTitle')}
+      message={t('searches.emptyMessage')}
+      action={{ label: t('searches.search'), onPress: openSearch }}
+    />
+  );
+}
