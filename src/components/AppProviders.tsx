@@ -10,6 +10,7 @@ import { DependenciesContext } from '../libs/hooks/useDependencies';
 import { ThemeProvider } from '../libs/theme';
 import type { Dependencies } from '../stores/dependencies';
 import { ErrorBoundary } from './ErrorBoundary';
+import { SyncNotices } from './SyncNotices';
 import { ToastHost } from './ToastHost';
 
 /** Every context that a component needs, except navigation. */
@@ -36,6 +37,7 @@ export function AppProviders({
                   }
                 />
                 <ErrorBoundary>{children}</ErrorBoundary>
+                <SyncNotices />
                 <ToastHost />
               </SafeAreaProvider>
             </GestureHandlerRootView>

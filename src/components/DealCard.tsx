@@ -11,6 +11,7 @@ import { formatPrice } from '../libs/utils/money';
 import { joinLabel } from '../libs/utils/text';
 import { formatAge, formatTimeAgo } from '../libs/utils/time';
 import { DealBadge } from './DealBadge';
+import { AddToListCardButton } from './Lists/AddToListActions';
 import { ListPrice, Price } from './Price';
 import { ProductImage } from './ProductImage';
 import { Text } from './Text';
@@ -93,6 +94,7 @@ export const DealCard = memo(function DealCardContent({
           )}
         </View>
       </Touchable>
+      <AddToListCardButton deal={deal} />
     </View>
   );
 });

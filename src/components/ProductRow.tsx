@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import type { SearchResult } from '../api';
 import { useConditionLabel } from '../libs/hooks/useConditionLabel';
-import { createStyles, sizes, spacing } from '../libs/theme';
+import { createStyles, sizes, spacing, type ColorName } from '../libs/theme';
 import { formatPrice } from '../libs/utils/money';
 import { joinDetails, joinLabel } from '../libs/utils/text';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Price } from './Price';
 import { ProductImage } from './ProductImage';
 import { Skeleton, SkeletonBlock } from './Skeleton';
@@ -16,12 +16,17 @@ import { Touchable } from './Touchable';
 
 interface ProductRowProps {
   product: SearchResult;
+  /** Ends the row and indicates what a press does. */
+  icon?: IconName;
+  iconColor?: ColorName;
   /** Must be stable, or every row re-renders with its list. */
   onPress: (product: SearchResult) => void;
 }
 
 export const ProductRow = memo(function ProductRowContent({
   product,
+  icon = 'chevron-right',
+  iconColor = 'textMuted',
   onPress,
 }: ProductRowProps) {
   const styles = useStyles();
@@ -64,7 +69,7 @@ export const ProductRow = memo(function ProductRowContent({
           </Text>
         </View>
       </View>
-      <Icon name="chevron-right" color="textMuted" />
+      <Icon name={icon} color={iconColor} />
     </Touchable>
   );
 });

@@ -17,6 +17,8 @@ import { PasswordChangeScreen } from '../screens/Authentication/PasswordChangeSc
 import { PasswordResetScreen } from '../screens/Authentication/PasswordResetScreen';
 import { RegistrationScreen } from '../screens/Authentication/RegistrationScreen';
 import { DealScreen } from '../screens/Deal/DealScreen';
+import { FindItemScreen } from '../screens/List/FindItemScreen';
+import { ListScreen } from '../screens/List/ListScreen';
 import { ProductScreen } from '../screens/Product/ProductScreen';
 import type { StackParameters } from '../types/routes';
 import { createLinking } from './linking';
@@ -62,6 +64,8 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Deal" component={DealScreen} />
         <Stack.Screen name="Product" component={ProductScreen} />
+        <Stack.Screen name="List" component={ListScreen} />
+        <Stack.Screen name="FindItem" component={FindItemScreen} />
         {/* A sign-in or sign-out closes the screens of the other group. */}
         {isSignedIn ? (
           <Stack.Screen

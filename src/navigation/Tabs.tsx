@@ -16,6 +16,7 @@ import {
   useTheme,
 } from '../libs/theme';
 import { FeedScreen } from '../screens/Feed/FeedScreen';
+import { SavedScreen } from '../screens/Saved/SavedScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import type { TabParameters } from '../types/routes';
 
@@ -64,6 +65,11 @@ export function Tabs() {
         name="Search"
         component={SearchScreen}
         options={getTabOptions(t('tabs.search'), 'magnify', 'magnify')}
+      />
+      <Tab.Screen
+        name="Saved"
+        component={SavedScreen}
+        options={getTabOptions(t('tabs.saved'), 'bookmark-outline', 'bookmark')}
       />
     </Tab.Navigator>
   );

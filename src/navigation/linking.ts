@@ -34,10 +34,13 @@ export function createLinking({
           screens: {
             Feed: '',
             Search: 'search',
+            Saved: 'saved',
           },
         },
         Deal: 'deals/:dealId',
         Product: 'products/:productId',
+        List: 'lists/:listId',
+        FindItem: 'lists/:listId/find',
       },
     },
   };

@@ -3,6 +3,7 @@ import type { i18n } from 'i18next';
 
 import { createClient, type Client } from '../api/client';
 import { createI18n } from '../libs/i18n';
+import { createCatalogCache } from '../services/catalogCache.service';
 import { createHttpClient } from '../services/http.service';
 import { createQueryClient } from '../services/query.service';
 import type { Adapters, Unsubscribe } from '../types/adapters';
@@ -16,9 +17,14 @@ import {
 } from './sync.stores';
 import { createToastStore } from './toast.store';
 
-function createStores(adapters: Adapters, apiClient: Client) {
+function createStores(
+  adapters: Adapters,
+  apiClient: Client,
+  queryClient: QueryClient,
+) {
   return {
     appearance: createAppearanceStore(adapters.storage),
+    catalogCache: createCatalogCache(queryClient, adapters.storage),
     device: createDeviceStore(adapters),
     recentSearches: createRecentSearchesStore(adapters.storage),
     toast: createToastStore(),
@@ -45,12 +51,13 @@ export function createDependencies(adapters: Adapters): Dependencies {
     (): boolean => stores.device.getState().isOnline,
   );
   const apiClient = createClient({ axios: httpClient, throwOnError: true });
-  const stores = createStores(adapters, apiClient);
+  const queryClient = createQueryClient();
+  const stores = createStores(adapters, apiClient, queryClient);
   return {
     adapters,
     apiClient,
     i18n: createI18n(),
-    queryClient: createQueryClient(),
+    queryClient,
     stores,
   };
 }
@@ -59,6 +66,7 @@ export function createDependencies(adapters: Adapters): Dependencies {
 export async function hydrateStores(stores: Stores): Promise<void> {
   await Promise.all([
     stores.appearance.persist.rehydrate(),
+    stores.catalogCache.restoreQueries(),
     stores.recentSearches.persist.rehydrate(),
     hydrateSyncedStores(stores),
   ]);
@@ -71,6 +79,7 @@ export function startDependencies({
   stores,
 }: Dependencies): Unsubscribe {
   const stopWatchingDevice = watchDevice(stores.device, adapters);
+  const stopCaching = stores.catalogCache.startSaving();
   const stopSync = startSync(stores, stores.device);
   const stopRefetching = stores.device.subscribe((device, previous) => {
     const canRefetch = device.isOnline && device.isActive;
@@ -81,6 +90,7 @@ export function startDependencies({
   return () => {
     stopRefetching();
     stopSync();
+    stopCaching();
     stopWatchingDevice();
     queryClient.clear();
   };

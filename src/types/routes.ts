@@ -7,6 +7,7 @@ export type TabParameters = {
   Feed: undefined;
   /** `shouldFocus` opens the keyboard once; the screen then clears it. */
   Search: (SearchCriteria & { shouldFocus?: boolean }) | undefined;
+  Saved: { segment?: string } | undefined;
 };
 
 /** The action that sent a guest to sign in. */
@@ -22,6 +23,8 @@ export type StackParameters = {
   PasswordChange: undefined;
   Deal: { dealId: string };
   Product: { productId: string };
+  List: { listId: string };
+  FindItem: { listId: string };
 };
 
 export type StackScreenProps<Name extends keyof StackParameters> =

@@ -3,7 +3,9 @@ import { catalog } from './en/catalog';
 import { common } from './en/common';
 import { deal } from './en/deal';
 import { feed } from './en/feed';
+import { lists } from './en/lists';
 import { product } from './en/product';
+import { saved } from './en/saved';
 import { search } from './en/search';
 
 /**
@@ -16,6 +18,8 @@ export const resources = {
   common,
   deal,
   feed,
+  lists,
   product,
+  saved,
   search,
 };

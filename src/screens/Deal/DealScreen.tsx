@@ -5,6 +5,7 @@ import { DetailError } from '../../components/DetailError';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { StackScreenProps } from '../../types/routes';
+import { DealActionBar } from './DealActionBar';
 import { DealDetails } from './DealDetails';
 import { DealLayout } from './DealLayout';
 import { DealSkeleton } from './DealSkeleton';
@@ -37,6 +38,7 @@ export function DealScreen({ route }: StackScreenProps<'Deal'>) {
       <DealLayout deal={deal} hasRefreshFailed={isRefetchError}>
         {deal ? <DealDetails deal={deal} /> : <DealSkeleton />}
       </DealLayout>
+      {deal && <DealActionBar deal={deal} />}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import { useProduct } from '../../libs/hooks/useCatalog';
 import { usePullToRefresh } from '../../libs/hooks/usePullToRefresh';
 import type { StackScreenProps } from '../../types/routes';
 import { OfferList } from './OfferList';
+import { ProductActionBar } from './ProductActionBar';
 import { ProductSkeleton } from './ProductSkeleton';
 import { ProductSummary } from './ProductSummary';
 
@@ -45,6 +46,7 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
             <OfferList product={product} />
             <PriceHistory productId={product.id} />
           </ScreenContent>
+          <ProductActionBar product={product} />
         </>
       )}
     </Screen>

@@ -1,34 +1,15 @@
-import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Chip, ChipRow } from '../../components/Chip';
-import { formatCompactPrice } from '../../libs/utils/money';
+import { formatPriceRange } from '../../libs/utils/priceRange';
 import type { SearchFilters } from '../../libs/utils/searchCriteria';
 import { FilterSheet } from './FilterSheet';
 
 interface FilterBarProps {
   criteria: SearchFilters;
   onChange: (changes: SearchFilters) => void;
-}
-
-function formatPriceRange(
-  t: TFunction<'search'>,
-  { min, max }: SearchFilters,
-): string | undefined {
-  if (min !== undefined && max !== undefined) {
-    return t('filters.between', {
-      minimum: formatCompactPrice(min),
-      maximum: formatCompactPrice(max),
-    });
-  }
-  if (max !== undefined) {
-    return t('filters.under', { maximum: formatCompactPrice(max) });
-  }
-  return min === undefined
-    ? undefined
-    : t('filters.over', { minimum: formatCompactPrice(min) });
 }
 
 export function FilterBar({ criteria, onChange }: FilterBarProps) {

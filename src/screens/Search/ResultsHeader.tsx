@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { createStyles, spacing } from '../../libs/theme';
+import { SaveSearchButton } from './SaveSearchButton';
 import type { Search } from './useSearch';
 
 /** Says so when the server ran something other than the typed query. */
 export function ResultsHeader({
-  search: { interpretation },
+  search: { criteria, interpretation },
 }: {
   search: Search;
 }) {
@@ -32,6 +33,7 @@ export function ResultsHeader({
           />
         )}
       </View>
+      <SaveSearchButton criteria={criteria} />
     </View>
   );
 }
@@ -49,6 +51,7 @@ const useStyles = createStyles(() => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.md,
     paddingHorizontal: spacing.listGutter,
   },
   notes: { flex: 1 },

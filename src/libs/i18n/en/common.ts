@@ -1,6 +1,6 @@
 export const common = {
   appName: 'Lowtag',
-  tabs: { deals: 'Deals', search: 'Search' },
+  tabs: { deals: 'Deals', search: 'Search', saved: 'Saved' },
   actions: {
     back: 'Back',
     cancel: 'Cancel',
