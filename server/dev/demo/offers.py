@@ -18,6 +18,8 @@ from lowtag.catalog.writing import write_offers
 SKU_PREFIX = "demo-"
 HISTORY_DAYS = 372
 NEW_RELEASE_HISTORY_DAYS = 11
+LOCAL_HISTORY_DAYS = 7
+"""Longer than any live deal is old, or the first local price would flag the deal as changed."""
 FORCED_STOCK_DAYS = 45
 CONDITION_PRICE_RATIOS = {
     Condition.NEW: 1,
@@ -76,7 +78,7 @@ def plan_offers(product: DemoProduct, stores: dict[str, LoadedStore]) -> list[Of
     if generator.random() < 0.45:
         chain = generator.choice([store for store in sellers if store.locations])
         plans += [
-            OfferPlan(product, chain, history_days=0, location=location)
+            OfferPlan(product, chain, history_days=LOCAL_HISTORY_DAYS, location=location)
             for location in chain.locations
         ]
     return plans
