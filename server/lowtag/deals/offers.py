@@ -10,15 +10,27 @@ from sqlalchemy.orm import Session
 from lowtag.catalog.bulk import is_any_of
 from lowtag.catalog.inputs import OfferInput
 from lowtag.catalog.models import Offer, OfferOrigin
+from lowtag.catalog.queries import OFFER_ORDER
 from lowtag.catalog.writing import lock_catalog, withdraw_offers, write_offers
 from lowtag.deals.feed import DEALS_QUERY, build_live_conditions
 from lowtag.deals.models import Deal, DealState
+
+# A deal names no shipping cost, so its offer takes that of the store's regular online offer.
+STORE_SHIPPING_CENTS = (
+    select(Offer.shipping_cents)
+    .where(Offer.product_id == Deal.product_id, Offer.store_id == Deal.store_id)
+    .where(Offer.deal_id.is_(None), ~Offer.local, ~Deal.local)
+    .order_by(Offer.condition != Deal.condition, *OFFER_ORDER)
+    .limit(1)
+    .scalar_subquery()
+    .label("shipping_cents")
+)
 
 
 def synchronize_offers(session: Session, deal_ids: Sequence[UUID], now: datetime) -> None:
     """Write the offers of those deals that are live, and end every other offer of theirs."""
     live_deals = session.execute(
-        DEALS_QUERY.where(
+        DEALS_QUERY.add_columns(STORE_SHIPPING_CENTS).where(
             is_any_of(Deal.id, deal_ids), Deal.product_id.is_not(None), *build_live_conditions(now)
         )
     )
@@ -31,6 +43,7 @@ def synchronize_offers(session: Session, deal_ids: Sequence[UUID], now: datetime
             local=deal.local,
             condition=deal.condition,
             price_cents=deal.deal_price_cents,
+            shipping_cents=deal.shipping_cents,
             url=deal.url,
             ends_at=deal.expires_at,
         )

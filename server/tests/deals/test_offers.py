@@ -42,6 +42,17 @@ def test_published_deal_is_an_offer(client, product, deal):
     assert get_offer_totals(client, product) == [11_900, 20_000]
 
 
+def test_deal_total_includes_the_shipping_of_its_store(session, client):
+    product = create_product(session)
+    offer = create_offer(session, product, price_cents=20_000, shipping_cents=1_499)
+
+    create_live_deal(
+        session, product_id=product.id, store_id=offer.store_id, deal_price_cents=11_900
+    )
+
+    assert get_offer_totals(client, product) == [13_399]
+
+
 def test_deal_replaces_the_regular_offer_of_its_store(session, client, product):
     create_live_deal(
         session, product_id=product.id, store_id=product.lowest_store_id, deal_price_cents=11_900
