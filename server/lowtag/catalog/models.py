@@ -142,6 +142,12 @@ class Offer(OfferColumns, Model):
     __tablename__ = "offers"
     __table_args__ = (
         Index("offers_deal_id_idx", "deal_id", postgresql_where=text("deal_id IS NOT NULL")),
+        # Finds an offer by its page. The catalog's migration defines the function.
+        Index(
+            "offers_url_hash_idx",
+            text("hash_offer_url(url)"),
+            postgresql_where=text("url IS NOT NULL"),
+        ),
     )
 
     local: Mapped[bool]

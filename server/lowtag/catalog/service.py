@@ -52,14 +52,24 @@ def get_product(session: Session, product_id: UUID, now: datetime) -> ProductRes
     )
 
 
+def find_product_id_by_gtin(session: Session, gtins: list[str]) -> UUID | None:
+    """Return the product of the first of `gtins` that the catalog has."""
+    for gtin in gtins:
+        product_id = session.scalar(select(Product.id).where(Product.gtin == gtin))
+        if product_id is not None:
+            return product_id
+    return None
+
+
 def get_product_by_code(session: Session, code: str, now: datetime) -> ProductResponse:
     candidates = list_gtin_candidates(code)
     if not candidates:
         raise InvalidInputError(
             "invalid_code", "code is not a UPC, EAN or GTIN with a valid check digit", field="code"
         )
-    for gtin in candidates:
-        product_id = session.scalar(select(Product.id).where(Product.gtin == gtin))
-        if product_id is not None:
-            return get_product(session, product_id, now)
-    raise NotFoundError("product_not_found", f"No product has the code {format_upc(candidates[0])}")
+    product_id = find_product_id_by_gtin(session, candidates)
+    if product_id is None:
+        raise NotFoundError(
+            "product_not_found", f"No product has the code {format_upc(candidates[0])}"
+        )
+    return get_product(session, product_id, now)

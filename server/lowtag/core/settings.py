@@ -2,11 +2,13 @@
 
 from pathlib import Path
 
-from pydantic import SecretStr, field_validator
+from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
 MIN_SECRET_KEY_DISTINCT_CHARACTERS = 10
+FINGERPRINT = r"\s*(?:[0-9A-Fa-f]{2}:){31}[0-9A-Fa-f]{2}\s*"
+FINGERPRINT_LIST = rf"^{FINGERPRINT}(?:,{FINGERPRINT})*$"
 
 
 class DatabaseSettings(BaseSettings):
@@ -29,6 +31,11 @@ class Settings(DatabaseSettings):
     """The From address. Defaults to `no-reply@` the host of `public_url`."""
     auth_attempts_per_ip: int = 60
     """Sign-up, sign-in and reset requests that one IP address may send in 15 minutes."""
+    app_identifier: str = "app.lowtag"
+    """The iOS bundle identifier and Android application id of the build that opens our links."""
+    apple_team_id: str | None = Field(default=None, pattern=r"^[0-9A-Z]{10}$")
+    android_certificate_fingerprints: str | None = Field(default=None, pattern=FINGERPRINT_LIST)
+    """The SHA-256 fingerprints of the app's signing certificates, separated by commas."""
 
     @field_validator("secret_key")
     @classmethod

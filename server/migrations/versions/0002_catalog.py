@@ -6,6 +6,34 @@ from alembic import op
 revision = "0002"
 down_revision = "0001"
 
+# Two URLs of one page get one hash: it ignores "www.", a trailing slash, the fragment, tracking
+# parameters and the order of the others. After changing it, reindex offers_url_hash_idx.
+HASH_OFFER_URL_FUNCTION = """
+CREATE FUNCTION hash_offer_url(url text) RETURNS bigint
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+DECLARE
+    address text := replace(split_part(url, '#', 1), 'https://www.', 'https://');
+    page text := split_part(address, '?', 1);
+    hash bigint := hashtextextended(rtrim(page, '/'), 0);
+    parameter text;
+    name text;
+BEGIN
+    FOREACH parameter IN ARRAY string_to_array(substr(address, length(page) + 2), '&') LOOP
+        name := lower(split_part(parameter, '=', 1));
+        CONTINUE WHEN split_part(name, '_', 1) IN (
+            'utm', 'mc', 'gad', 'pk', 'mtm', 'cm', 'wpa', 'aff', 'ref'
+        ) OR name IN (
+            '', 'gclid', 'gclsrc', 'gbraid', 'wbraid', 'dclid', 'srsltid', '_ga', '_gl', 'fbclid',
+            'igshid', 'msclkid', 'ttclid', 'twclid', 'yclid', 'irclickid', 'irgwc', 'cjevent',
+            'cjdata', 'awc', 'clickid', 'affid', 'affiliate', 'ranmid', 'raneaid', 'ransiteid',
+            'tag', 'ascsubtag', 'linkcode', 'referrer', 'cmp', 'cmpid', 'campaign', 'source'
+        );
+        hash := hash # hashtextextended(parameter, 1);
+    END LOOP;
+    RETURN hash;
+END $$
+"""
+
 
 def upgrade() -> None:
     op.create_table(
@@ -101,6 +129,13 @@ def upgrade() -> None:
         "offers_deal_id_idx", "offers", ["deal_id"], postgresql_where=sa.text("deal_id IS NOT NULL")
     )
     op.create_index("offers_product_id_idx", "offers", ["product_id"])
+    op.execute(HASH_OFFER_URL_FUNCTION)
+    op.create_index(
+        "offers_url_hash_idx",
+        "offers",
+        [sa.text("hash_offer_url(url)")],
+        postgresql_where=sa.text("url IS NOT NULL"),
+    )
     op.create_table(
         "price_reviews",
         sa.Column("median_price_cents", sa.Integer(), nullable=False),
