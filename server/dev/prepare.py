@@ -6,6 +6,7 @@ import redis
 from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from dev.database import create_database_if_missing, migrate_database
+from dev.demo.accounts import format_logins
 from dev.demo.loader import load_demo_data
 from dev.demo_source.loader import load_demo_sources
 from dev.settings import DevSettings
@@ -39,6 +40,7 @@ def prepare_development() -> None:
     migrate_database(settings.database_url.get_secret_value())
     with create_session_factory(create_database_engine(settings)).begin() as session:
         load_demo_data(session, settings, get_system_time())
+        print(f"\n{format_logins(session)}")
         load_demo_sources(session, get_system_time())
 
 

@@ -16,6 +16,7 @@ from lowtag.coupons.router import router as coupons_router
 from lowtag.curation.router import router as curation_router
 from lowtag.deals.router import router as deals_router
 from lowtag.fetching.client import Fetcher
+from lowtag.geography.router import router as geography_router
 from lowtag.health.router import router as health_router
 from lowtag.links.router import router as links_router
 from lowtag.lists.router import router as lists_router
@@ -47,6 +48,7 @@ ROUTERS = (
     alerts_router,
     coupons_router,
     local_router,
+    geography_router,
 )
 
 

@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from dev.demo.accounts import load_accounts
 from dev.demo.deals import load_deals
 from dev.demo.offers import load_offers, plan_offers
 from dev.demo.products import read_products
@@ -23,3 +24,4 @@ def load_demo_data(session: Session, settings: Settings, now: datetime) -> None:
     plans = [plan for product in read_products() for plan in plan_offers(product, stores)]
     load_offers(session, plans, now)
     load_deals(session, plans, now)
+    load_accounts(session, now)
