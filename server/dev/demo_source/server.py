@@ -8,6 +8,7 @@ from xml.sax.saxutils import escape
 
 from fastapi import FastAPI, HTTPException, Response
 
+from dev.demo.products import read_products
 from dev.demo_source import content
 from lowtag.core.clock import Clock, get_system_time
 
@@ -59,7 +60,7 @@ def create_demo_source(clock: Clock = get_system_time) -> FastAPI:
 
     @app.get("/products/{upc}")
     def get_product_page(upc: str) -> Response:
-        product = next((item for item in content.list_electronics() if item.upc == upc), None)
+        product = next((item for item in read_products() if item.upc == upc), None)
         if product is None:
             raise HTTPException(HTTPStatus.NOT_FOUND)
         offer = {

@@ -134,7 +134,7 @@ def pin_request(address: IpAddress, url: URL, request: FetchRequest) -> httpx2.R
     pinned_request = httpx2.Request(
         "GET",
         url.copy_with(host=str(address)),
-        headers={name: value.encode() for name, value in headers.items() if value},
+        headers={name.encode(): value.encode() for name, value in headers.items() if value},
         extensions={"sni_hostname": url.raw_host.decode(), "timeout": SOCKET_TIMEOUT.as_dict()},
     )
     if url.userinfo:

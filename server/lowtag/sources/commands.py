@@ -1,3 +1,4 @@
+from pathlib import Path
 from typing import Annotated
 
 import typer
@@ -13,14 +14,14 @@ commands = typer.Typer()
 
 @commands.command()
 def import_deals(
-    file: Annotated[typer.FileBinaryRead, typer.Argument(help="An RSS or Atom file.")],
+    file: Annotated[Path, typer.Argument(exists=True, dir_okay=False, help="An RSS or Atom file.")],
     source: Annotated[str, typer.Option(help="The deal site's name. A new name adds a source.")],
 ) -> None:
     """Import a deal site's feed as drafts for a curator."""
     now = get_system_time()
-    with open_command_session() as session:
+    with open_command_session() as session, file.open("rb") as stream:
         deal_source = get_or_create_deal_source(session, source, now)
-        report = import_deal_feed(session, deal_source, file, now)
+        report = import_deal_feed(session, deal_source, stream, now)
     print_report(report)
     if report.rejected_count:
         exit_on_failure(report)

@@ -13,6 +13,7 @@ from typing import Any, BinaryIO
 import feedparser  # type: ignore[import-untyped]
 
 from lowtag.fetching.client import MEGABYTE
+from lowtag.imports.dates import MAX_YEAR, MIN_YEAR
 from lowtag.imports.errors import UnreadableFileError
 from lowtag.imports.files import detect_encoding
 from lowtag.imports.values import clean_text
@@ -20,6 +21,8 @@ from lowtag.imports.values import clean_text
 MAX_FEED_BYTES = 5 * MEGABYTE
 MAX_ITEM_COUNT = 1000
 MAX_DESCRIPTION_LENGTH = 20_000
+MALFORMED_FEED_ERRORS = (AttributeError, LookupError, OverflowError, TypeError, ValueError)
+"""feedparser raises these when an element has the name of one of its own keys, such as `links`."""
 
 ITEM_START = re.compile(r"<(?:\w+:)?(?:item|entry)[\s>]")
 FEED_END = re.compile(r"</(?:\w+:)?(?:rss|feed|RDF)\s*>")
@@ -89,13 +92,14 @@ def read_feed(file: BinaryIO) -> list[FeedItem]:
             sanitize_html=False,
             resolve_relative_uris=False,
         )
-    except (ValueError, OverflowError) as error:
-        raise UnreadableFileError(f"the feed's XML is malformed: {error}") from error
+        items = list(map(build_item, feed.entries, chain(lines, repeat(0))))
+    except MALFORMED_FEED_ERRORS as error:
+        raise UnreadableFileError(f"the feed's elements are malformed: {error!r:.100}") from error
     if not feed.get("version"):
         raise UnreadableFileError("the file is not an RSS or Atom feed")
     if feed.bozo and not FEED_END.search(document):
         raise UnreadableFileError("the feed is truncated: its root element has no end tag")
-    return list(map(build_item, feed.entries, chain(lines, repeat(0))))
+    return items
 
 
 def decode_document(file: BinaryIO) -> str:
@@ -134,14 +138,13 @@ def build_item(entry: Any, line: int) -> FeedItem:
         if isinstance(value, str) and (text := clean_text(value))
     }
     categories = [tag.term for tag in entry.get("tags", []) if tag.term]
-    published_time = entry.get("published_parsed")
     return FeedItem(
         line=line,
         guid=clean_text(entry.get("id")),
         link=clean_text(entry.get("link")),
         title=clean_text(entry.get("title")),
         description=description,
-        published_at=published_time and datetime.fromtimestamp(timegm(published_time), UTC),
+        published_at=get_publication_time(entry),
         categories=[elements.get("category", ""), *categories],
         image_urls=[
             *list_media_images(entry),
@@ -152,6 +155,13 @@ def build_item(entry: Any, line: int) -> FeedItem:
         exit_hosts=parser.attribute_values["a.data-product-exitwebsite"],
         elements=elements,
     )
+
+
+def get_publication_time(entry: Any) -> datetime | None:
+    time = entry.get("published_parsed")
+    if time is None or not MIN_YEAR <= time.tm_year <= MAX_YEAR:
+        return None
+    return datetime.fromtimestamp(timegm(time), UTC)
 
 
 def list_media_images(entry: Any) -> list[str]:

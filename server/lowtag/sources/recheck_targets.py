@@ -19,6 +19,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import aggregate_order_by, distinct_on, insert
 from sqlalchemy.orm import Session
 
+from lowtag.alerts.models import Alert, is_enabled
 from lowtag.catalog.models import Offer, Store
 from lowtag.catalog.queries import STORE_BUNDLE
 from lowtag.core.errors import NotFoundError
@@ -86,7 +87,12 @@ def select_watched_pages(now: datetime) -> Subquery:
     """Select the pages with a live deal or an alert, at the stores that have rechecks enabled."""
     is_live = build_live_conditions(now)
     offer_links = select(Offer.store_id, Offer.url, Offer.id).where(IS_ONLINE_LISTING)
+    alerted_product_ids = select(Alert.product_id).where(is_enabled(now))
+    alerting_store_ids = select(Store.id).where(Store.alerts_supported)
     links = union(
+        offer_links.where(
+            Offer.product_id.in_(alerted_product_ids), Offer.store_id.in_(alerting_store_ids)
+        ),
         offer_links.where(Offer.product_id.in_(select(Deal.product_id).where(*is_live))),
         select(Deal.store_id, Deal.url, null()).where(*is_live, ~Deal.local),
     ).subquery()

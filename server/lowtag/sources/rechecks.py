@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
-from urllib.parse import urlsplit
+from urllib.parse import unquote, urlsplit
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -113,7 +113,8 @@ def require_same_product(
 
 def is_redirected(url: str, final_url: str) -> bool:
     """Ignore a redirect that changes only the host, the query or a trailing slash."""
-    return urlsplit(url).path.rstrip("/") != urlsplit(final_url).path.rstrip("/")
+    paths = {unquote(urlsplit(address).path).rstrip("/") for address in (url, final_url)}
+    return len(paths) > 1
 
 
 def save_failure(

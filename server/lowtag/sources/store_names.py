@@ -10,11 +10,12 @@ from lowtag.sources.candidates import get_only_value, parse_https_url
 from lowtag.sources.feed_files import FeedItem
 
 STORE_ELEMENTS = ("retailer", "vendorname", "merchant", "store")
-NAME = r"[A-Z][\w&'\u2019.-]*(?: (?:& )?[A-Z][\w&'\u2019.-]*){0,3}"
+WORD = r"\b[A-Z][\w&'\u2019.-]{0,30}"
+NAME = rf"{WORD}(?: (?:& )?{WORD}){{0,3}}"
 DESCRIPTION_PATTERNS = (
     re.compile(rf"\bvia ({NAME}|eBay) (?:\[ ?[\w.-]+ ?\] )?has\b"),
     re.compile(rf"({NAME}|eBay) \[ ?[\w.-]+ ?\] has\b"),
-    re.compile(r"\b(?:Buy|Shop) Now at ([A-Z][\w&'\u2019.-]*|eBay)$"),
+    re.compile(rf"\b(?:Buy|Shop) Now at ({NAME}|eBay)$"),
 )
 TITLE_PATTERN = re.compile(rf"\$[\d,.]+ (?:\+ [\w&/ ]+ )?(?:at|@) ({NAME}|eBay)$")
 

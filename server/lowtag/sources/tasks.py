@@ -25,17 +25,18 @@ def register_source_tasks(
     media_directory: Path,
     clock: Clock,
 ) -> None:
+    app.conf.task_routes = {"sources.*": {"queue": SOURCES_QUEUE}}
     runner = SourceRunner(session_factory, fetcher, media_directory, clock)
 
-    @app.task(name="sources.run_source", queue=SOURCES_QUEUE, shared=False)
+    @app.task(name="sources.run_source", shared=False)
     def run_source(run_id: str) -> None:
         runner.execute_run(UUID(run_id))
 
-    @app.task(name="sources.recheck_page", queue=SOURCES_QUEUE, shared=False)
+    @app.task(name="sources.recheck_page", shared=False)
     def recheck_page(check_id: str) -> None:
         rechecks.recheck_page(Crawler(fetcher, session_factory, clock()), UUID(check_id))
 
-    @app.task(name="sources.dispatch_fetches", queue=SOURCES_QUEUE, shared=False)
+    @app.task(name="sources.dispatch_fetches", shared=False)
     def dispatch_fetches() -> None:
         with session_factory.begin() as session:
             run_ids = scheduling.claim_runs_to_dispatch(session, clock())
@@ -47,7 +48,7 @@ def register_source_tasks(
                 (str(check_id),), expires=recheck_targets.CLAIM_DURATION.total_seconds()
             )
 
-    @app.task(name="sources.maintain_sources", queue=SOURCES_QUEUE, shared=False)
+    @app.task(name="sources.maintain_sources", shared=False)
     def maintain_sources() -> None:
         steps = (
             recheck_targets.synchronize_page_checks,

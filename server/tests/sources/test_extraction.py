@@ -59,9 +59,10 @@ def test_entity_declaration_is_refused(encoding):
         (b"<html><body>Sign in</body></html>", "not an RSS or Atom feed"),
         (b"title\nKettle $25\n", "not an RSS or Atom feed"),
         (build_feed(build_item())[:-38], "truncated"),
+        (build_feed("<item><links>text</links><title>Kettle</title></item>"), "malformed"),
         (bytes(MAX_FEED_BYTES + 1), "larger than 5 MB"),
     ],
-    ids=["empty", "html", "csv", "truncated", "oversized"],
+    ids=["empty", "html", "csv", "truncated", "malformed", "oversized"],
 )
 def test_unreadable_file_is_refused_with_its_cause(document, cause):
     with pytest.raises(UnreadableFileError, match=cause):
@@ -118,6 +119,10 @@ def test_description_fills_only_certain_fields(description, name, expected):
 )
 def test_store_name_is_found(elements):
     assert extract_item(**elements).store_name == "Circuit Bay"
+
+
+def test_publication_date_out_of_range_is_ignored():
+    assert extract_item(pubDate="0001-01-01T00:00:00Z").item.published_at is None
 
 
 def test_title_gives_the_condition():

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import select
 
@@ -8,6 +10,7 @@ from lowtag.sources import recheck_targets
 from lowtag.sources.models import PageCheck
 from lowtag.sources.price_flags import flag_changed_deals
 from lowtag.sources.rechecks import recheck_page
+from tests.accounts.factories import create_user, sign_in
 from tests.catalog.factories import create_offer, create_product, create_store, write_offer
 from tests.deals.factories import create_live_deal
 from tests.fetching.servers import Reply
@@ -127,6 +130,26 @@ class TestPageWithLiveDeal:
         recheck()
 
         assert server.requests == []
+
+
+@pytest.mark.parametrize(("paused", "expected_cents"), [(False, 9900), (True, 11_900)])
+def test_page_with_an_alert_is_rechecked_unless_it_is_paused(
+    client, session, server, offer, recheck, clock, paused, expected_cents
+):
+    sign_in(client, session, create_user(session))
+    alert = {
+        "id": str(uuid4()),
+        "product_id": str(offer.product_id),
+        "channel": "push",
+        "state": "paused" if paused else "active",
+        "updated_at": clock().isoformat(),
+    }
+    client.put("/alerts", json={"items": [alert]}).raise_for_status()
+    serve_product(server, build_offer("99.00"))
+
+    recheck()
+
+    assert offer.price_cents == expected_cents
 
 
 def test_page_is_dropped_when_its_deal_ends(session, deal, recheck, clock):
