@@ -9,6 +9,8 @@ from sqlalchemy.orm import Session
 from lowtag.accounts.models import User
 from lowtag.accounts.schemas import UserResponse
 from lowtag.accounts.sessions import AuthenticatedUser
+from lowtag.alerts.schemas import AlertRecord
+from lowtag.alerts.service import ALERTS
 from lowtag.core.errors import UnauthenticatedError
 from lowtag.core.schemas import ResponseSchema
 from lowtag.lists.schemas import ListItemRecord, ListRecord
@@ -26,6 +28,7 @@ RECORD_KINDS = {
     "list_items": LIST_ITEMS,
     "saved_searches": SAVED_SEARCHES,
     "preferences": PREFERENCES,
+    "alerts": ALERTS,
 }
 
 
@@ -34,6 +37,7 @@ class ChangeSet(ResponseSchema):
     list_items: list[ListItemRecord]
     saved_searches: list[SavedSearchRecord]
     preferences: list[PreferenceRecord]
+    alerts: list[AlertRecord]
 
 
 class SyncResponse(ResponseSchema):

@@ -1,4 +1,5 @@
 import {
+  saveAlerts,
   saveListItems,
   saveLists,
   savePreferences,
@@ -57,6 +58,12 @@ export const KINDS: { [Kind in KindName]: RecordKind<SyncedRecord<Kind>> } = {
     getCreationTime: preference => preference.updated_at,
     sendRecord: ({ key, value, updated_at }, options) =>
       savePreferences({ ...options, body: { [key]: value, updated_at } }),
+  },
+  alerts: {
+    getKey: alert => alert.product_id,
+    getCreationTime: alert => alert.created_at,
+    sendRecord: (alert, options) =>
+      saveAlerts({ ...options, body: { items: [alert] } }),
   },
 };
 

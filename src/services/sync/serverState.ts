@@ -11,7 +11,7 @@ import {
 import { createVersionedStorage } from './versionedStorage';
 
 /** Raise the version when a record changes shape or a kind is added; a snapshot replaces the cache. */
-const CACHE_FORMAT = { version: 1 };
+const CACHE_FORMAT = { version: 2 };
 const MANIFEST_NAME = 'manifest';
 
 /** What the server last reported. */
