@@ -1,0 +1,3 @@
+from tests.alerts.conftest import shopper
+
+__all__ = ["shopper"]
