@@ -74,11 +74,22 @@ function listProcesses(isLan: boolean) {
   // The access log is off because query strings hold coordinates.
   const uvicorn =
     'uvicorn dev.api:create_dev_app --factory --reload --no-access-log --timeout-graceful-shutdown 1';
+  const celery = 'celery --quiet -A dev.worker worker --without-mingle';
   return [
     {
       name: 'api',
       cwd: 'server',
       command: `poetry run ${uvicorn} --host ${apiHost} --port ${PORTS.api}`,
+    },
+    {
+      name: 'worker',
+      cwd: 'server',
+      command: `poetry run ${celery} --queues alerts --beat`,
+    },
+    {
+      name: 'fetcher',
+      cwd: 'server',
+      command: `poetry run ${celery} --queues sources --hostname sources@%h`,
     },
     {
       name: 'mail',

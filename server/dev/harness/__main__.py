@@ -21,6 +21,7 @@ from dev.harness.catalog import router as catalog_router
 from dev.harness.router import router as harness_router
 from dev.settings import DevSettings
 from dev.smtp_sink import ReceivedMail, start_smtp_sink
+from dev.worker_process import WorkerProcess
 from lowtag.fetching.client import Fetcher
 
 KEEP_ALIVE_TIMEOUT_SECONDS = 3600
@@ -37,6 +38,7 @@ async def serve_until_input_closes(media_directory: Path) -> None:
     )
     app = create_dev_app(settings, Fetcher(resolve=resolve_no_host))
     app.state.mailbox = mailbox
+    app.state.worker = WorkerProcess(settings)
     app.include_router(harness_router)
     app.include_router(catalog_router)
 
@@ -51,7 +53,10 @@ async def serve_until_input_closes(media_directory: Path) -> None:
     )
     serving = asyncio.create_task(server.serve([listener]))
     print(settings.public_url, flush=True)
-    await asyncio.to_thread(sys.stdin.read)
+    try:
+        await asyncio.to_thread(sys.stdin.read)
+    finally:
+        app.state.worker.stop()
     server.should_exit = True
     await serving
 

@@ -26,9 +26,16 @@ class Command(BaseModel):
 
 @router.post("/reset")
 def reset_data(request: Request, session: DatabaseSession) -> None:
+    request.app.state.worker.stop()
     for table in reversed(Model.metadata.sorted_tables):
         session.execute(delete(table))
     request.app.state.mailbox.clear()
+
+
+@router.post("/worker")
+def start_worker(request: Request) -> None:
+    """Start the real worker, which takes a few seconds and runs until the next reset."""
+    request.app.state.worker.start()
 
 
 @router.post("/commands")
