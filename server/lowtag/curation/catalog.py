@@ -1,0 +1,98 @@
+"""Stores and products that a curator enters by hand."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import Session
+
+from lowtag.catalog import stores
+from lowtag.catalog.codes import build_part_key, normalize_gtin
+from lowtag.catalog.links import normalize_https_url
+from lowtag.catalog.models import Product, Store, StoreLocation
+from lowtag.catalog.writing import lock_catalog
+from lowtag.core.errors import ConflictError, InvalidInputError, NotFoundError
+from lowtag.curation.schemas import CuratorProductFields, CuratorStoreFields
+from lowtag.deals.service import SERVER_RELATIVE_PATH
+from lowtag.search.indexing import refresh_search_documents
+
+
+def normalize_image_url(url: str | None, field: str) -> str | None:
+    if not url:
+        return None
+    return url if SERVER_RELATIVE_PATH.fullmatch(url) else normalize_https_url(url, field)
+
+
+def get_store(session: Session, store_id: UUID) -> Store:
+    store = session.get(Store, store_id)
+    if store is None:
+        raise NotFoundError("store_not_found", f"No store has the id {store_id}", field="store_id")
+    return store
+
+
+def create_store(session: Session, fields: CuratorStoreFields) -> Store:
+    logo_url = normalize_image_url(fields.logo_url, "logo_url")
+    return stores.create_store(session, **fields.model_dump() | {"logo_url": logo_url})
+
+
+def update_store(session: Session, store_id: UUID, fields: CuratorStoreFields) -> Store:
+    store = get_store(session, store_id)
+    name = stores.normalize_store_name(fields.name)
+    store.name = name
+    store.website_url = normalize_https_url(fields.website_url, "website_url")
+    store.logo_url = normalize_image_url(fields.logo_url, "logo_url")
+    store.kind = fields.kind
+    store.alerts_supported = fields.alerts_supported
+    try:
+        session.flush()
+    except IntegrityError as error:
+        raise ConflictError(
+            "store_exists", f"Another store is named {name!r}", field="name"
+        ) from error
+    return store
+
+
+def list_locations(session: Session, store_id: UUID) -> Sequence[StoreLocation]:
+    return session.scalars(
+        select(StoreLocation)
+        .where(StoreLocation.store_id == store_id)
+        .order_by(StoreLocation.state, StoreLocation.city, StoreLocation.name)
+    ).all()
+
+
+def create_product(session: Session, fields: CuratorProductFields) -> Product:
+    """Create a product without offers, unless its codes identify an existing one."""
+    gtin = normalize_gtin(fields.upc) if fields.upc else None
+    if fields.upc and gtin is None:
+        raise InvalidInputError(
+            "invalid_upc", "upc is not a UPC, EAN or GTIN with a valid check digit", field="upc"
+        )
+    part_key = build_part_key(fields.brand, fields.part_number)
+    lock_catalog(session)
+    if gtin:
+        reject_duplicate_product(session, Product.gtin == gtin, "upc")
+    if part_key:
+        has_part_key = Product.part_key == part_key
+        # Two GTINs are two products, whatever their part numbers.
+        is_same_part = has_part_key & Product.gtin.is_(None) if gtin else has_part_key
+        reject_duplicate_product(session, is_same_part, "part_number")
+    product = Product(
+        title=fields.title,
+        brand=fields.brand or None,
+        part_number=fields.part_number or None,
+        part_key=part_key,
+        gtin=gtin,
+        category=fields.category,
+        image_url=normalize_image_url(fields.image_url, "image_url"),
+    )
+    session.add(product)
+    session.flush()
+    refresh_search_documents(session, {product.id})
+    return product
+
+
+def reject_duplicate_product(session: Session, condition: ColumnElement[bool], field: str) -> None:
+    product_id = session.scalar(select(Product.id).where(condition).limit(1))
+    if product_id is not None:
+        raise ConflictError("product_exists", f"Product {product_id} has this {field}", field=field)

@@ -1,0 +1,93 @@
+import pytest
+
+from tests.catalog.factories import create_offer, create_product, create_store, write_offer
+
+pytestmark = pytest.mark.usefixtures("curator")
+
+STORE_FIELDS = {"name": "Voltmart", "website_url": "voltmart.example"}
+
+
+def get_lowest_price(client, product):
+    return client.get(f"/products/{product.id}").json()["lowest_price_cents"]
+
+
+@pytest.fixture
+def held_product(session):
+    """A product at 799.00 with a price of 0.01 pending review."""
+    product = create_product(session)
+    create_offer(session, product, price_cents=79_900)
+    write_offer(session, create_store(session), product_id=product.id, price_cents=1)
+    return product
+
+
+def test_store_is_created_with_its_logo(client):
+    client.post("/curator/stores", json=STORE_FIELDS | {"logo_url": "/media/images/1/detail.webp"})
+
+    (store,) = client.get("/stores").json()["items"]
+
+    assert store["logo_url"] == "/media/images/1/detail.webp"
+    assert store["website_url"] == "https://voltmart.example"
+
+
+def test_store_cannot_take_another_stores_name(client, session):
+    create_store(session, "VOLTMART")
+
+    response = client.put(f"/curator/stores/{create_store(session).id}", json=STORE_FIELDS)
+
+    assert response.json()["code"] == "store_exists"
+
+
+def test_created_product_is_found_by_code_and_by_search(client):
+    fields = {"title": "Slate 11", "upc": "0 12345 67890 5"}
+
+    product_id = client.post("/curator/products", json=fields).json()["id"]
+
+    assert client.get("/products/by-code/012345678905").json()["id"] == product_id
+    assert client.get("/products/search?q=slate").json()["items"][0]["id"] == product_id
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_code", "expected_field"),
+    [
+        ({"upc": "012345678906"}, "invalid_upc", "upc"),
+        ({"upc": "0012345678905"}, "product_exists", "upc"),
+        ({"brand": "norvik", "part_number": "qx50a"}, "product_exists", "part_number"),
+        ({"image_url": "javascript:alert(1)"}, "invalid_url", "image_url"),
+    ],
+)
+def test_product_is_refused_with_its_cause(client, session, fields, expected_code, expected_field):
+    create_product(session, upc="012345678905", brand="Norvik", part_number="QX-50A")
+
+    (error,) = client.post("/curator/products", json={"title": "TV"} | fields).json()["errors"]
+
+    assert (error["code"], error["field"]) == (expected_code, expected_field)
+
+
+def test_added_offer_sets_the_lowest_price(client, session):
+    product, store = create_product(session), create_store(session)
+    offer = {"store_id": str(store.id), "price_cents": 900, "shipping_cents": 50, "in_stock": True}
+
+    client.post(f"/curator/products/{product.id}/offers", json=offer)
+
+    assert get_lowest_price(client, product) == 950
+
+
+def test_correction_changes_the_offer_and_keeps_its_link(client, session):
+    product = create_product(session)
+    offer = create_offer(session, product, store_sku="A1", url="https://store.example/a1")
+    correction = {"price_cents": 500, "shipping_cents": 0, "in_stock": True}
+
+    client.put(f"/curator/offers/{offer.id}", json=correction)
+
+    (listed_offer,) = client.get(f"/curator/products/{product.id}/offers").json()["items"]
+    assert (listed_offer["price_cents"], listed_offer["url"]) == (500, "https://store.example/a1")
+
+
+@pytest.mark.parametrize(("decision", "expected_cents"), [("accept", 1), ("reject", 79_900)])
+def test_decision_closes_the_review(client, held_product, decision, expected_cents):
+    (review,) = client.get("/curator/price-reviews").json()["items"]
+
+    client.post(f"/curator/price-reviews/{review['id']}/{decision}")
+
+    assert client.get("/curator/price-reviews").json()["items"] == []
+    assert get_lowest_price(client, held_product) == expected_cents
