@@ -21,6 +21,7 @@ from lowtag.health.router import router as health_router
 from lowtag.links.router import router as links_router
 from lowtag.lists.router import router as lists_router
 from lowtag.local.router import router as local_router
+from lowtag.media.router import router as media_router
 from lowtag.notifications.router import router as notifications_router
 from lowtag.preferences.router import router as preferences_router
 from lowtag.saved_searches.router import router as saved_searches_router
@@ -42,6 +43,7 @@ ROUTERS = (
     saved_searches_router,
     preferences_router,
     curation_router,
+    media_router,
     links_router,
     sources_router,
     notifications_router,
