@@ -6,6 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.demo.accounts import load_accounts
+from dev.demo.coupons import load_coupons
 from dev.demo.deals import load_deals
 from dev.demo.offers import load_offers, plan_offers
 from dev.demo.products import read_products
@@ -24,4 +25,5 @@ def load_demo_data(session: Session, settings: Settings, now: datetime) -> None:
     plans = [plan for product in read_products() for plan in plan_offers(product, stores)]
     load_offers(session, plans, now)
     load_deals(session, plans, now)
+    load_coupons(session, now)
     load_accounts(session, now)

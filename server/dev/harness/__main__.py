@@ -18,6 +18,7 @@ from dev.api import create_dev_app
 from dev.database import open_temporary_database
 from dev.demo_source.fetching import resolve_no_host
 from dev.harness.catalog import router as catalog_router
+from dev.harness.coupons import router as coupons_router
 from dev.harness.router import router as harness_router
 from dev.settings import DevSettings
 from dev.smtp_sink import ReceivedMail, start_smtp_sink
@@ -41,6 +42,7 @@ async def serve_until_input_closes(media_directory: Path) -> None:
     app.state.worker = WorkerProcess(settings)
     app.include_router(harness_router)
     app.include_router(catalog_router)
+    app.include_router(coupons_router)
 
     server = uvicorn.Server(
         uvicorn.Config(

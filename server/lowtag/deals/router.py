@@ -7,15 +7,22 @@ from lowtag.core.dependencies import DatabaseSession, RequestTime
 from lowtag.core.schemas import Page
 from lowtag.deals import feed
 from lowtag.deals.schemas import DealResponse, FeedQuery, NewDealCount, NewDealsQuery
+from lowtag.local.dependencies import ShopperPosition
+from lowtag.local.service import list_nearby_deals
 
 router = APIRouter(tags=["deals"])
 
 
 @router.get("/deals")
 def list_deals(
-    query: Annotated[FeedQuery, Query()], session: DatabaseSession, now: RequestTime
+    query: Annotated[FeedQuery, Query()],
+    position: ShopperPosition,
+    session: DatabaseSession,
+    now: RequestTime,
 ) -> Page[DealResponse]:
-    """Live deals, newest first."""
+    """Live deals, newest first. With an area: only its local deals, nearest first."""
+    if area := query.resolve_area(position):
+        return list_nearby_deals(session, query, area, now)
     return feed.list_deals(session, query, now)
 
 

@@ -8,6 +8,7 @@ from lowtag.catalog.models import MAX_PRICE_CENTS, Category, Condition
 from lowtag.catalog.schemas import StoreResponse
 from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText
 from lowtag.deals.models import DealState
+from lowtag.local.schemas import AreaQuery, NearbyLocation
 
 PriceCents = Annotated[int, Field(gt=0, le=MAX_PRICE_CENTS)]
 TrimmedText = Annotated[SafeText, StringConstraints(strip_whitespace=True)]
@@ -46,7 +47,7 @@ class FeedFilters(RequestSchema):
     preferred_stores: list[UUID] = Field(default=[], max_length=200)
 
 
-class FeedQuery(FeedFilters):
+class FeedQuery(FeedFilters, AreaQuery):
     cursor: str | None = None
     limit: int = Field(default=20, ge=1, le=100)
 
@@ -85,3 +86,6 @@ class DealResponse(ResponseSchema):
     expires_at: datetime | None
     published_at: datetime
     offer_count: int = Field(description="The in-stock offers of the deal's product.")
+    location: NearbyLocation | None = Field(
+        default=None, description="The deal's nearest location, if the request has an area."
+    )

@@ -18,7 +18,7 @@ from lowtag.search.query import (
     match_term,
 )
 from lowtag.search.scanning import Match, ScanPosition, scan_by_rank
-from lowtag.search.schemas import SearchFilters, SearchSort
+from lowtag.search.schemas import ScanFilters, SearchSort
 from lowtag.search.terms import is_code
 
 MIN_QUERY_WORD_COUNT = 3
@@ -42,7 +42,7 @@ def find_partial_matches(
     session: Session,
     query: ParsedQuery,
     word_counts: Counter[str],
-    filters: SearchFilters,
+    filters: ScanFilters,
     sort: SearchSort,
 ) -> list[Match]:
     """Return the closest products in `sort` order, weighting each word by its rarity."""

@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from lowtag.core.dependencies import DatabaseSession
+from lowtag.local.dependencies import ShopperPosition
 from lowtag.search import service
 from lowtag.search.schemas import SearchPage, SearchRequest
 
@@ -11,6 +12,6 @@ router = APIRouter(tags=["search"])
 
 @router.get("/products/search")
 def search_products(
-    session: DatabaseSession, request: Annotated[SearchRequest, Query()]
+    session: DatabaseSession, request: Annotated[SearchRequest, Query()], position: ShopperPosition
 ) -> SearchPage:
-    return service.search_products(session, request)
+    return service.search_products(session, request, position)

@@ -26,11 +26,12 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from lowtag.catalog.models import Product
+from lowtag.catalog.models import Offer, Product
+from lowtag.local.areas import Area, is_available_in_area
 from lowtag.search.buckets import NO_PRICE_CENTS, RANK_BUCKET_COUNT, get_price_bucket
 from lowtag.search.models import SearchDocument
 from lowtag.search.query import BUCKET_PLACEHOLDER, match_all, match_category
-from lowtag.search.schemas import SearchFilters, SearchResult
+from lowtag.search.schemas import ScanFilters, SearchFilters, SearchResult
 
 
 class ScanPosition(NamedTuple):
@@ -48,7 +49,9 @@ START_POSITION = ScanPosition(step=0, sort_key=-1, product_id=UUID(int=0))
 
 
 def build_scan(
-    indexed_terms: ColumnElement[Any], sort_key: InstrumentedAttribute[int]
+    indexed_terms: ColumnElement[Any],
+    sort_key: InstrumentedAttribute[int],
+    *conditions: ColumnElement[bool],
 ) -> Select[*tuple[Any, ...]]:
     """Build the scan of the index on `indexed_terms`, sorting each bucket by `sort_key`."""
     first_step = bindparam("step", type_=Integer)
@@ -75,6 +78,7 @@ def build_scan(
                 bindparam("sort_key", type_=BigInteger),
                 bindparam("product_id", type_=Uuid),
             ),
+            *conditions,
         )
         .order_by(sort_key, SearchDocument.product_id)
         .limit(limit)
@@ -109,19 +113,31 @@ def build_scan(
 
 
 MATCHING_TERMS = (SearchDocument.words, SearchDocument.codes)
-RANK_SCAN = build_scan(
+RANK_INDEX = (
     func.prefix_terms(SearchDocument.rank_bucket, *MATCHING_TERMS, SearchDocument.ranking_terms),
     SearchDocument.title_length,
 )
-PRICE_SCAN = build_scan(
-    func.prefix_terms(SearchDocument.price_bucket, *MATCHING_TERMS), SearchDocument.price_cents
+PRICE_INDEX = (
+    func.prefix_terms(SearchDocument.price_bucket, *MATCHING_TERMS),
+    SearchDocument.price_cents,
 )
+RANK_SCAN = build_scan(*RANK_INDEX)
+PRICE_SCAN = build_scan(*PRICE_INDEX)
+
+
+def has_local_offer(area: Area | None) -> ColumnElement[bool]:
+    offers = select(Offer.id).where(
+        Offer.product_id == SearchDocument.product_id, Offer.local, Offer.in_stock
+    )
+    if area is not None:
+        offers = offers.where(is_available_in_area(area, Offer.store_id, Offer.location_id))
+    return offers.exists()
 
 
 def scan_by_rank(
     session: Session,
     passes: Sequence[str],
-    filters: SearchFilters,
+    filters: ScanFilters,
     limit: int,
     after: ScanPosition = START_POSITION,
 ) -> list[Match]:
@@ -133,11 +149,12 @@ def scan_by_rank(
         "last_step": len(passes) * RANK_BUCKET_COUNT - 1,
         "limit": limit,
     }
-    return run_scan(session, RANK_SCAN, parameters)
+    scan = build_scan(*RANK_INDEX, has_local_offer(filters.area)) if filters.local else RANK_SCAN
+    return run_scan(session, scan, parameters)
 
 
 def scan_by_price(
-    session: Session, expression: str, filters: SearchFilters, limit: int, after: ScanPosition
+    session: Session, expression: str, filters: ScanFilters, limit: int, after: ScanPosition
 ) -> list[Match]:
     """Return the matches of `expression`, cheapest first and those without a price last."""
     min_cents, max_cents = get_price_range(filters)
@@ -150,7 +167,8 @@ def scan_by_price(
         "last_step": last_bucket,
         "limit": limit,
     }
-    return run_scan(session, PRICE_SCAN, parameters)
+    scan = build_scan(*PRICE_INDEX, has_local_offer(filters.area)) if filters.local else PRICE_SCAN
+    return run_scan(session, scan, parameters)
 
 
 def get_price_range(filters: SearchFilters) -> tuple[int, int]:

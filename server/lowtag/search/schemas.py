@@ -5,6 +5,8 @@ from pydantic import Field
 
 from lowtag.catalog.models import MAX_PRICE_CENTS, Category, Condition
 from lowtag.core.schemas import Page, RequestSchema, ResponseSchema, SafeText
+from lowtag.local.areas import Area
+from lowtag.local.schemas import AreaQuery
 
 MAX_QUERY_LENGTH = 300
 MAX_CURSOR_LENGTH = 4000
@@ -20,9 +22,15 @@ class SearchFilters(RequestSchema):
     category: Category | None = None
     min: int | None = Field(None, ge=0, le=MAX_PRICE_CENTS, description="Lowest total, in cents.")
     max: int | None = Field(None, ge=0, le=MAX_PRICE_CENTS, description="Lowest total, in cents.")
+    local: bool | None = Field(None, description="Only products in stock at a store in the area.")
 
 
-class SearchRequest(SearchFilters):
+class ScanFilters(SearchFilters):
+    area: Area | None = None
+    """Without it, `local` accepts a store anywhere."""
+
+
+class SearchRequest(SearchFilters, AreaQuery):
     q: SafeText = Field(
         "",
         max_length=MAX_QUERY_LENGTH,
@@ -31,6 +39,10 @@ class SearchRequest(SearchFilters):
     sort: SearchSort = SearchSort.BEST_MATCH
     cursor: str | None = Field(None, max_length=MAX_CURSOR_LENGTH)
     limit: int = Field(20, ge=1, le=MAX_PAGE_SIZE)
+
+
+class ResolvedRequest(SearchRequest, ScanFilters):
+    """A request with the area that its ZIP code or position resolves to."""
 
 
 class SearchResult(ResponseSchema):

@@ -11,6 +11,7 @@ from lowtag.catalog.models import Category
 from lowtag.core.errors import InvalidInputError
 from lowtag.core.pagination import decode_cursor, encode_cursor
 from lowtag.core.schemas import SafeText
+from lowtag.local.areas import Point
 from lowtag.search.buckets import NO_PRICE_CENTS
 from lowtag.search.partial import find_partial_matches
 from lowtag.search.query import (
@@ -24,7 +25,14 @@ from lowtag.search.query import (
     parse_query,
 )
 from lowtag.search.scanning import START_POSITION, Match, ScanPosition, scan_by_price, scan_by_rank
-from lowtag.search.schemas import SearchFilters, SearchPage, SearchRequest, SearchSort
+from lowtag.search.schemas import (
+    ResolvedRequest,
+    ScanFilters,
+    SearchFilters,
+    SearchPage,
+    SearchRequest,
+    SearchSort,
+)
 from lowtag.search.spelling import correct_spelling
 from lowtag.search.vocabulary import get_word_counts
 
@@ -52,7 +60,11 @@ class AnalyzedQuery:
     word_counts: Counter[str]
 
 
-def search_products(session: Session, request: SearchRequest) -> SearchPage:
+def search_products(
+    session: Session, parameters: SearchRequest, shopper_position: Point | None = None
+) -> SearchPage:
+    area = parameters.resolve_area(shopper_position) if parameters.local else None
+    request = ResolvedRequest(**dict(parameters), area=area)
     if request.min is not None and request.max is not None and request.min > request.max:
         raise InvalidInputError(
             "invalid_price_range", f"min {request.min} exceeds max {request.max}", field="min"
@@ -83,7 +95,9 @@ def analyze_query(session: Session, text: str) -> AnalyzedQuery:
     return AnalyzedQuery(complete_last_word(parsed, word_counts), word_counts)
 
 
-def find_first_page(session: Session, request: SearchRequest) -> tuple[Interpretation, list[Match]]:
+def find_first_page(
+    session: Session, request: ResolvedRequest
+) -> tuple[Interpretation, list[Match]]:
     typed_query = analyze_query(session, request.q)
     if page := try_query(session, typed_query, request, corrected_query=None):
         return page
@@ -97,7 +111,7 @@ def find_first_page(session: Session, request: SearchRequest) -> tuple[Interpret
 
 
 def try_query(
-    session: Session, query: AnalyzedQuery, request: SearchRequest, corrected_query: str | None
+    session: Session, query: AnalyzedQuery, request: ResolvedRequest, corrected_query: str | None
 ) -> tuple[Interpretation, list[Match]] | None:
     """Return None if no product matches. Filters that exclude every match give an empty page."""
     interpretation = Interpretation(
@@ -109,26 +123,26 @@ def try_query(
         return interpretation, matches
     is_filtered = any(getattr(request, name) is not None for name in SearchFilters.model_fields)
     expression = match_loosely(query.parsed, is_last_word_complete=False)
-    if is_filtered and scan_by_rank(session, [expression], SearchFilters(), limit=1):
+    if is_filtered and scan_by_rank(session, [expression], ScanFilters(), limit=1):
         return interpretation, []
     return None
 
 
-def infer_category(session: Session, query: ParsedQuery, request: SearchRequest) -> Category | None:
+def infer_category(
+    session: Session, query: ParsedQuery, request: ResolvedRequest
+) -> Category | None:
     """Keep sleeves and chargers out of `laptop` by price, but not bags out of `laptop bag`."""
     category = find_named_category(query)
     if request.sort is not SearchSort.LOWEST_PRICE or request.category or category is None:
         return None
-    has_match = scan_by_rank(
-        session, [match_type(query)], SearchFilters(category=category), limit=1
-    )
+    has_match = scan_by_rank(session, [match_type(query)], ScanFilters(category=category), limit=1)
     return category if has_match else None
 
 
 def find_matches(
     session: Session,
     query: AnalyzedQuery,
-    request: SearchRequest,
+    request: ResolvedRequest,
     interpretation: Interpretation,
     after: ScanPosition = START_POSITION,
 ) -> list[Match]:
