@@ -18,12 +18,14 @@ from lowtag.deals.router import router as deals_router
 from lowtag.fetching.client import Fetcher
 from lowtag.geography.router import router as geography_router
 from lowtag.health.router import router as health_router
+from lowtag.insights.router import router as insights_router
 from lowtag.links.router import router as links_router
 from lowtag.lists.router import router as lists_router
 from lowtag.local.router import router as local_router
 from lowtag.media.router import router as media_router
 from lowtag.notifications.router import router as notifications_router
 from lowtag.preferences.router import router as preferences_router
+from lowtag.reports.router import router as reports_router
 from lowtag.saved_searches.router import router as saved_searches_router
 from lowtag.search.router import router as search_router
 from lowtag.sources.router import router as sources_router
@@ -43,6 +45,8 @@ ROUTERS = (
     saved_searches_router,
     preferences_router,
     curation_router,
+    reports_router,
+    insights_router,
     media_router,
     links_router,
     sources_router,

@@ -1,0 +1,8 @@
+"""Create price ratings and shoppers' reports."""
+
+revision = "0009"
+down_revision = "0008"
+
+
+def upgrade() -> None:
+    pass
