@@ -1,0 +1,54 @@
+export const scanner = {
+  open: 'Scan a code',
+  scanToAdd: 'Scan to add',
+  hint: 'Point at a barcode or QR code',
+  torchOn: 'Turn on the flashlight',
+  torchOff: 'Turn off the flashlight',
+  enterCode: 'Enter a code',
+  lookingUp: 'Looking it up',
+  scanAgain: 'Scan again',
+  anotherCode: 'Another code',
+  invalidTitle: 'Invalid code',
+  invalidMessage: 'That barcode didn’t read correctly. Try it again.',
+  camera: {
+    denied: {
+      title: 'Camera access is off',
+      message:
+        'Allow it in Settings to scan, or type the number under the barcode.',
+    },
+    'no-camera': {
+      title: 'No camera found',
+      message: 'Type the number under the barcode instead.',
+    },
+    error: {
+      title: 'The camera didn’t start',
+      message: 'Another app may be using it. You can also type the number.',
+    },
+    openSettings: 'Open settings',
+    settingsFailed: 'Open Settings and allow the camera for Lowtag.',
+  },
+  form: {
+    label: 'Barcode number',
+    hint: 'All digits under the barcode, including the small ones at each end',
+    submit: 'Look up',
+  },
+  notFound: {
+    title: 'Not found',
+    message: 'We don’t know this code yet. Try the product’s name.',
+    search: 'Search',
+  },
+  failure: {
+    title: 'We couldn’t look that up',
+    offlineMessage: 'Looking up a code needs a connection.',
+    code: 'Your code: {{code}}',
+  },
+  modes: { label: 'Scan mode', compare: 'Compare', add: 'Add to list' },
+  list: {
+    pickerTitle: 'Scan into a list',
+    create: 'Create and scan',
+    current: 'Adding to {{name}}',
+    change: 'Change',
+    changeLabel: 'Change list',
+    undoLabel: 'Undo adding {{title}}',
+  },
+} as const;

@@ -1,0 +1,125 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { OfferResponse, ProductResponse } from '../../api';
+import { Badge } from '../../components/Badge';
+import { ProductImage } from '../../components/ProductImage';
+import { StoreAvatar } from '../../components/StoreAvatar';
+import { Text } from '../../components/Text';
+import { createStyles, radii, sizes, spacing } from '../../libs/theme';
+import { formatPrice } from '../../libs/utils/money';
+import { joinDetails } from '../../libs/utils/text';
+import { getSecureHost } from '../../libs/utils/urls';
+
+interface OfferProofProps {
+  product: ProductResponse;
+  offer: OfferResponse;
+  now: number;
+}
+
+/** "Mar 5, 2027, 2:30 PM". */
+function formatDateTime(timestamp: string | number): string {
+  return new Date(timestamp).toLocaleString('en-US', {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+}
+
+export function OfferProof({ product, offer, now }: OfferProofProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('priceCheck');
+  const { shipping_cents: shippingCents } = offer;
+  const shipping = shippingCents
+    ? formatPrice(shippingCents)
+    : t(shippingCents === 0 ? 'match.freeShipping' : 'match.unlistedShipping');
+  return (
+    <>
+      <View style={styles.card}>
+        <View style={styles.row}>
+          <StoreAvatar store={offer.store} />
+          <Text variant="title" weight="bold" style={styles.shrink}>
+            {offer.store.name}
+          </Text>
+        </View>
+        <Text variant="poster" numberOfLines={1} adjustsFontSizeToFit>
+          {formatPrice(offer.total_cents)}
+        </Text>
+        <Badge
+          tone="success"
+          label={joinDetails(
+            t('match.availability'),
+            offer.local && t('match.local'),
+          )}
+        />
+      </View>
+      <View style={styles.row}>
+        <ProductImage url={product.image_url} size={sizes.thumbnail} />
+        <View style={styles.shrink}>
+          <Text role="heading" aria-level={2} variant="headline" weight="bold">
+            {product.title}
+          </Text>
+          <Text color="textMuted">
+            {joinDetails(product.brand, product.part_number)}
+          </Text>
+          {!!product.upc && (
+            <Text color="textMuted">
+              {t('match.upc', { upc: product.upc })}
+            </Text>
+          )}
+        </View>
+      </View>
+      <View>
+        <Fact
+          label={t('match.checked')}
+          value={formatDateTime(offer.seen_at)}
+        />
+        <Fact label={t('match.today')} value={formatDateTime(now)} />
+        {offer.ends_at !== null && (
+          <Fact label={t('match.ends')} value={formatDateTime(offer.ends_at)} />
+        )}
+        <Fact label={t('match.price')} value={formatPrice(offer.price_cents)} />
+        {!offer.local && <Fact label={t('match.shipping')} value={shipping} />}
+        <Fact label={t('match.website')} value={getSecureHost(offer.url)} />
+      </View>
+    </>
+  );
+}
+
+function Fact({ label, value }: { label: string; value: string | null }) {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.fact}>
+      <Text variant="callout" color="textMuted">
+        {label}
+      </Text>
+      <Text variant="callout" weight="semibold" style={styles.shrink}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  card: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+    borderWidth: sizes.borderThick,
+    borderColor: colors.success,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  shrink: { flexShrink: 1 },
+  fact: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingVertical: spacing.md,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+  },
+}));
