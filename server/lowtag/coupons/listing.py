@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from lowtag.catalog.models import Offer, Store
 from lowtag.catalog.queries import STORE_BUNDLE
 from lowtag.core.schemas import Page
+from lowtag.coupons.barcodes import build_barcode
 from lowtag.coupons.models import Coupon
 from lowtag.coupons.schemas import CouponFilters, CouponResponse, CouponState
 from lowtag.coupons.service import build_coupon_not_found_error
@@ -98,6 +99,7 @@ def build_coupon_response(row: RowMapping, now: datetime) -> CouponResponse:
     return CouponResponse.model_validate(
         {
             **row,
+            "barcode": row["code"] and build_barcode(row["code"]),
             "printable": row["local"] or row["printable_url"] is not None,
             "state": CouponState.LIVE if is_live else CouponState.EXPIRED,
         }

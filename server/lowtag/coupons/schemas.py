@@ -57,11 +57,19 @@ class CuratorCouponsQuery(CouponFilters):
     state: CouponState = CouponState.LIVE
 
 
+class Barcode(ResponseSchema):
+    """A Code 128 symbol with its quiet zones, for an SVG whose view box is `width` by 1."""
+
+    width: int = Field(description="In modules, the width of the narrowest bar.")
+    path: str = Field(description="The bars, as SVG path data.")
+
+
 class CouponResponse(ResponseSchema):
     id: UUID
     store_id: UUID
     store: StoreResponse
     code: str | None
+    barcode: Barcode | None
     printable_url: str | None
     printable: bool = Field(description="Print printable_url, or else /coupons/{id}/print.")
     description: str

@@ -48,9 +48,9 @@ def test_update_changes_only_the_given_fields(curator_client, session):
     coupon = create_coupon(session, expires_at=NOW + timedelta(days=1))
     before = curator_client.get(f"/coupons/{coupon.id}").json()
 
-    response = curator_client.patch(f"/coupons/{coupon.id}", json={"version": 1, "code": "NEW"})
+    response = curator_client.patch(f"/coupons/{coupon.id}", json={"version": 1, "featured": True})
 
-    assert response.json() == before | {"code": "NEW", "version": 2}
+    assert response.json() == before | {"featured": True, "version": 2}
 
 
 def test_update_of_an_outdated_version_conflicts(curator_client, session):

@@ -20,9 +20,9 @@
     <main>
       <p class="store">{{ coupon.store.name }}</p>
       <h1>{{ coupon.description }}</h1>
-      {% if barcode %}
-      <svg role="img" aria-label="Barcode" width="{{ barcode.width * 2 }}" viewBox="0 0 {{ barcode.width }} 1" preserveAspectRatio="none">
-        <path d="{% for start, end in barcode.bar_spans %}M{{ start }} 0H{{ end }}V1H{{ start }}Z{% endfor %}"/>
+      {% if coupon.barcode %}
+      <svg role="img" aria-label="Barcode" width="{{ coupon.barcode.width * 2 }}" viewBox="0 0 {{ coupon.barcode.width }} 1" preserveAspectRatio="none">
+        <path d="{{ coupon.barcode.path }}"/>
       </svg>
       <p class="code">{{ coupon.code }}</p>
       {% endif %}
