@@ -32,3 +32,13 @@ export async function startSignedIn(page: Page, api: Api, demoEmail?: string) {
   );
   return { ...session, headers: { Authorization: `Bearer ${session.token}` } };
 }
+
+export function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Opens the Account screen and presses one of its buttons or rows. */
+export async function openFromAccount(page: Page, name: string | RegExp) {
+  await page.goto('/app/account');
+  await pressButton(page, name);
+}

@@ -5,9 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useFormSubmit } from '../../libs/hooks/useFormSubmit';
+import { useSavePreference } from '../../libs/hooks/useSavePreference';
 import { useSession } from '../../libs/hooks/useSession';
+import { useSyncState } from '../../libs/hooks/useSync';
 import { useToast } from '../../libs/hooks/useToast';
 import { createAccountFieldSchemas } from '../../libs/utils/accountFields';
+import { selectRecords } from '../../services/sync/partitions';
+import {
+  selectPreference,
+  type Preferences,
+} from '../../stores/preferences.actions';
 
 // Fields have the API's names, so that a server error finds its field. No form navigates after
 // a sign-in: the navigator removes the guest's screens.
@@ -31,7 +38,19 @@ export function useRegistrationForm(initialEmail = '') {
     resolver: zodResolver(z.object({ email, password: newPassword })),
     defaultValues: { email: initialEmail, password: '' },
   });
-  return { ...form, ...useFormSubmit(form, useSession().signUp) };
+  const { signUp } = useSession();
+  const savePreference = useSavePreference();
+  const partitions = useSyncState(state => state.partitions);
+  const submission = useFormSubmit(form, async values => {
+    const guestPreferences = selectRecords(partitions, 'preferences');
+    await signUp(values);
+    // A new account starts with the preferences that the guest chose.
+    for (const record of guestPreferences) {
+      const key = record.key as keyof Preferences;
+      await savePreference(key, selectPreference(partitions, key));
+    }
+  });
+  return { ...form, ...submission };
 }
 
 export function useResetCodeForm(

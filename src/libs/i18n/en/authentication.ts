@@ -42,6 +42,11 @@ export const authentication = {
     changeEmail: 'Use another email',
   },
   code: { resend: 'Send a new code', resent: 'We sent a new code' },
+  confirmation: {
+    title: 'Confirm your email',
+    message: 'Enter the code we sent to {{email}} to get alerts there.',
+    submit: 'Turn on email alerts',
+  },
   change: {
     title: 'Change password',
     message: 'Your other devices will be signed out.',
