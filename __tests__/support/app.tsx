@@ -6,12 +6,20 @@ import {
   type FakeAdapters,
 } from '../../dev/fakes';
 import { App } from '../../src/App';
+import { createIntroductionStore } from '../../src/stores/introduction.store';
 import { apiUrl } from './server';
 
-/** Returns the fakes of one device, connected to this worker's server. */
-export function createDevice(options: FakeAdapterOptions = {}): FakeAdapters {
+/** Returns the fakes of one device, connected to this worker's server, past the introduction. */
+export function createDevice({
+  isFirstLaunch = false,
+  ...options
+}: FakeAdapterOptions & { isFirstLaunch?: boolean } = {}): FakeAdapters {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
-  return createFakeAdapters({ apiUrl, platform, ...options });
+  const device = createFakeAdapters({ apiUrl, platform, ...options });
+  if (!isFirstLaunch) {
+    createIntroductionStore(device.storage).getState().completeIntroduction();
+  }
+  return device;
 }
 
 /**

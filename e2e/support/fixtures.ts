@@ -1,5 +1,7 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { createIntroductionStore } from '../../src/stores/introduction.store';
 import { registerSystemFont } from './fonts';
+import { captureStorageEntries } from './storage';
 
 export interface Options {
   fontScale: number;
@@ -38,6 +40,14 @@ export type Api = ReturnType<typeof createApi>;
 export const test = base.extend<Options & { api: Api }>({
   fontScale: [1, { option: true }],
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
+  // Starts past the introduction.
+  storageState: async ({ baseURL }, provide) => {
+    const localStorage = await captureStorageEntries(storage =>
+      createIntroductionStore(storage).getState().completeIntroduction(),
+    );
+    const origin = new URL(baseURL!).origin;
+    await provide({ cookies: [], origins: [{ origin, localStorage }] });
+  },
   api: ({ page }, provide) => provide(createApi(page)),
   page: async ({ context, page, safeAreaInsets }, provide) => {
     const errors: string[] = [];

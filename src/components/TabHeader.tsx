@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { createStyles, spacing } from '../libs/theme';
+import { AccountButton } from './AccountButton';
 import { Icon } from './Icon';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -15,6 +16,7 @@ export function TabHeader({ title }: { title: string }) {
           <Icon name="tag" color="accentFill" />
         </View>
       }
+      right={<AccountButton />}
     />
   );
 }

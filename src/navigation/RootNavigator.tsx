@@ -12,11 +12,13 @@ import { useAdapters } from '../libs/hooks/useDependencies';
 import { useReducedMotion } from '../libs/hooks/useDevice';
 import { useUser } from '../libs/hooks/useSession';
 import { useTheme, type Theme } from '../libs/theme';
+import { AccountScreen } from '../screens/Account/AccountScreen';
 import { LoginScreen } from '../screens/Authentication/LoginScreen';
 import { PasswordChangeScreen } from '../screens/Authentication/PasswordChangeScreen';
 import { PasswordResetScreen } from '../screens/Authentication/PasswordResetScreen';
 import { RegistrationScreen } from '../screens/Authentication/RegistrationScreen';
 import { DealScreen } from '../screens/Deal/DealScreen';
+import { IntroductionGate } from '../screens/Introduction/IntroductionGate';
 import { FindItemScreen } from '../screens/List/FindItemScreen';
 import { ListScreen } from '../screens/List/ListScreen';
 import { ProductScreen } from '../screens/Product/ProductScreen';
@@ -40,6 +42,14 @@ function toNavigationTheme({ scheme, colors }: Theme): NavigationTheme {
   };
 }
 
+function Home() {
+  return (
+    <IntroductionGate>
+      <Tabs />
+    </IntroductionGate>
+  );
+}
+
 export function RootNavigator() {
   const { t } = useTranslation();
   const adapters = useAdapters();
@@ -61,7 +71,8 @@ export function RootNavigator() {
           animation: isMotionReduced ? 'fade' : 'default',
         }}
       >
-        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Tabs" component={Home} />
+        <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="Deal" component={DealScreen} />
         <Stack.Screen name="Product" component={ProductScreen} />
         <Stack.Screen name="List" component={ListScreen} />

@@ -37,6 +37,7 @@ export function createLinking({
             Saved: 'saved',
           },
         },
+        Account: 'account',
         Deal: 'deals/:dealId',
         Product: 'products/:productId',
         List: 'lists/:listId',

@@ -9,6 +9,7 @@ import { createQueryClient } from '../services/query.service';
 import type { Adapters, Unsubscribe } from '../types/adapters';
 import { createAppearanceStore } from './appearance.store';
 import { createDeviceStore, watchDevice } from './device.store';
+import { createIntroductionStore } from './introduction.store';
 import { createRecentSearchesStore } from './recentSearches.store';
 import {
   createSyncedStores,
@@ -26,6 +27,7 @@ function createStores(
     appearance: createAppearanceStore(adapters.storage),
     catalogCache: createCatalogCache(queryClient, adapters.storage),
     device: createDeviceStore(adapters),
+    introduction: createIntroductionStore(adapters.storage),
     recentSearches: createRecentSearchesStore(adapters.storage),
     toast: createToastStore(),
     ...createSyncedStores(adapters, apiClient),
@@ -67,6 +69,7 @@ export async function hydrateStores(stores: Stores): Promise<void> {
   await Promise.all([
     stores.appearance.persist.rehydrate(),
     stores.catalogCache.restoreQueries(),
+    stores.introduction.persist.rehydrate(),
     stores.recentSearches.persist.rehydrate(),
     hydrateSyncedStores(stores),
   ]);

@@ -17,6 +17,7 @@ type LoginParameters = { reason?: LoginReason; email?: string } | undefined;
 
 export type StackParameters = {
   Tabs: NavigatorScreenParams<TabParameters> | undefined;
+  Account: undefined;
   Login: LoginParameters;
   Registration: LoginParameters;
   PasswordReset: { email: string } | undefined;

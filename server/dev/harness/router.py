@@ -11,6 +11,7 @@ from typer.testing import CliRunner
 from dev.demo.loader import load_demo_data
 from dev.smtp_sink import ReceivedMail
 from lowtag import cli
+from lowtag.accounts.models import User
 from lowtag.core.database import Model
 from lowtag.core.dependencies import AppSettings, DatabaseSession, RequestTime
 
@@ -27,6 +28,8 @@ class Command(BaseModel):
 @router.post("/reset")
 def reset_data(request: Request, session: DatabaseSession) -> None:
     request.app.state.worker.stop()
+    # The previous test's last request may still run. It locks its user first, so this does too.
+    session.execute(delete(User))
     for table in reversed(Model.metadata.sorted_tables):
         session.execute(delete(table))
     request.app.state.mailbox.clear()

@@ -1,8 +1,10 @@
+import { account } from './en/account';
 import { authentication } from './en/authentication';
 import { catalog } from './en/catalog';
 import { common } from './en/common';
 import { deal } from './en/deal';
 import { feed } from './en/feed';
+import { introduction } from './en/introduction';
 import { lists } from './en/lists';
 import { product } from './en/product';
 import { saved } from './en/saved';
@@ -13,11 +15,13 @@ import { search } from './en/search';
  * the feature's problem documents to text; see `useErrorMessage`.
  */
 export const resources = {
+  account,
   authentication,
   catalog,
   common,
   deal,
   feed,
+  introduction,
   lists,
   product,
   saved,

@@ -100,7 +100,7 @@ function EmptyFeed({
   onSearch,
 }: FeedContentProps) {
   const { t } = useTranslation('feed');
-  if (filter.category || filter.isTodayOnly) {
+  if (filter.category || filter.isForYou || filter.isTodayOnly) {
     return (
       <EmptyState
         icon="tag-off-outline"

@@ -28,7 +28,11 @@ export function FeedScreen() {
         placeholder={t('catalog:searchPlaceholder')}
         onPress={openSearch}
       />
-      <FeedChips filter={feed.filter} onChange={feed.setFilter} />
+      <FeedChips
+        filter={feed.filter}
+        hasPreferences={feed.hasPreferences}
+        onChange={feed.setFilter}
+      />
       {/* The key starts each filter's list at its top. */}
       <FeedContent
         key={JSON.stringify(feed.filter)}

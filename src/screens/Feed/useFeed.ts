@@ -16,6 +16,7 @@ import {
 } from '../../api';
 import { useApiClient } from '../../libs/hooks/useDependencies';
 import { useIsAppActive, useNow } from '../../libs/hooks/useDevice';
+import { usePreference } from '../../libs/hooks/usePreference';
 import { isDealExpired } from '../../libs/utils/deals';
 import {
   cursorPaging,
@@ -32,6 +33,8 @@ const FEED_STALE_TIME_MS = 15 * MINUTE_MS;
 
 export interface FeedFilter {
   category?: Category;
+  /** Deals in the preferred categories or from the preferred stores. */
+  isForYou?: boolean;
   isTodayOnly?: boolean;
 }
 
@@ -40,6 +43,7 @@ type FeedQuery = Omit<NonNullable<ListDealsData['query']>, 'cursor' | 'limit'>;
 export interface Feed {
   filter: FeedFilter;
   setFilter: (filter: FeedFilter) => void;
+  hasPreferences: boolean;
   list: ListState<DealResponse>;
   hasNewDeals: boolean;
   hasRefreshFailed: boolean;
@@ -51,13 +55,23 @@ export function useFeed(): Feed {
   const client = useApiClient();
   const queryClient = useQueryClient();
   const now = useNow();
-  const [filter, setFilter] = useState<FeedFilter>({});
+  const categories = usePreference('preferred_categories');
+  const storeIds = usePreference('preferred_stores');
+  const hasPreferences = categories.length + storeIds.length > 0;
+  const [selectedFilter, setFilter] = useState<FeedFilter>({});
+  const filter = hasPreferences
+    ? selectedFilter
+    : { ...selectedFilter, isForYou: undefined };
 
   const query: FeedQuery = {
     category: filter.category,
     ends_before: filter.isTodayOnly
       ? getEndOfDay(now).toISOString()
       : undefined,
+    ...(filter.isForYou && {
+      preferred_categories: categories,
+      preferred_stores: storeIds,
+    }),
   };
   const options = infiniteQueryOptions({
     ...cursorPaging,
@@ -91,6 +105,7 @@ export function useFeed(): Feed {
   return {
     filter,
     setFilter,
+    hasPreferences,
     list: getListState(pages, deals),
     hasNewDeals,
     hasRefreshFailed: pages.isRefetchError,

@@ -9,6 +9,7 @@ import { StoreAvatar } from '../../components/StoreAvatar';
 import { Text } from '../../components/Text';
 import { useConditionLabel } from '../../libs/hooks/useConditionLabel';
 import { useNow } from '../../libs/hooks/useDevice';
+import { usePreference } from '../../libs/hooks/usePreference';
 import {
   createStyles,
   opacities,
@@ -65,6 +66,9 @@ export function OfferRow({ offer, lowestCents }: OfferRowProps) {
   });
   // A store can have both its regular offer and a deal.
   const dealLabel = offer.deal_id !== null && t('deal');
+  const preferredLabel =
+    usePreference('preferred_stores').includes(offer.store.id) &&
+    t('preferred');
   const rank = formatRank(t, offer, lowestCents);
   return (
     <View
@@ -75,6 +79,7 @@ export function OfferRow({ offer, lowestCents }: OfferRowProps) {
         offer.store.name,
         formatPrice(offer.total_cents),
         rank,
+        preferredLabel,
         dealLabel,
         condition,
         shipping,
@@ -90,6 +95,9 @@ export function OfferRow({ offer, lowestCents }: OfferRowProps) {
           <Text variant="callout" weight="bold" color={textColor}>
             {offer.store.name}
           </Text>
+          {preferredLabel && (
+            <Badge size="sm" tone="accent" icon="star" label={preferredLabel} />
+          )}
           {dealLabel && <Badge size="sm" tone="accent" label={dealLabel} />}
           {condition && <Badge size="sm" label={condition} />}
         </View>

@@ -1,5 +1,6 @@
 export const feed = {
   all: 'All',
+  forYou: 'For you',
   todayOnly: 'Today only',
   newDeals: 'New deals',
   end: 'You’re all caught up',

@@ -3,6 +3,7 @@ export const product = {
   totalsNote: 'Totals include shipping',
   outOfStock: 'Out of stock',
   deal: 'Deal',
+  preferred: 'Preferred',
   lowest: 'Lowest',
   difference: '+{{price}}',
   freeShipping: 'Free shipping',
