@@ -6,6 +6,7 @@ from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from functools import cache
+from itertools import starmap
 from typing import NamedTuple
 from uuid import UUID
 
@@ -108,7 +109,7 @@ class OfferIndex:
             .where(is_any_of(Offer.product_id, set(product_ids)))
             .order_by(OFFER_TOTAL, Offer.local, func.lower(Store.name), Offer.id)
         )
-        offers = [CandidateOffer(*row) for row in session.execute(query)]
+        offers = list(starmap(CandidateOffer, session.execute(query)))
         self.locations = LocationIndex(session, {offer.store_id for offer in offers if offer.local})
         self.offers: defaultdict[UUID, list[CandidateOffer]] = defaultdict(list)
         for offer in offers:

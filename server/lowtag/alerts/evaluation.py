@@ -31,8 +31,9 @@ def evaluate_due_alerts(session: Session, now: datetime) -> int:
         select(source.c.user_id, source.c.product_id)
     )
     alerts = load_alerts(session, is_claimed, is_enabled(now))
-    offers = OfferIndex(session, (alert.row.product_id for alert in alerts), now)
-    best_offers = {scope: offers.find_best_offer(scope) for scope in {a.scope for a in alerts}}
+    scopes = {alert.scope for alert in alerts}
+    offers = OfferIndex(session, (scope.product_id for scope in scopes), now)
+    best_offers = {scope: offers.find_best_offer(scope) for scope in scopes}
 
     changes, notifications, deferrals = [], [], []
     changed_user_ids: set[UUID] = set()

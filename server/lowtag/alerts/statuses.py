@@ -92,8 +92,9 @@ def load_lowest_price_steps(
         .where(or_(Offer.ends_at.is_(None), PricePoint.at < Offer.ends_at))
     )
     deal_ends = select(Offer.ends_at, Offer.id, null()).where(is_covered, Offer.ends_at <= now)
-    rows = session.execute(union_all(points, deal_ends).order_by("at"))
-    return build_lowest_steps(OfferStep(*row) for row in rows)
+    return build_lowest_steps(
+        OfferStep(*row) for row in session.execute(union_all(points, deal_ends).order_by("at"))
+    )
 
 
 def list_period_ends(steps: list[Step], target_cents: int, now: datetime) -> list[datetime]:

@@ -23,7 +23,7 @@ from lowtag.notifications.unsubscribing import build_unsubscribe_url
 from lowtag.sync.service import RecordRow
 
 FIRST_PERMANENT_REPLY_CODE = 500
-RECIPIENT_COLUMNS = (
+NEXT_EMAIL_QUERY = outbox.select_due_deliveries(DeliveryChannel.EMAIL, limit=1).add_columns(
     select(User.email).where(User.id == Notification.user_id).scalar_subquery().label("email"),
     select_email_consent(Notification.user_id).label("has_email_consent"),
 )
@@ -51,7 +51,7 @@ def list_details(notification: RecordRow) -> list[tuple[str, str]]:
 
 
 def build_alert_email(settings: Settings, notification: RecordRow) -> EmailMessage:
-    """`notification` has the columns of its table and RECIPIENT_COLUMNS."""
+    """`notification` is a row of NEXT_EMAIL_QUERY."""
     unsubscribe_url = build_unsubscribe_url(settings, notification.user_id)
     image_url = notification.image_url and urljoin(settings.public_url, notification.image_url)
     message = build_message(
@@ -109,8 +109,7 @@ async def deliver_next_email(
     session: Session, settings: Settings, client: aiosmtplib.SMTP, now: datetime
 ) -> bool:
     """Return whether to continue with another message."""
-    query = outbox.select_due_deliveries(DeliveryChannel.EMAIL, now, limit=1)
-    delivery = session.execute(query.add_columns(*RECIPIENT_COLUMNS)).first()
+    delivery = session.execute(NEXT_EMAIL_QUERY, {"now": now}).first()
     if delivery is None:
         return False
     if delivery.has_email_consent:

@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 import structlog
-from sqlalchemy import Select, delete, insert, select, update
+from sqlalchemy import Select, bindparam, delete, insert, select, update
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.bulk import build_row_source, is_any_of
@@ -71,14 +71,12 @@ def insert_rows(session: Session, model: type[Model], rows: Sequence[dict[str, o
         session.execute(insert(model).from_select(names, select(*source.c[*names])))
 
 
-def select_due_deliveries(
-    channel: DeliveryChannel, now: datetime, limit: int
-) -> Select[*tuple[Any, ...]]:
-    """Lock due deliveries until commit. If the worker dies, they are at once due again."""
+def select_due_deliveries(channel: DeliveryChannel, limit: int) -> Select[*tuple[Any, ...]]:
+    """Lock the deliveries due at the parameter `now`. A worker that dies releases them at once."""
     return (
         select(Notification.__table__, Delivery.channel, Delivery.attempt_count)
         .join_from(Delivery, Notification)
-        .where(Delivery.channel == channel, Delivery.due_at <= now)
+        .where(Delivery.channel == channel, Delivery.due_at <= bindparam("now"))
         .order_by(Delivery.due_at)
         .limit(limit)
         .with_for_update(of=Delivery, skip_locked=True)

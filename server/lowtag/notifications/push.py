@@ -18,7 +18,7 @@ from lowtag.notifications.schemas import PushMessage
 from lowtag.sync.events import publish_event
 from lowtag.sync.service import RecordRow
 
-PUSH_BATCH_SIZE = 200
+DUE_PUSHES_QUERY = outbox.select_due_deliveries(DeliveryChannel.PUSH, limit=200)
 
 
 class Device(NamedTuple):
@@ -54,9 +54,7 @@ def build_push_message(notification: RecordRow) -> PushMessage:
 
 def deliver_pushes(gateway: PushGateway, session: Session, now: datetime) -> int:
     """Attempt one batch of due deliveries and return its size."""
-    deliveries = session.execute(
-        outbox.select_due_deliveries(DeliveryChannel.PUSH, now, PUSH_BATCH_SIZE)
-    ).all()
+    deliveries = session.execute(DUE_PUSHES_QUERY, {"now": now}).all()
     if not deliveries:
         return 0
     devices = load_devices(session, {delivery.user_id for delivery in deliveries})

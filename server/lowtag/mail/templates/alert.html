@@ -35,4 +35,4 @@
 <a href="{{ product_url }}" style="display:block;padding:14px 16px;border-radius:12px;background:#FF9500;color:#1A1A1A;font-size:17px;font-weight:700;text-align:center;text-decoration:none">See this price</a>
 <p class="muted" style="margin:16px 0 0;color:#666666;font-size:13px;line-height:18px;text-align:center">Prices can change quickly. This alert stays quiet for 24 hours.</p>
 {% endblock %}
-{% block footer %}You set a price alert for this product in Lowtag. <a class="muted" href="{{ unsubscribe_url }}" style="color:#666666">Stop all alert emails</a>{% endblock %}
+{% block footer %}You set a price alert for this product in Lowtag. <a class="muted" href="{{ unsubscribe_url }}" style="color:#666666;white-space:nowrap">Stop all alert emails</a>{% endblock %}
