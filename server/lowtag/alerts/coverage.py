@@ -1,11 +1,9 @@
 """Which offers an alert covers. The worker, the status list and the preview share these rules."""
 
-import math
 from collections import defaultdict
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from datetime import datetime
-from functools import cache
 from itertools import starmap
 from typing import NamedTuple
 from uuid import UUID
@@ -17,12 +15,9 @@ from lowtag.alerts.decision import Price
 from lowtag.catalog.bulk import is_any_of
 from lowtag.catalog.models import Condition, Offer, Store, StoreLocation
 from lowtag.catalog.queries import OFFER_TOTAL
-from lowtag.geography.zip_codes import locate_zip
+from lowtag.local.areas import build_zip_area, is_location_in_area
 
 MAX_LOCAL_DISTANCE_MILES = 25
-EARTH_RADIUS_MILES = 3958.8
-
-locate_home_zip = cache(locate_zip)
 
 
 class Scope(NamedTuple):
@@ -53,40 +48,35 @@ class CandidateOffer:
         return Price(self.price_cents, self.total_cents)
 
 
-def calculate_distance_miles(lat: float, lng: float, other_lat: float, other_lng: float) -> float:
-    haversine = (
-        math.sin(math.radians(other_lat - lat) / 2) ** 2
-        + math.cos(math.radians(lat))
-        * math.cos(math.radians(other_lat))
-        * math.sin(math.radians(other_lng - lng) / 2) ** 2
-    )
-    return 2 * EARTH_RADIUS_MILES * math.asin(min(1, math.sqrt(haversine)))
-
-
 class LocationIndex:
+    """Which locations of some stores are near a home. Each distinct ZIP code costs one query."""
+
     def __init__(self, session: Session, store_ids: Collection[UUID]) -> None:
-        self.coordinates: defaultdict[UUID, dict[UUID, tuple[float, float]]] = defaultdict(dict)
-        query = select(
-            StoreLocation.store_id, StoreLocation.id, StoreLocation.lat, StoreLocation.lng
-        ).where(is_any_of(StoreLocation.store_id, store_ids))
-        for store_id, location_id, lat, lng in session.execute(query):
-            self.coordinates[store_id][location_id] = (lat, lng)
+        self.session = session
+        self.is_indexed = is_any_of(StoreLocation.store_id, store_ids)
+        self.located_store_ids = set(
+            session.scalars(select(StoreLocation.store_id).where(self.is_indexed).distinct())
+        )
+        self.nearby_locations: dict[str, dict[UUID, UUID]] = {}
 
     def is_near_home(self, store_id: UUID, location_id: UUID | None, home_zip: str | None) -> bool:
         """Without `location_id`, any location of the store counts. An unknown distance is near."""
-        locations = self.coordinates[store_id]
-        if home_zip is None or not locations:
+        if home_zip is None or store_id not in self.located_store_ids:
             return True
-        home = locate_home_zip(home_zip)
-        points = locations.values() if location_id is None else [locations[location_id]]
-        return any(
-            calculate_distance_miles(home.lat, home.lng, *point) <= MAX_LOCAL_DISTANCE_MILES
-            for point in points
-        )
+        if home_zip not in self.nearby_locations:
+            self.nearby_locations[home_zip] = self.load_nearby_locations(home_zip)
+        locations = self.nearby_locations[home_zip]
+        return store_id in locations.values() if location_id is None else location_id in locations
+
+    def load_nearby_locations(self, home_zip: str) -> dict[UUID, UUID]:
+        """Return the store id of each location near `home_zip`, by location id."""
+        is_near = is_location_in_area(build_zip_area(home_zip, MAX_LOCAL_DISTANCE_MILES))
+        query = select(StoreLocation.id, StoreLocation.store_id).where(self.is_indexed, is_near)
+        return {row.id: row.store_id for row in self.session.execute(query)}
 
 
 class OfferIndex:
-    """The offers of some products, loaded in two queries."""
+    """The offers of some products."""
 
     def __init__(self, session: Session, product_ids: Iterable[UUID], now: datetime) -> None:
         query = (

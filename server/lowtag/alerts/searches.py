@@ -102,12 +102,14 @@ def find_matches(session: Session, deals: Sequence[RecordRow]) -> Iterator[NewNo
 
 
 def is_match(search: RecordRow, deal: RecordRow, locations: LocationIndex) -> bool:
-    if deal.published_at < search.created_at or (search.filters.get("local") and not deal.local):
+    if deal.published_at < search.created_at:
         return False
     try:
         filters = SearchFilters.model_validate(search.filters)
     except ValidationError:
         # A saved search stores any filter values; the search route rejects these too.
+        return False
+    if filters.local and not deal.local:
         return False
     text = ProductText(deal.title, deal.category, deal.brand, deal.part_number, deal.gtin)
     return matches_search(text, deal.deal_price_cents, search.query, filters) and (

@@ -1,7 +1,7 @@
 """What the app shows about alerts: each one's current offer, and a preview of a target."""
 
 from datetime import datetime
-from itertools import pairwise
+from itertools import pairwise, starmap
 from uuid import UUID
 
 from sqlalchemy import case, null, or_, select, union_all
@@ -92,8 +92,9 @@ def load_lowest_price_steps(
         .where(or_(Offer.ends_at.is_(None), PricePoint.at < Offer.ends_at))
     )
     deal_ends = select(Offer.ends_at, Offer.id, null()).where(is_covered, Offer.ends_at <= now)
+    steps = union_all(points, deal_ends).subquery()
     return build_lowest_steps(
-        OfferStep(*row) for row in session.execute(union_all(points, deal_ends).order_by("at"))
+        starmap(OfferStep, session.execute(select(steps).order_by(steps.c.at)))
     )
 
 
