@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useStores } from './useDependencies';
 import { useToast } from './useToast';
@@ -8,22 +9,18 @@ import { useToast } from './useToast';
 /** Shows a toast when the server ends the session. Call it once, inside the navigator. */
 export function useSessionExpiryNotice(): void {
   const { t } = useTranslation('authentication');
-  const { session } = useStores();
+  const hasExpired = useStore(useStores().session, state => state.hasExpired);
   const navigation = useNavigation();
   const showToast = useToast();
-  useEffect(
-    () =>
-      session.subscribe(({ hasExpired }, previous) => {
-        if (hasExpired && !previous.hasExpired) {
-          showToast({
-            message: t('expiry.title'),
-            action: {
-              label: t('login.submit'),
-              onPress: () => navigation.navigate('Login'),
-            },
-          });
-        }
-      }),
-    [navigation, session, showToast, t],
-  );
+  useEffect(() => {
+    if (hasExpired) {
+      showToast({
+        message: t('expiry.title'),
+        action: {
+          label: t('login.submit'),
+          onPress: () => navigation.navigate('Login'),
+        },
+      });
+    }
+  }, [hasExpired, navigation, showToast, t]);
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BackButton } from '../../components/BackButton';
+import { PushPermissionRow } from '../../components/PushPermissionRow';
 import { Screen, ScreenContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
@@ -14,7 +15,6 @@ import { AppearanceControl } from './AppearanceControl';
 import { CategoriesRow } from './CategoriesRow';
 import { EmailAlertsRow } from './EmailAlertsRow';
 import { HomeZipRow } from './HomeZipRow';
-import { PushPermissionRow } from './PushPermissionRow';
 import { DeletionRow, PasswordRow, SignOutRow } from './SessionRows';
 import { StoresRow } from './StoresRow';
 

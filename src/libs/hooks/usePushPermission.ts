@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useAdapters } from '../../libs/hooks/useDependencies';
-import { useIsAppActive } from '../../libs/hooks/useDevice';
+import { useAdapters } from './useDependencies';
+import { useIsAppActive } from './useDevice';
 import type { PermissionStatus } from '../../types/adapters';
 
 /** `status` is null until it is known, and is read again on return from the system settings. */

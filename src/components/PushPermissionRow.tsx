@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { useAdapters } from '../../libs/hooks/useDependencies';
-import { useToast } from '../../libs/hooks/useToast';
-import { usePushPermission } from './usePushPermission';
+import { useAdapters } from '../libs/hooks/useDependencies';
+import { usePushPermission } from '../libs/hooks/usePushPermission';
+import { useToast } from '../libs/hooks/useToast';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
 
 export function PushPermissionRow() {
   const { t } = useTranslation('account');
