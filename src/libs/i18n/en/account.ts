@@ -8,7 +8,7 @@ export const account = {
   },
   curator: 'Curator',
   sync: {
-    done: 'No changes waiting to sync',
+    done: 'Signed in',
     pending_one: '1 change to sync',
     pending_other: '{{count}} changes to sync',
   },
@@ -57,7 +57,7 @@ export const account = {
   appearance: { system: 'System', light: 'Light', dark: 'Dark' },
   signOut: {
     action: 'Sign out',
-    title: 'Some changes aren’t synced yet',
+    title: 'Changes not synced yet',
     message:
       'Unsynced changes stay on this device, and reach your other devices only when you sign in here again.',
     confirm: 'Sign out anyway',
