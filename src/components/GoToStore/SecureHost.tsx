@@ -10,7 +10,7 @@ import { Text } from '../Text';
 export function SecureHost({ url }: { url: string }) {
   const styles = useStyles();
   const { t } = useTranslation('store');
-  const host = getSecureHost(url)?.replace(/^www\./, '');
+  const host = (getSecureHost(url) ?? '').replace(/^www\./, '');
   return (
     <View
       accessible
