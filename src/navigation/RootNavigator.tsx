@@ -21,7 +21,10 @@ import { DealScreen } from '../screens/Deal/DealScreen';
 import { IntroductionGate } from '../screens/Introduction/IntroductionGate';
 import { FindItemScreen } from '../screens/List/FindItemScreen';
 import { ListScreen } from '../screens/List/ListScreen';
+import { PriceMatchScreen } from '../screens/PriceMatch/PriceMatchScreen';
 import { ProductScreen } from '../screens/Product/ProductScreen';
+import { ScannerScreen } from '../screens/Scanner/ScannerScreen';
+import { StoreBrowserScreen } from '../screens/StoreBrowser/StoreBrowserScreen';
 import type { StackParameters } from '../types/routes';
 import { createLinking } from './linking';
 import { Tabs } from './Tabs';
@@ -75,6 +78,9 @@ export function RootNavigator() {
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="Deal" component={DealScreen} />
         <Stack.Screen name="Product" component={ProductScreen} />
+        <Stack.Screen name="PriceMatch" component={PriceMatchScreen} />
+        <Stack.Screen name="Scanner" component={ScannerScreen} />
+        <Stack.Screen name="StoreBrowser" component={StoreBrowserScreen} />
         <Stack.Screen name="List" component={ListScreen} />
         <Stack.Screen name="FindItem" component={FindItemScreen} />
         {/* A sign-in or sign-out closes the screens of the other group. */}

@@ -40,6 +40,8 @@ export function createLinking({
         Account: 'account',
         Deal: 'deals/:dealId',
         Product: 'products/:productId',
+        PriceMatch: 'products/:productId/price-match',
+        Scanner: 'scan',
         List: 'lists/:listId',
         FindItem: 'lists/:listId/find',
       },

@@ -23,9 +23,15 @@ export type StackParameters = {
   PasswordReset: { email: string } | undefined;
   PasswordChange: undefined;
   Deal: { dealId: string };
-  Product: { productId: string };
+  /** `from: 'scan'` adds the shelf price check. */
+  Product: { productId: string; from?: 'scan' };
+  PriceMatch: { productId: string };
+  /** With `listId`, it opens in "Add to list" mode. */
+  Scanner: { listId?: string } | undefined;
+  /** It has no link path, so that no incoming link can choose `url`. */
+  StoreBrowser: { url: string; couponCode: string | null };
   List: { listId: string };
-  FindItem: { listId: string };
+  FindItem: { listId: string; query?: string };
 };
 
 export type StackScreenProps<Name extends keyof StackParameters> =

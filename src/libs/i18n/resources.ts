@@ -6,9 +6,12 @@ import { deal } from './en/deal';
 import { feed } from './en/feed';
 import { introduction } from './en/introduction';
 import { lists } from './en/lists';
+import { priceCheck } from './en/priceCheck';
 import { product } from './en/product';
 import { saved } from './en/saved';
+import { scanner } from './en/scanner';
 import { search } from './en/search';
+import { store } from './en/store';
 
 /**
  * One namespace per feature. A namespace's `errors` object maps the `code` of
@@ -23,7 +26,10 @@ export const resources = {
   feed,
   introduction,
   lists,
+  priceCheck,
   product,
   saved,
+  scanner,
   search,
+  store,
 };

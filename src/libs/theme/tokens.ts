@@ -35,6 +35,9 @@ export const sizes = {
   stateIcon: 128,
   chart: 132,
   chartMarker: 5,
+  viewfinder: 172,
+  viewfinderBorder: 3,
+  scannedItems: 196,
   heroMaxHeight: 340,
   cardMinWidth: 190,
   cardImageRatio: 8 / 7,
@@ -65,6 +68,8 @@ export const fontWeights = {
 };
 
 export const textVariants = {
+  /** Readable across a counter. */
+  poster: { fontSize: 52, lineHeight: 62, ...fontWeights.bold },
   display: { ...iOSUIKit.largeTitleEmphasizedObject, ...fontWeights.bold },
   title: { ...iOSUIKit.title3Object, ...fontWeights.semibold },
   headline: { ...iOSUIKit.bodyObject, ...fontWeights.semibold },

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DealResponse } from '../../api';
 import { ActionBar } from '../../components/ActionBar';
+import { GoToStoreButton } from '../../components/GoToStore/GoToStoreButton';
 import { AddToListBarItem } from '../../components/Lists/AddToListActions';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../libs/theme';
@@ -17,6 +18,9 @@ export function DealActionBar({ deal }: { deal: DealResponse }) {
         </Text>
       )}
       <AddToListBarItem deal={deal} />
+      <GoToStoreButton
+        destination={{ store: deal.store, url: deal.url, deal_id: deal.id }}
+      />
     </ActionBar>
   );
 }

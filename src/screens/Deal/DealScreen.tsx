@@ -4,12 +4,13 @@ import { BackButton } from '../../components/BackButton';
 import { DetailError } from '../../components/DetailError';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ShareButton } from '../../components/ShareButton';
+import { useDeal } from '../../libs/hooks/useDeal';
 import type { StackScreenProps } from '../../types/routes';
 import { DealActionBar } from './DealActionBar';
 import { DealDetails } from './DealDetails';
 import { DealLayout } from './DealLayout';
 import { DealSkeleton } from './DealSkeleton';
-import { useDeal } from './useDeal';
 
 export function DealScreen({ route }: StackScreenProps<'Deal'>) {
   const { t } = useTranslation('deal');
@@ -35,7 +36,15 @@ export function DealScreen({ route }: StackScreenProps<'Deal'>) {
   }
   return (
     <Screen isFullBleed>
-      <DealLayout deal={deal} hasRefreshFailed={isRefetchError}>
+      <DealLayout
+        deal={deal}
+        hasRefreshFailed={isRefetchError}
+        renderActions={isRaised =>
+          deal && (
+            <ShareButton collection="deals" item={deal} isRaised={isRaised} />
+          )
+        }
+      >
         {deal ? <DealDetails deal={deal} /> : <DealSkeleton />}
       </DealLayout>
       {deal && <DealActionBar deal={deal} />}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { ScanIconButton } from '../../components/CodeScanner/ScanButtons';
 import { OutdatedBanner } from '../../components/OutdatedBanner';
 import { Screen } from '../../components/Screen';
 import { SearchFieldButton } from '../../components/SearchField';
@@ -26,6 +27,7 @@ export function FeedScreen() {
       )}
       <SearchFieldButton
         placeholder={t('catalog:searchPlaceholder')}
+        trailing={<ScanIconButton />}
         onPress={openSearch}
       />
       <FeedChips

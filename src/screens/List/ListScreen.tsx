@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar';
 import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
+import { ScanToAddButton } from '../../components/CodeScanner/ScanButtons';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useList, useListItems } from '../../libs/hooks/useLists';
@@ -46,6 +47,7 @@ export function ListScreen({ route }: StackScreenProps<'List'>) {
       <ListItems listId={listId} isRemoving={isRemoving} />
       <ActionBar>
         <FindItemButton listId={listId} />
+        <ScanToAddButton listId={listId} />
       </ActionBar>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { ProductResponse } from '../../api';
 import { Banner } from '../../components/Banner';
+import { useGoToStore } from '../../components/GoToStore/useGoToStore';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { OfferRow } from './OfferRow';
@@ -10,6 +11,7 @@ import { OfferRow } from './OfferRow';
 /** The server sorts the offers: in stock by total, then out of stock. */
 export function OfferList({ product }: { product: ProductResponse }) {
   const { t } = useTranslation(['product', 'catalog']);
+  const { goToStore, storeNotice } = useGoToStore();
   const { offers, lowest_price_cents: lowestCents } = product;
 
   if (offers.length === 0) {
@@ -39,9 +41,15 @@ export function OfferList({ product }: { product: ProductResponse }) {
       )}
       <View>
         {offers.map(offer => (
-          <OfferRow key={offer.id} offer={offer} lowestCents={lowestCents} />
+          <OfferRow
+            key={offer.id}
+            offer={offer}
+            lowestCents={lowestCents}
+            onPress={() => goToStore(offer)}
+          />
         ))}
       </View>
+      {storeNotice}
     </Section>
   );
 }

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 
 import type { OfferResponse } from '../../api';
 import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
 import { Price } from '../../components/Price';
 import { StoreAvatar } from '../../components/StoreAvatar';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useConditionLabel } from '../../libs/hooks/useConditionLabel';
 import { useNow } from '../../libs/hooks/useDevice';
 import { usePreference } from '../../libs/hooks/usePreference';
@@ -25,6 +27,7 @@ interface OfferRowProps {
   offer: OfferResponse;
   /** The product's lowest in-stock total. */
   lowestCents: number | null;
+  onPress: () => void;
 }
 
 function formatShipping(t: TFunction<'product'>, offer: OfferResponse): string {
@@ -52,9 +55,10 @@ function formatRank(
     : t('difference', { price: formatPrice(offer.total_cents - lowestCents) });
 }
 
-export function OfferRow({ offer, lowestCents }: OfferRowProps) {
+export function OfferRow({ offer, lowestCents, onPress }: OfferRowProps) {
   const styles = useStyles();
   const { t } = useTranslation('product');
+  const { t: translateStore } = useTranslation('store');
   const { t: translateCommon } = useTranslation();
   const now = useNow();
   const condition = useConditionLabel(offer.condition);
@@ -71,9 +75,10 @@ export function OfferRow({ offer, lowestCents }: OfferRowProps) {
     t('preferred');
   const rank = formatRank(t, offer, lowestCents);
   return (
-    <View
-      accessible
-      role="group"
+    <Touchable
+      role="button"
+      accessibilityHint={translateStore('goToStore')}
+      onPress={onPress}
       testID="offer"
       aria-label={joinLabel(
         offer.store.name,
@@ -120,7 +125,10 @@ export function OfferRow({ offer, lowestCents }: OfferRowProps) {
           {rank}
         </Text>
       </View>
-    </View>
+      <View style={styles.chevron}>
+        <Icon name="chevron-right" size="sm" color="textMuted" />
+      </View>
+    </Touchable>
   );
 }
 
@@ -130,7 +138,8 @@ const useStyles = createStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xxl,
     paddingVertical: spacing.sm,
     borderWidth: sizes.border,
     borderColor: colors.transparent,
@@ -142,6 +151,13 @@ const useStyles = createStyles(colors => ({
     borderColor: colors.success,
     borderBottomColor: colors.success,
     backgroundColor: colors.successSurface,
+  },
+  chevron: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: spacing.xs,
+    justifyContent: 'center',
   },
   dimmed: { opacity: opacities.disabled },
   // With large text the total wraps to a line of its own instead of squeezing this column.

@@ -33,7 +33,7 @@ test('offers are ranked by total, with out-of-stock offers last', async () => {
 
   const offers = await screen.findAllByTestId('offer');
 
-  expect(offers.map(offer => offer.props['aria-label'])).toEqual([
+  expect(offers.map(offer => offer.props.accessibilityLabel)).toEqual([
     'Office Hub, $99.00, Lowest, Free shipping, Checked just now',
     'Voltmart, $105.00, +$6.00, $90.00 + $15.00 shipping, Checked just now',
     'ByteBarn, $50.00, Out of stock, Checked just now',

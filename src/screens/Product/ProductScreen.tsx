@@ -7,6 +7,7 @@ import { PriceHistory } from '../../components/PriceHistory/PriceHistory';
 import { RefreshControl } from '../../components/RefreshControl';
 import { Screen, ScreenContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { ShareButton } from '../../components/ShareButton';
 import { useProduct } from '../../libs/hooks/useCatalog';
 import { usePullToRefresh } from '../../libs/hooks/usePullToRefresh';
 import type { StackScreenProps } from '../../types/routes';
@@ -14,6 +15,7 @@ import { OfferList } from './OfferList';
 import { ProductActionBar } from './ProductActionBar';
 import { ProductSkeleton } from './ProductSkeleton';
 import { ProductSummary } from './ProductSummary';
+import { ShelfPriceCheck } from './ShelfPriceCheck';
 
 export function ProductScreen({ route }: StackScreenProps<'Product'>) {
   const { t } = useTranslation('product');
@@ -28,7 +30,11 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
   const pullToRefresh = usePullToRefresh(refetch);
   return (
     <Screen>
-      <ScreenHeader title={t('title')} left={<BackButton />} />
+      <ScreenHeader
+        title={t('title')}
+        left={<BackButton />}
+        right={product && <ShareButton collection="products" item={product} />}
+      />
       {isPending && <ProductSkeleton />}
       {isLoadingError && (
         <DetailError
@@ -43,6 +49,9 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
           <OutdatedBanner hasRefreshFailed={isRefetchError} />
           <ScreenContent refreshControl={<RefreshControl {...pullToRefresh} />}>
             <ProductSummary product={product} />
+            {route.params.from === 'scan' && (
+              <ShelfPriceCheck product={product} />
+            )}
             <OfferList product={product} />
             <PriceHistory productId={product.id} />
           </ScreenContent>

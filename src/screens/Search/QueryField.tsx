@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
+import { ScanIconButton } from '../../components/CodeScanner/ScanButtons';
 import { SearchField } from '../../components/SearchField';
 import { useStores } from '../../libs/hooks/useDependencies';
 import type { SearchScreenProps } from './useSearch';
@@ -72,6 +73,7 @@ export function QueryField({ query, shouldFocus }: QueryFieldProps) {
       placeholder={t('searchPlaceholder')}
       value={text}
       maxLength={MAX_QUERY_LENGTH}
+      trailing={<ScanIconButton />}
       onChangeText={changeText}
       onSubmitEditing={submitText}
     />
