@@ -8,6 +8,7 @@ interface GoToStoreButtonProps extends Partial<
   Pick<ButtonProps, 'label' | 'variant'>
 > {
   destination: StoreDestination;
+  onLeave?: () => void;
 }
 
 /** Fills the free width of a row of buttons. */
@@ -15,10 +16,11 @@ export function GoToStoreButton({
   destination,
   label,
   variant,
+  onLeave,
 }: GoToStoreButtonProps) {
   const styles = useStyles();
   const { t } = useTranslation('store');
-  const { goToStore, storeNotice } = useGoToStore();
+  const { goToStore, storeNotice } = useGoToStore(onLeave);
   return (
     <>
       <Button

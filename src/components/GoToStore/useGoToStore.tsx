@@ -17,6 +17,8 @@ export interface StoreDestination {
   url: string;
   /** The notice copies this deal's coupon code while the deal is live. */
   deal_id?: string | null;
+  /** A coupon's code, for a destination without a deal. */
+  coupon_code?: string | null;
 }
 
 interface GoToStore {
@@ -25,8 +27,8 @@ interface GoToStore {
   storeNotice: ReactNode;
 }
 
-/** Shows the notice, and then the store's page. */
-export function useGoToStore(): GoToStore {
+/** Shows the notice, and then the store's page. `onLeave` lets an enclosing sheet close. */
+export function useGoToStore(onLeave?: () => void): GoToStore {
   const { t } = useTranslation('store');
   const showToast = useToast();
   const [destination, setDestination] = useState<StoreDestination | null>(null);
@@ -41,6 +43,7 @@ export function useGoToStore(): GoToStore {
     storeNotice: destination && (
       <DestinationNotice
         destination={destination}
+        onLeave={onLeave}
         onClose={() => setDestination(null)}
       />
     ),
@@ -49,20 +52,26 @@ export function useGoToStore(): GoToStore {
 
 interface DestinationNoticeProps {
   destination: StoreDestination;
+  onLeave?: () => void;
   onClose: () => void;
 }
 
-function DestinationNotice({ destination, onClose }: DestinationNoticeProps) {
+function DestinationNotice({
+  destination,
+  onLeave,
+  onClose,
+}: DestinationNoticeProps) {
   const navigation = useNavigation();
   const { storeBrowser } = useAdapters();
   const now = useNow();
   const { store, url, deal_id: dealId = null } = destination;
   const { data: deal } = useDeal(dealId);
-  const couponCode =
-    deal && !isDealExpired(deal, now) ? deal.coupon_code : null;
+  const dealCode = deal && !isDealExpired(deal, now) ? deal.coupon_code : null;
+  const couponCode = destination.coupon_code ?? dealCode;
 
   function openStore() {
     onClose();
+    onLeave?.();
     if (storeBrowser.kind === 'external') {
       storeBrowser.openPage(url);
     } else {
