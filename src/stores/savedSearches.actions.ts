@@ -15,7 +15,9 @@ export interface Search {
 /** For a signed-in user. */
 export interface SavedSearchActions {
   /** Does nothing if an equal search is saved. */
-  saveSearch(search: Search): Promise<void>;
+  saveSearch(search: Search & { notify?: boolean }): Promise<void>;
+  /** Sets whether a new deal that matches the search notifies. */
+  setSearchNotify(searchId: string, notify: boolean): Promise<void>;
   deleteSavedSearch(searchId: string): Promise<void>;
 }
 
@@ -44,6 +46,24 @@ export function createSavedSearchActions(
   idGenerator: IdGenerator,
 ): SavedSearchActions {
   const kind = 'saved_searches';
+
+  /** Does nothing if another device has deleted the search. */
+  function updateSearch(
+    searchId: string,
+    getValues: (time: string) => Partial<SavedSearchRecord>,
+  ) {
+    return sync.addEdit((partitions, time) => {
+      const search = selectRecords(partitions, kind).find(
+        saved => saved.id === searchId,
+      );
+      if (!search) {
+        return null;
+      }
+      const record = { ...search, ...getValues(time), updated_at: time };
+      return { kind, record, label: record.query };
+    });
+  }
+
   return {
     saveSearch: search =>
       sync.addEdit((partitions, time) => {
@@ -60,23 +80,16 @@ export function createSavedSearchActions(
           id: idGenerator.generateId(),
           query: search.query.trim(),
           filters: Object.fromEntries(listSetFilters(search)),
-          notify: false,
+          notify: search.notify ?? false,
           created_at: time,
           updated_at: time,
           deleted_at: null,
         };
         return { kind, record, label: record.query };
       }),
+    setSearchNotify: (searchId, notify) =>
+      updateSearch(searchId, () => ({ notify })),
     deleteSavedSearch: searchId =>
-      sync.addEdit((partitions, time) => {
-        const search = selectRecords(partitions, kind).find(
-          saved => saved.id === searchId,
-        );
-        if (!search) {
-          return null;
-        }
-        const record = { ...search, updated_at: time, deleted_at: time };
-        return { kind, record, label: record.query };
-      }),
+      updateSearch(searchId, time => ({ deleted_at: time })),
   };
 }

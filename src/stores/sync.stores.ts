@@ -2,11 +2,13 @@ import type { StoreApi } from 'zustand';
 
 import type { Client } from '../api/client';
 import { createSessionStorage } from '../services/session.service';
+import { selectRecords, type Partitions } from '../services/sync/partitions';
 import {
   createSyncService,
   type SyncService,
 } from '../services/sync/sync.service';
 import type { Adapters, Unsubscribe } from '../types/adapters';
+import { createAlertActions } from './alerts.actions';
 import type { DeviceState } from './device.store';
 import { createListActions, selectListedProductIds } from './lists.actions';
 import { createListProductsStore } from './lists.products.store';
@@ -42,6 +44,7 @@ export function createSyncedStores(adapters: Adapters, client: Client) {
     syncService,
     listProducts,
     listActions: createListActions(syncService, listProducts, idGenerator),
+    alertActions: createAlertActions(syncService, listProducts, idGenerator),
     savedSearchActions: createSavedSearchActions(syncService, idGenerator),
     preferenceActions: createPreferenceActions(syncService),
   };
@@ -49,17 +52,25 @@ export function createSyncedStores(adapters: Adapters, client: Client) {
 
 export type SyncedStores = ReturnType<typeof createSyncedStores>;
 
+/** The products that lists and alerts show offline. */
+function selectSavedProductIds(partitions: Partitions): Set<string> {
+  return new Set([
+    ...selectListedProductIds(partitions),
+    ...selectRecords(partitions, 'alerts').map(alert => alert.product_id),
+  ]);
+}
+
 export async function hydrateSyncedStores({
   session,
   sync,
   listProducts,
 }: SyncedStores): Promise<void> {
   await session.getState().restoreSession();
-  const productIds = selectListedProductIds(sync.getState().partitions);
+  const productIds = selectSavedProductIds(sync.getState().partitions);
   await listProducts.getState().loadProducts(productIds);
 }
 
-/** Fetches the products of items from other devices, so that their lists work offline too. */
+/** Fetches the products of items and alerts from other devices, so that they show offline too. */
 function prefetchListProducts({ sync, listProducts }: SyncedStores) {
   const requestedIds = new Set<string>();
   return sync.subscribe((status, previous) => {
@@ -68,7 +79,7 @@ function prefetchListProducts({ sync, listProducts }: SyncedStores) {
       return;
     }
     const { products, fetchProducts } = listProducts.getState();
-    const missingIds = [...selectListedProductIds(status.partitions)].filter(
+    const missingIds = [...selectSavedProductIds(status.partitions)].filter(
       id => !products.has(id) && !requestedIds.has(id),
     );
     missingIds.forEach(id => requestedIds.add(id));

@@ -1,4 +1,4 @@
-import type { Adapters, Unsubscribe } from '../../types/adapters';
+import type { Adapters, ServerEvent, Unsubscribe } from '../../types/adapters';
 
 const POLL_INTERVAL_MS = 5000;
 const FIRST_RETRY_DELAY_MS = 1000;
@@ -11,6 +11,8 @@ interface SchedulerOptions {
   /** Resolves to whether the cycle succeeded; never rejects. */
   runCycle(): Promise<boolean>;
   getRevision(): number | null;
+  /** Receives every event of the stream. */
+  onEvent?(event: ServerEvent): void;
 }
 
 export interface Scheduler {
@@ -32,7 +34,7 @@ function getDelayMs(failureCount: number): number {
 /** Runs one cycle at a time, so responses are applied in the order of their requests. */
 export function createScheduler(
   { configuration, eventStream }: SchedulerAdapters,
-  { token, runCycle, getRevision }: SchedulerOptions,
+  { token, runCycle, getRevision, onEvent }: SchedulerOptions,
 ): Scheduler {
   let isEnabled = false;
   let isCycleRequested = false;
@@ -66,6 +68,7 @@ export function createScheduler(
       token,
       onOpen: requestCycle,
       onEvent({ type, data }) {
+        onEvent?.({ type, data });
         const isNewRevision = type === 'sync' && Number(data) !== getRevision();
         // A write whose response was lost emits an event too, which must not skip the backoff.
         if (isNewRevision && failureCount === 0) {

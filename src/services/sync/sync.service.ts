@@ -1,5 +1,7 @@
 import type { UserResponse } from '../../api';
 import type { Client } from '../../api/client';
+import { createEmitter } from '../../libs/utils/emitter';
+import type { ServerEvent, Unsubscribe } from '../../types/adapters';
 import { createCycle } from './cycle';
 import type { KindName } from './kinds';
 import { createMutex, type RunExclusive } from './mutex';
@@ -70,6 +72,10 @@ export interface SyncService {
   synchronize(): Promise<void>;
   /** Enables the poll and the event stream. */
   setEnabled(isEnabled: boolean): void;
+  /** Shares the one event stream. */
+  subscribeToEvents(listener: (event: ServerEvent) => void): Unsubscribe;
+  /** Reports each new revision. A new or read notification also advances it. */
+  subscribeToRevisions(listener: () => void): Unsubscribe;
 }
 
 interface Connection {
@@ -84,6 +90,8 @@ export function createSyncService(
   { onStatusChange, onNotice, onUserReceived }: SyncListener,
 ): SyncService {
   const runExclusive = createMutex();
+  const events = createEmitter<ServerEvent>();
+  const revisions = createEmitter<void>();
   let guest: Replica;
   let connection: Connection | null = null;
   let isEnabled = false;
@@ -124,13 +132,18 @@ export function createSyncService(
     const scheduler = createScheduler(adapters, {
       token,
       getRevision: account.getRevision,
+      onEvent: events.emit,
       async runCycle() {
+        const previousRevision = account.getRevision();
         const hasFailed = await runCycle().then(
           () => false,
           () => true,
         );
         if (!signal.aborted) {
           onStatusChange({ hasFailed });
+          if (account.getRevision() !== previousRevision) {
+            revisions.emit();
+          }
         }
         return !hasFailed;
       },
@@ -139,6 +152,9 @@ export function createSyncService(
   }
 
   return {
+    subscribeToEvents: events.subscribe,
+    subscribeToRevisions: revisions.subscribe,
+
     setAccount: credentials =>
       runExclusive(async () => {
         connection?.abortController.abort();

@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ProductSummary } from '../../api';
+import { AlertSheet } from '../../components/Alerts/AlertSheet';
+import { EmptyState } from '../../components/EmptyState';
+import { PushPermissionRow } from '../../components/PushPermissionRow';
+import { RefreshControl } from '../../components/RefreshControl';
+import { SyncPlaceholder } from '../../components/SyncPlaceholder';
+import { Text } from '../../components/Text';
+import { usePushPermission } from '../../libs/hooks/usePushPermission';
+import { useUser } from '../../libs/hooks/useSession';
+import { useSyncState } from '../../libs/hooks/useSync';
+import { createStyles, sizes, spacing } from '../../libs/theme';
+import { MAX_ALERT_COUNT } from '../../stores/alerts.actions';
+import { AlertRow } from './AlertRow';
+import { useAlertsSegment } from './useAlertsSegment';
+
+export function AlertsSegment() {
+  const styles = useStyles();
+  const { rows, pullToRefresh, ...summary } = useAlertsSegment();
+  const [editedProduct, setEditedProduct] = useState<ProductSummary>();
+
+  if (rows.length === 0) {
+    return <NoAlerts />;
+  }
+  return (
+    <View style={styles.alerts}>
+      <FlashList
+        data={rows}
+        keyExtractor={row => row.alert.product_id}
+        renderItem={({ item }) => (
+          <AlertRow {...item} onEdit={setEditedProduct} />
+        )}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        refreshControl={<RefreshControl {...pullToRefresh} />}
+        ListHeaderComponent={<AlertsHeader {...summary} />}
+      />
+      {editedProduct && (
+        <AlertSheet
+          product={editedProduct}
+          onClose={() => setEditedProduct(undefined)}
+        />
+      )}
+    </View>
+  );
+}
+
+interface AlertsHeaderProps {
+  enabledCount: number;
+  hasPushAlerts: boolean;
+}
+
+function AlertsHeader({ enabledCount, hasPushAlerts }: AlertsHeaderProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('alerts');
+  const { status } = usePushPermission();
+  return (
+    <>
+      {hasPushAlerts && status && status !== 'granted' && <PushPermissionRow />}
+      <Text color="textMuted" style={styles.count}>
+        {enabledCount >= MAX_ALERT_COUNT
+          ? t('errors.alert_limit_reached')
+          : t('list.count', { count: enabledCount })}
+      </Text>
+    </>
+  );
+}
+
+function NoAlerts() {
+  const { t } = useTranslation('alerts', { keyPrefix: 'list' });
+  const navigation = useNavigation();
+  const hasLoaded = useSyncState(state => state.hasLoaded);
+  if (!useUser()) {
+    return (
+      <EmptyState
+        icon="bell-ring-outline"
+        title={t('guestTitle')}
+        message={t('guestMessage')}
+        action={{
+          label: t('signIn'),
+          onPress: () => navigation.navigate('Login', { reason: 'alert' }),
+        }}
+      />
+    );
+  }
+  if (!hasLoaded) {
+    return <SyncPlaceholder />;
+  }
+  return (
+    <EmptyState
+      icon="bell-plus-outline"
+      title={t('emptyTitle')}
+      message={t('emptyMessage')}
+      action={{
+        label: t('browse'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Feed' }),
+      }}
+    />
+  );
+}
+
+const useStyles = createStyles(() => ({
+  alerts: {
+    alignSelf: 'center',
+    flex: 1,
+    maxWidth: sizes.contentMaxWidth,
+    width: '100%',
+  },
+  // The last row can scroll clear of the Undo toast.
+  content: {
+    paddingHorizontal: spacing.listGutter,
+    paddingBottom: sizes.actionBar,
+  },
+  count: { paddingTop: spacing.lg },
+}));

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { SavedSearchRecord } from '../../api';
+import { Switch } from '../../components/Switch';
+import { Text } from '../../components/Text';
+import { useConfirmPushSaved } from '../../libs/hooks/useAlerts';
+import { useEditErrorToast } from '../../libs/hooks/useEditError';
+import { useSavedSearchActions } from '../../libs/hooks/useSavedSearches';
+import { createStyles, spacing } from '../../libs/theme';
+
+interface SearchNotifySwitchProps {
+  search: SavedSearchRecord;
+  title: string;
+}
+
+export function SearchNotifySwitch({ search, title }: SearchNotifySwitchProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('alerts', { keyPrefix: 'search' });
+  const { setSearchNotify } = useSavedSearchActions();
+  const confirmPushSaved = useConfirmPushSaved();
+  const showEditError = useEditErrorToast();
+  const changeNotify = (notify: boolean) =>
+    setSearchNotify(search.id, notify).then(
+      () => (notify ? confirmPushSaved(t('enabled')) : undefined),
+      showEditError,
+    );
+  return (
+    <View style={styles.control}>
+      <Switch
+        label={t('label', { title })}
+        value={search.notify}
+        onValueChange={changeNotify}
+      />
+      <Text aria-hidden variant="caption" color="textMuted">
+        {t('notify')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  control: {
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+  },
+}));
