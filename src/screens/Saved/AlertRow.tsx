@@ -96,7 +96,9 @@ export function AlertRow(props: AlertRowProps) {
           settings,
           quietReason,
         )}
-        onPress={() => navigation.navigate('Product', { productId: product.id })}
+        onPress={() =>
+          navigation.navigate('Product', { productId: product.id })
+        }
         style={styles.summary}
       >
         <ProductImage url={product.image_url} size={sizes.thumbnail} />

@@ -7,21 +7,21 @@ import { View } from 'react-native';
 import type { ProductSummary } from '../../api';
 import { AlertSheet } from '../../components/Alerts/AlertSheet';
 import { EmptyState } from '../../components/EmptyState';
-import { PushPermissionRow } from '../../components/PushPermissionRow';
 import { RefreshControl } from '../../components/RefreshControl';
 import { SyncPlaceholder } from '../../components/SyncPlaceholder';
 import { Text } from '../../components/Text';
-import { usePushPermission } from '../../libs/hooks/usePushPermission';
 import { useUser } from '../../libs/hooks/useSession';
 import { useSyncState } from '../../libs/hooks/useSync';
 import { createStyles, sizes, spacing } from '../../libs/theme';
 import { MAX_ALERT_COUNT } from '../../stores/alerts.actions';
 import { AlertRow } from './AlertRow';
+import { PushPermissionBanner } from './PushPermissionBanner';
 import { useAlertsSegment } from './useAlertsSegment';
 
 export function AlertsSegment() {
   const styles = useStyles();
-  const { rows, pullToRefresh, ...summary } = useAlertsSegment();
+  const { rows, pullToRefresh, enabledCount, hasPushAlerts } =
+    useAlertsSegment();
   const [editedProduct, setEditedProduct] = useState<ProductSummary>();
 
   if (rows.length === 0) {
@@ -29,6 +29,7 @@ export function AlertsSegment() {
   }
   return (
     <View style={styles.alerts}>
+      {hasPushAlerts && <PushPermissionBanner />}
       <FlashList
         data={rows}
         keyExtractor={row => row.alert.product_id}
@@ -38,7 +39,7 @@ export function AlertsSegment() {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         refreshControl={<RefreshControl {...pullToRefresh} />}
-        ListHeaderComponent={<AlertsHeader {...summary} />}
+        ListHeaderComponent={<AlertCount count={enabledCount} />}
       />
       {editedProduct && (
         <AlertSheet
@@ -50,24 +51,15 @@ export function AlertsSegment() {
   );
 }
 
-interface AlertsHeaderProps {
-  enabledCount: number;
-  hasPushAlerts: boolean;
-}
-
-function AlertsHeader({ enabledCount, hasPushAlerts }: AlertsHeaderProps) {
+function AlertCount({ count }: { count: number }) {
   const styles = useStyles();
   const { t } = useTranslation('alerts');
-  const { status } = usePushPermission();
   return (
-    <>
-      {hasPushAlerts && status && status !== 'granted' && <PushPermissionRow />}
-      <Text color="textMuted" style={styles.count}>
-        {enabledCount >= MAX_ALERT_COUNT
-          ? t('errors.alert_limit_reached')
-          : t('list.count', { count: enabledCount })}
-      </Text>
-    </>
+    <Text color="textMuted" style={styles.count}>
+      {count >= MAX_ALERT_COUNT
+        ? t('errors.alert_limit_reached')
+        : t('list.count', { count })}
+    </Text>
   );
 }
 

@@ -57,7 +57,8 @@ export const alerts = {
   watch: {
     offer_one: 'Bought it? Watch the price',
     offer_other: 'Bought {{count}} items? Watch their prices',
-    offerNote: 'Tell us what you paid. If a price drops within {{count}} days, you can ask the store for the difference.',
+    offerNote:
+      'Tell us what you paid. If a price drops within {{count}} days, you can ask the store for the difference.',
     accept: 'Watch',
     dismiss: 'Don’t offer to watch prices',
     title: 'Watch after buying',
@@ -100,6 +101,8 @@ export const alerts = {
   },
   permission: {
     refused: 'Saved, but notifications are off on this device',
+    missing: 'Notifications are off on this device',
+    request: 'Turn on',
     settings: 'Settings',
   },
   search: {
