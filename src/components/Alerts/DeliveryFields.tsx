@@ -11,7 +11,7 @@ import type { AlertForm } from './useAlertForm';
 /** The channel and "New only". */
 export function DeliveryFields({ form }: { form: AlertForm }) {
   const { t } = useTranslation('alerts');
-  const email = useUser()?.email;
+  const email = useUser()?.email ?? '';
   const channels = [
     { value: 'push', label: t('channels.push') },
     { value: 'email', label: t('channels.email') },
