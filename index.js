@@ -2,7 +2,9 @@
 import { registerRootComponent } from 'expo';
 
 import { createNativeAdapters } from './src/adapters';
+import { registerHeadlessTask } from './src/adapters/background-fetch.adapter';
 import { App } from './src/App';
+import { showPendingPushMessages } from './src/services/push/push.service';
 
 const adapters = createNativeAdapters();
 
@@ -11,3 +13,4 @@ function Root() {
 }
 
 registerRootComponent(Root);
+registerHeadlessTask(() => showPendingPushMessages(adapters));

@@ -1,3 +1,4 @@
+import { createEmitter } from '../../src/libs/utils/emitter';
 import type {
   Connectivity,
   Haptics,
@@ -6,7 +7,6 @@ import type {
   Lifecycle,
   SplashScreen,
 } from '../../src/types/adapters';
-import { createEmitter } from './emitter';
 
 export interface FakeConnectivity extends Connectivity {
   /** Changes the reported state only; requests still reach the server. */

@@ -1,5 +1,5 @@
+import { createEmitter } from '../../src/libs/utils/emitter';
 import type { IncomingLinks } from '../../src/types/adapters';
-import { createEmitter } from './emitter';
 
 export interface FakeIncomingLinks extends IncomingLinks {
   /** Set it before rendering to simulate a cold start from a link. */

@@ -1,10 +1,10 @@
+import { createEmitter } from '../../src/libs/utils/emitter';
 import type {
   BackgroundFetch,
   BackgroundTask,
   LocalNotification,
   Notifications,
 } from '../../src/types/adapters';
-import { createEmitter } from './emitter';
 
 export interface FakeNotifications extends Notifications {
   shownNotifications: LocalNotification[];

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { createEmitter } from '../../src/libs/utils/emitter';
 import type {
   CameraViewProps,
   CodeFormat,
   ScannedCode,
   Scanner,
 } from '../../src/types/adapters';
-import { createEmitter } from './emitter';
 
 export interface FakeScanner extends Scanner {
   /** Set it before the scanner opens. */

@@ -7,8 +7,8 @@ import {
 } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { createEmitter } from '../../src/libs/utils/emitter';
 import type { PageViewProps } from '../../src/types/adapters';
-import { createEmitter } from './emitter';
 
 export interface FakeStoreBrowser {
   kind: 'embedded';

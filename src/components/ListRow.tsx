@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 
-import { createStyles, sizes, spacing, useTheme } from '../libs/theme';
+import { createStyles, sizes, spacing } from '../libs/theme';
 import { joinLabel } from '../libs/utils/text';
 import { Icon, type IconName } from './Icon';
+import { Switch } from './Switch';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -97,21 +98,12 @@ export function SwitchRow({
   icon,
   ...switchProps
 }: SwitchRowProps) {
-  const { colors } = useTheme();
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
       icon={icon}
-      trailing={
-        <Switch
-          {...switchProps}
-          aria-label={title}
-          hitSlop={spacing.sm}
-          thumbColor={colors.switchThumb}
-          trackColor={{ false: colors.borderStrong, true: colors.accentFill }}
-        />
-      }
+      trailing={<Switch {...switchProps} label={title} />}
     />
   );
 }

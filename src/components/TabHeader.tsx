@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createStyles, spacing } from '../libs/theme';
 import { AccountButton } from './AccountButton';
 import { Icon } from './Icon';
+import { NotificationsButton } from './NotificationsButton';
 import { ScreenHeader } from './ScreenHeader';
 
 /** The header that every tab shares. */
@@ -16,7 +17,12 @@ export function TabHeader({ title }: { title: string }) {
           <Icon name="tag" color="accentFill" />
         </View>
       }
-      right={<AccountButton />}
+      right={
+        <>
+          <NotificationsButton />
+          <AccountButton />
+        </>
+      }
     />
   );
 }

@@ -22,6 +22,7 @@ import { IntroductionGate } from '../screens/Introduction/IntroductionGate';
 import { FindItemScreen } from '../screens/List/FindItemScreen';
 import { ListScreen } from '../screens/List/ListScreen';
 import { PriceMatchScreen } from '../screens/PriceMatch/PriceMatchScreen';
+import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 import { ProductScreen } from '../screens/Product/ProductScreen';
 import { ScannerScreen } from '../screens/Scanner/ScannerScreen';
 import { StoreBrowserScreen } from '../screens/StoreBrowser/StoreBrowserScreen';
@@ -85,10 +86,16 @@ export function RootNavigator() {
         <Stack.Screen name="FindItem" component={FindItemScreen} />
         {/* A sign-in or sign-out closes the screens of the other group. */}
         {isSignedIn ? (
-          <Stack.Screen
-            name="PasswordChange"
-            component={PasswordChangeScreen}
-          />
+          <Stack.Group>
+            <Stack.Screen
+              name="Notifications"
+              component={NotificationsScreen}
+            />
+            <Stack.Screen
+              name="PasswordChange"
+              component={PasswordChangeScreen}
+            />
+          </Stack.Group>
         ) : (
           <Stack.Group>
             <Stack.Screen name="Login" component={LoginScreen} />

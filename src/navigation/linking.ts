@@ -18,11 +18,20 @@ function addPathPrefix(path: string): string {
 export function createLinking({
   configuration,
   incomingLinks,
+  notifications,
 }: Adapters): LinkingOptions<StackParameters> {
   return {
     prefixes: ['lowtag://', configuration.publicUrl],
-    getInitialURL: () => incomingLinks.getInitialUrl(),
-    subscribe: listener => incomingLinks.subscribe(listener),
+    getInitialURL: async () =>
+      (await notifications.getInitialUrl()) ?? incomingLinks.getInitialUrl(),
+    subscribe(listener) {
+      const unsubscribeLinks = incomingLinks.subscribe(listener);
+      const unsubscribePresses = notifications.subscribeToPresses(listener);
+      return () => {
+        unsubscribeLinks();
+        unsubscribePresses();
+      };
+    },
     getStateFromPath: (path, options) =>
       getStateFromPath(addPathPrefix(path), options),
     config: {
@@ -38,6 +47,7 @@ export function createLinking({
           },
         },
         Account: 'account',
+        Notifications: 'notifications',
         Deal: 'deals/:dealId',
         Product: 'products/:productId',
         PriceMatch: 'products/:productId/price-match',

@@ -10,6 +10,7 @@ import type { Adapters, Unsubscribe } from '../types/adapters';
 import { createAppearanceStore } from './appearance.store';
 import { createDeviceStore, watchDevice } from './device.store';
 import { createIntroductionStore } from './introduction.store';
+import { startNotifications } from './notifications';
 import { createRecentSearchesStore } from './recentSearches.store';
 import {
   createSyncedStores,
@@ -76,13 +77,11 @@ export async function hydrateStores(stores: Stores): Promise<void> {
 }
 
 /** Starts the subscriptions and timers, and returns the function that stops them. */
-export function startDependencies({
-  adapters,
-  queryClient,
-  stores,
-}: Dependencies): Unsubscribe {
+export function startDependencies(dependencies: Dependencies): Unsubscribe {
+  const { adapters, queryClient, stores } = dependencies;
   const stopWatchingDevice = watchDevice(stores.device, adapters);
   const stopCaching = stores.catalogCache.startSaving();
+  const stopNotifications = startNotifications(dependencies);
   const stopSync = startSync(stores, stores.device);
   const stopRefetching = stores.device.subscribe((device, previous) => {
     const canRefetch = device.isOnline && device.isActive;
@@ -93,6 +92,7 @@ export function startDependencies({
   return () => {
     stopRefetching();
     stopSync();
+    stopNotifications();
     stopCaching();
     stopWatchingDevice();
     queryClient.clear();

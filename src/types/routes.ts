@@ -22,9 +22,15 @@ export type StackParameters = {
   Registration: LoginParameters;
   PasswordReset: { email: string } | undefined;
   PasswordChange: undefined;
-  Deal: { dealId: string };
+  Notifications: undefined;
+  Deal: { dealId: string; notificationId?: string };
   /** `from: 'scan'` adds the shelf price check. */
-  Product: { productId: string; from?: 'scan' };
+  Product: {
+    productId: string;
+    notificationId?: string;
+    notifiedPriceCents?: string;
+    from?: 'scan';
+  };
   PriceMatch: { productId: string };
   /** With `listId`, it opens in "Add to list" mode. */
   Scanner: { listId?: string } | undefined;

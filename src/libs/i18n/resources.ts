@@ -1,4 +1,5 @@
 import { account } from './en/account';
+import { alerts } from './en/alerts';
 import { authentication } from './en/authentication';
 import { catalog } from './en/catalog';
 import { common } from './en/common';
@@ -19,6 +20,7 @@ import { store } from './en/store';
  */
 export const resources = {
   account,
+  alerts,
   authentication,
   catalog,
   common,

@@ -2,6 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { DealResponse } from '../../api';
 import { ActionBar } from '../../components/ActionBar';
+import {
+  AlertBarItem,
+  AlertsUnsupportedNote,
+} from '../../components/Alerts/AlertActions';
 import { GoToStoreButton } from '../../components/GoToStore/GoToStoreButton';
 import { AddToListBarItem } from '../../components/Lists/AddToListActions';
 import { Text } from '../../components/Text';
@@ -17,7 +21,11 @@ export function DealActionBar({ deal }: { deal: DealResponse }) {
           {t('add.noProduct')}
         </Text>
       )}
+      {deal.product_id !== null && (
+        <AlertsUnsupportedNote stores={[deal.store]} />
+      )}
       <AddToListBarItem deal={deal} />
+      <AlertBarItem deal={deal} />
       <GoToStoreButton
         destination={{ store: deal.store, url: deal.url, deal_id: deal.id }}
       />

@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ShareButton } from '../../components/ShareButton';
 import { useDeal } from '../../libs/hooks/useDeal';
+import { useOpenedNotification } from '../../libs/hooks/useNotifications';
 import type { StackScreenProps } from '../../types/routes';
 import { DealActionBar } from './DealActionBar';
 import { DealDetails } from './DealDetails';
@@ -20,6 +21,7 @@ export function DealScreen({ route }: StackScreenProps<'Deal'>) {
     isRefetchError,
     refetch,
   } = useDeal(route.params.dealId);
+  useOpenedNotification(route.params.notificationId, refetch);
 
   if (!deal && error) {
     return (

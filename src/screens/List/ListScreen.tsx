@@ -13,12 +13,15 @@ import { FindItemButton } from './FindItemButton';
 import { ListItems } from './ListItems';
 import { ListMenuButton } from './ListMenuButton';
 import { MissingList } from './MissingList';
+import { useWatchOffer } from './useWatchOffer';
+import { WatchOffer } from './WatchOffer';
 
 export function ListScreen({ route }: StackScreenProps<'List'>) {
   const { t } = useTranslation();
   const { listId } = route.params;
   const list = useList(listId);
   const hasItems = useListItems(listId).length > 0;
+  const watchOffer = useWatchOffer(listId);
   const [isRemoving, setIsRemoving] = useState(false);
 
   if (!list) {
@@ -45,6 +48,7 @@ export function ListScreen({ route }: StackScreenProps<'List'>) {
         }
       />
       <ListItems listId={listId} isRemoving={isRemoving} />
+      <WatchOffer offer={watchOffer} />
       <ActionBar>
         <FindItemButton listId={listId} />
         <ScanToAddButton listId={listId} />

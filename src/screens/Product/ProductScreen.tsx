@@ -9,8 +9,10 @@ import { Screen, ScreenContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ShareButton } from '../../components/ShareButton';
 import { useProduct } from '../../libs/hooks/useCatalog';
+import { useOpenedNotification } from '../../libs/hooks/useNotifications';
 import { usePullToRefresh } from '../../libs/hooks/usePullToRefresh';
 import type { StackScreenProps } from '../../types/routes';
+import { NotifiedPrice } from './NotifiedPrice';
 import { OfferList } from './OfferList';
 import { ProductActionBar } from './ProductActionBar';
 import { ProductSkeleton } from './ProductSkeleton';
@@ -28,6 +30,7 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
     refetch,
   } = useProduct(route.params.productId);
   const pullToRefresh = usePullToRefresh(refetch);
+  useOpenedNotification(route.params.notificationId, refetch);
   return (
     <Screen>
       <ScreenHeader
@@ -49,6 +52,10 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
           <OutdatedBanner hasRefreshFailed={isRefetchError} />
           <ScreenContent refreshControl={<RefreshControl {...pullToRefresh} />}>
             <ProductSummary product={product} />
+            <NotifiedPrice
+              product={product}
+              notifiedPriceCents={route.params.notifiedPriceCents}
+            />
             {route.params.from === 'scan' && (
               <ShelfPriceCheck product={product} />
             )}

@@ -5,12 +5,14 @@ import { Screen } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
 import { TabHeader } from '../../components/TabHeader';
 import type { TabParameters } from '../../types/routes';
+import { AlertsSegment } from './AlertsSegment';
 import { ListsSegment } from './ListsSegment';
 import { SearchesSegment } from './SearchesSegment';
 import { SegmentTabs } from './SegmentTabs';
 
 const SEGMENTS = [
   { name: 'lists', Content: ListsSegment },
+  { name: 'alerts', Content: AlertsSegment },
   { name: 'searches', Content: SearchesSegment },
 ] as const;
 

@@ -8,6 +8,7 @@ import { useRemoveSavedSearch } from '../../libs/hooks/useRemoveSavedSearch';
 import { formatPriceRange } from '../../libs/utils/priceRange';
 import { parseSearchCriteria } from '../../libs/utils/searchCriteria';
 import { joinDetails } from '../../libs/utils/text';
+import { SearchNotifySwitch } from './SearchNotifySwitch';
 
 export function SavedSearchRow({ search }: { search: SavedSearchRecord }) {
   const { t } = useTranslation(['saved', 'catalog']);
@@ -35,12 +36,15 @@ export function SavedSearchRow({ search }: { search: SavedSearchRecord }) {
         navigation.navigate('Tabs', { screen: 'Search', params: criteria })
       }
       trailing={
-        <IconButton
-          icon="trash-can-outline"
-          color="textMuted"
-          label={t('searches.remove', { title })}
-          onPress={() => removeSavedSearch(search)}
-        />
+        <>
+          <SearchNotifySwitch search={search} title={title} />
+          <IconButton
+            icon="trash-can-outline"
+            color="textMuted"
+            label={t('searches.remove', { title })}
+            onPress={() => removeSavedSearch(search)}
+          />
+        </>
       }
     />
   );

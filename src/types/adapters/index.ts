@@ -15,6 +15,7 @@ import type { Location } from './location';
 import type { Notifications } from './notifications';
 import type { Permissions } from './permissions';
 import type { Printer } from './printer';
+import type { PushGateway } from './push-gateway';
 import type { Scanner } from './scanner';
 import type { Sharing } from './sharing';
 import type { SplashScreen } from './splash-screen';
@@ -39,6 +40,7 @@ export type * from './location';
 export type * from './notifications';
 export type * from './permissions';
 export type * from './printer';
+export type * from './push-gateway';
 export type * from './scanner';
 export type * from './sharing';
 export type * from './splash-screen';
@@ -67,6 +69,8 @@ export interface Adapters {
   notifications: Notifications;
   permissions: Permissions;
   printer: Printer;
+  /** Replaces the gateway that the app builds on the other adapters. */
+  pushGateway?: PushGateway;
   scanner: Scanner;
   sharing: Sharing;
   splashScreen: SplashScreen;

@@ -9,7 +9,8 @@ export const lists = {
   add: {
     title: 'Add to list',
     label: 'Add {{title}} to a list',
-    noProduct: 'This deal isn’t for one product, so it can’t go on a list.',
+    noProduct:
+      'This deal isn’t for one product, so it can’t go on a list or have an alert.',
     added: 'Added to {{name}}',
     alreadyListed: 'Already on {{name}}',
     onList: 'On this list',

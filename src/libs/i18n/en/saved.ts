@@ -1,6 +1,6 @@
 export const saved = {
   title: 'Saved',
-  segments: { lists: 'Lists', searches: 'Searches' },
+  segments: { lists: 'Lists', alerts: 'Alerts', searches: 'Searches' },
   loadFailed: 'We couldn’t reach your account. What you saved is safe.',
   lists: {
     emptyTitle: 'No lists yet',
