@@ -13,6 +13,7 @@ from lowtag.core.database import Model
 class Platform(enum.StrEnum):
     IOS = "ios"
     ANDROID = "android"
+    WEB = "web"
 
 
 class DeliveryChannel(enum.StrEnum):
