@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -90,6 +91,7 @@ function ListsHeader({ listCount, onCreate }: ListsHeaderProps) {
 function GuestNote() {
   const styles = useStyles();
   const { t } = useTranslation('saved');
+  const navigation = useNavigation();
   if (useUser()) {
     return null;
   }
@@ -98,6 +100,11 @@ function GuestNote() {
       <Text variant="footnote" color="textMuted" align="center">
         {t('lists.guestNote')}
       </Text>
+      <Button
+        variant="text"
+        label={t('lists.signIn')}
+        onPress={() => navigation.navigate('Login')}
+      />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { SyncPlaceholder } from '../../components/SyncPlaceholder';
 import { useSavedSearches } from '../../libs/hooks/useSavedSearches';
+import { useUser } from '../../libs/hooks/useSession';
 import { useSyncState } from '../../libs/hooks/useSync';
 import { SavedSearchRow } from './SavedSearchRow';
 import { SegmentContent } from './SegmentContent';
@@ -13,7 +14,19 @@ export function SearchesSegment() {
   const navigation = useNavigation();
   const searches = useSavedSearches();
   const hasLoaded = useSyncState(state => state.hasLoaded);
+  const isGuest = useUser() === null;
 
+  if (isGuest) {
+    const openLogin = () => navigation.navigate('Login');
+    return (
+      <EmptyState
+        icon="bookmark-plus-outline"
+        title={t('searches.guestTitle')}
+        message={t('searches.guestMessage')}
+        action={{ label: t('searches.signIn'), onPress: openLogin }}
+      />
+    );
+  }
   if (searches.length > 0) {
     return (
       <SegmentContent>

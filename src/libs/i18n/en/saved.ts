@@ -9,7 +9,8 @@ export const saved = {
     create: 'Create a list',
     count_one: '1 list',
     count_other: '{{count}} lists',
-    guestNote: 'These lists are on this device only. Sign in to sync them.',
+    guestNote: 'These lists are on this device only.',
+    signIn: 'Sign in to sync',
   },
   searches: {
     save: 'Save search',
