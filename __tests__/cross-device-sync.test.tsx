@@ -1,7 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
+import { createAccount, createSignedInDevice } from './support/accounts';
 import { launchApp } from './support/app';
 import { createList } from './support/lists';
-import { createAccount, launchSignedInDevice } from './sync/device';
 
 // The fake event stream delivers nothing, so this relies on the poll alone.
 test('check 9: an item checked on one device is checked on another within 10 seconds', async () => {
@@ -10,7 +10,7 @@ test('check 9: an item checked on one device is checked on another within 10 sec
     session,
     items: [{ title: 'USB cable' }],
   });
-  const secondDevice = (await launchSignedInDevice(session)).adapters;
+  const secondDevice = await createSignedInDevice(session);
   const second = launchApp({ device: secondDevice, path }).app;
   await second.findByRole('checkbox', { name: /USB cable/, checked: false });
   const first = launchApp({ device, path }).app;

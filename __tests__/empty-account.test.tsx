@@ -1,16 +1,21 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  createAccount,
+  createSignedInDevice,
+  fillField,
+  pressButton,
+} from './support/accounts';
 import { launchApp } from './support/app';
-import { getServerLists, pressButton } from './support/lists';
-import { createAccount, launchSignedInDevice } from './sync/device';
+import { getServerLists } from './support/lists';
 
 test('check 1: a new account has no lists, and a created one shows 0 items', async () => {
   const session = await createAccount();
-  launchApp({ device: (await launchSignedInDevice(session)).adapters });
+  launchApp({ device: await createSignedInDevice(session) });
   fireEvent.press(await screen.findByLabelText('Saved'));
   await screen.findByText('No lists yet');
 
   await pressButton('Create a list');
-  fireEvent.changeText(screen.getByLabelText('List name'), 'Laptop upgrade');
+  await fillField('List name', 'Laptop upgrade');
   await pressButton('Create list');
 
   expect(

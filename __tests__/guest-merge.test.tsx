@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { createAccount, pressButton, submitLogin } from './support/accounts';
 import { launchApp } from './support/app';
 import { createProduct } from './support/catalog';
-import { createList, getServerLists, pressButton } from './support/lists';
-import { createAccount, CREDENTIALS } from './sync/device';
+import { createList, getServerLists } from './support/lists';
 
 test.each([
   [2, 3],
@@ -19,15 +19,7 @@ test.each([
     launchApp({ device, path: '/app/saved' });
 
     await pressButton('Sign in to sync');
-    fireEvent.changeText(
-      await screen.findByLabelText('Email'),
-      CREDENTIALS.email,
-    );
-    fireEvent.changeText(
-      screen.getByLabelText('Password'),
-      CREDENTIALS.password,
-    );
-    await pressButton('Sign in');
+    await submitLogin();
     await pressButton('Groceries, 1 item');
 
     expect(await screen.findByText('3')).toBeOnTheScreen();

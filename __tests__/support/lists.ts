@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
 import type { FakeAdapters } from '../../dev/fakes';
 import type { SessionResponse } from '../../src/api';
@@ -49,10 +49,6 @@ export async function createList({
 export async function getServerLists({ token }: SessionResponse) {
   const headers = { Authorization: `Bearer ${token}` };
   return (await server.get('/lists', { headers })).data.items;
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export function setOnline(device: FakeAdapters, isOnline: boolean) {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { createAccount, pressButton } from '../../__tests__/support/accounts';
 import { launchApp } from '../../__tests__/support/app';
-import { createList, pressButton } from '../../__tests__/support/lists';
+import { createList } from '../../__tests__/support/lists';
 import {
-  createAccount,
   launchSignedInDevice,
   timingOutNetwork,
 } from '../../__tests__/sync/device';

@@ -1,10 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { createAccount } from '../../__tests__/support/accounts';
 import { createDevice } from '../../__tests__/support/app';
 import { createDeal } from '../../__tests__/support/catalog';
 import { server } from '../../__tests__/support/server';
 import {
-  createAccount,
   launchDevice,
   launchSignedInDevice,
   timingOutNetwork,

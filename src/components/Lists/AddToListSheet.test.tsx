@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '../../../__tests__/support/accounts';
 import { launchApp } from '../../../__tests__/support/app';
 import { createDeal, createProduct } from '../../../__tests__/support/catalog';
-import { createList, pressButton } from '../../../__tests__/support/lists';
+import { createList } from '../../../__tests__/support/lists';
 
 test('a guest’s first item creates a list', async () => {
   const { id } = await createProduct();
@@ -22,7 +23,7 @@ test('a deal’s product can go on a new list beside existing ones', async () =>
   launchApp({ device, path: `/app/deals/${deal.id}` });
   await pressButton('Add to list');
   await pressButton('New list');
-  fireEvent.changeText(screen.getByLabelText('List name'), 'Gifts');
+  await fillField('List name', 'Gifts');
 
   await pressButton('Create and add');
 

@@ -2,9 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { pressButton } from '../../../__tests__/support/accounts';
 import { launchApp } from '../../../__tests__/support/app';
 import { createProduct, writeOffer } from '../../../__tests__/support/catalog';
-import { createList, pressButton } from '../../../__tests__/support/lists';
+import { createList } from '../../../__tests__/support/lists';
 import { launchDevice } from '../../../__tests__/sync/device';
 import { MAX_ITEM_COUNT } from '../../stores/lists.actions';
 import { SwipeToRemove } from './SwipeToRemove';

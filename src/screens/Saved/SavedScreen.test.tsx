@@ -1,20 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { fillField, pressButton } from '../../../__tests__/support/accounts';
 import { launchApp } from '../../../__tests__/support/app';
-import { createList, pressButton } from '../../../__tests__/support/lists';
+import { createList } from '../../../__tests__/support/lists';
 import { launchDevice } from '../../../__tests__/sync/device';
 import { MAX_LIST_COUNT } from '../../stores/lists.actions';
-
-async function typeListName(name) {
-  fireEvent.changeText(await screen.findByLabelText('List name'), name);
-}
 
 test.each(['   ', 'x'.repeat(61)])(
   'the list name %p is refused beside the field',
   async name => {
     launchApp({ path: '/app/saved' });
     await pressButton('Create a list');
-    await typeListName(name);
+    await fillField('List name', name);
 
     await pressButton('Create list');
 
@@ -25,7 +22,7 @@ test.each(['   ', 'x'.repeat(61)])(
 test('closing the form asks before it discards a typed name', async () => {
   launchApp({ path: '/app/saved' });
   await pressButton('Create a list');
-  await typeListName('Gifts');
+  await fillField('List name', 'Gifts');
 
   await pressButton('Close');
   await pressButton('Keep editing');
@@ -38,7 +35,7 @@ test('a renamed list shows its new name', async () => {
   launchApp({ device, path: '/app/saved' });
   await pressButton('Options for Groceries');
   await pressButton('Rename list');
-  await typeListName(' Gifts ');
+  await fillField('List name', ' Gifts ');
 
   await pressButton('Save');
 

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { launchApp } from '../../../__tests__/support/app';
-import { createProduct } from '../../../__tests__/support/catalog';
-import { pressButton } from '../../../__tests__/support/lists';
 import {
   createAccount,
-  CREDENTIALS,
-  launchSignedInDevice,
-} from '../../../__tests__/sync/device';
+  pressButton,
+  submitLogin,
+} from '../../../__tests__/support/accounts';
+import { launchApp } from '../../../__tests__/support/app';
+import { createProduct } from '../../../__tests__/support/catalog';
+import { launchSignedInDevice } from '../../../__tests__/sync/device';
 import { MAX_SAVED_SEARCH_COUNT } from '../../stores/savedSearches.actions';
 
 async function launchWithSearches(searches, path) {
@@ -33,12 +33,7 @@ test('a guest who saves a search signs in and finds it saved', async () => {
   launchApp({ path: '/app/search?q=norvik&max=90000' });
 
   await pressButton('Save search');
-  fireEvent.changeText(
-    await screen.findByLabelText('Email'),
-    CREDENTIALS.email,
-  );
-  fireEvent.changeText(screen.getByLabelText('Password'), CREDENTIALS.password);
-  await pressButton('Sign in');
+  await submitLogin();
   await pressButton('View');
 
   expect(await screen.findByLabelText('norvik, Under $900')).toBeOnTheScreen();
