@@ -1,13 +1,8 @@
 import type { Page } from '@playwright/test';
-import { startSignedIn } from '../support/accounts';
+import { pressButton, startSignedIn } from '../support/accounts';
 import { getDemoProduct, goOffline, LONG_TITLE } from '../support/catalog';
 import type { Api } from '../support/fixtures';
-import {
-  addFeedDeals,
-  openList,
-  pressButton,
-  waitForText,
-} from '../support/lists';
+import { addFeedDeals, openList, waitForText } from '../support/lists';
 import { defineScreenshots } from '../support/screenshots';
 
 async function openEmptyList(page: Page, name = 'Laptop upgrade') {

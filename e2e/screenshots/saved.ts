@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { startSignedIn } from '../support/accounts';
-import { addFeedDeals, pressButton, waitForText } from '../support/lists';
+import { pressButton, startSignedIn } from '../support/accounts';
+import { addFeedDeals, waitForText } from '../support/lists';
 import { defineScreenshots } from '../support/screenshots';
 
 async function openSaved(page: Page, segment: string, expectedText: string) {

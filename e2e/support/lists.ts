@@ -1,8 +1,5 @@
 import type { Page } from '@playwright/test';
-
-export function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
+import { pressButton } from './accounts';
 
 export function waitForText(page: Page, text: string) {
   return page.getByText(text).filter({ visible: true }).first().waitFor();

@@ -15,6 +15,10 @@ export function SyncBanner({
   const { t } = useTranslation('lists');
   const hasSyncFailed = useSyncState(state => state.hasFailed);
   const count = useSyncState(state => state.pendingEditCount);
+  const hasLoaded = useSyncState(state => state.hasLoaded);
+  if (!hasLoaded && count === 0) {
+    return null;
+  }
   return (
     <OutdatedBanner
       hasRefreshFailed={hasRefreshFailed || hasSyncFailed}

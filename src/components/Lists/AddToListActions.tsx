@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DealResponse, ProductResponse, ProductSummary } from '../../api';
+import { useStores } from '../../libs/hooks/useDependencies';
 import {
   createStyles,
   radii,
@@ -25,8 +26,13 @@ import { AddToListSheet } from './AddToListSheet';
 /** Holds the product from the time of the press, because a feed card can be recycled meanwhile. */
 function useAddToListSheet() {
   const [product, setProduct] = useState<ProductSummary | null>(null);
+  const { toast } = useStores();
   return {
-    openSheet: setProduct,
+    openSheet: (summary: ProductSummary | null) => {
+      // The previous toast's "View" would navigate underneath the sheet.
+      toast.getState().dismissToast();
+      setProduct(summary);
+    },
     sheet: product && (
       <AddToListSheet product={product} onClose={() => setProduct(null)} />
     ),

@@ -15,7 +15,7 @@ import { useItemSearch } from './useItemSearch';
 export function FindItemScreen({ route }: StackScreenProps<'FindItem'>) {
   const { t } = useTranslation(['lists', 'catalog']);
   const list = useList(route.params.listId);
-  const { text, setText, isIdle, results } = useItemSearch();
+  const { text, setText, isIdle, results } = useItemSearch(route.params.query);
 
   if (!list) {
     return <MissingList />;

@@ -53,7 +53,7 @@ export const ItemRow = memo(function ItemRowContent({
   const navigation = useNavigation();
   const title = product?.title ?? t('item.unknownTitle');
   const priceLine = usePriceLine(product);
-  const actions = useItemActions(item, title);
+  const actions = useItemActions(item);
   // Below this width, the quantity wraps under the product.
   const flexBasis = sizes.cardMinWidth * useWindowDimensions().fontScale;
 
@@ -86,7 +86,7 @@ export const ItemRow = memo(function ItemRowContent({
               <Text
                 weight="semibold"
                 color={item.checked ? 'textMuted' : 'text'}
-                numberOfLines={2}
+                numberOfLines={3}
                 style={item.checked && styles.checkedTitle}
               >
                 {title}

@@ -8,6 +8,7 @@ import { ScanToAddButton } from '../../components/CodeScanner/ScanButtons';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useList, useListItems } from '../../libs/hooks/useLists';
+import { createStyles, spacing } from '../../libs/theme';
 import type { StackScreenProps } from '../../types/routes';
 import { FindItemButton } from './FindItemButton';
 import { ListItems } from './ListItems';
@@ -17,6 +18,7 @@ import { useWatchOffer } from './useWatchOffer';
 import { WatchOffer } from './WatchOffer';
 
 export function ListScreen({ route }: StackScreenProps<'List'>) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { listId } = route.params;
   const list = useList(listId);
@@ -38,6 +40,7 @@ export function ListScreen({ route }: StackScreenProps<'List'>) {
               variant="text"
               label={t('actions.done')}
               onPress={() => setIsRemoving(false)}
+              style={styles.done}
             />
           ) : (
             <ListMenuButton
@@ -56,3 +59,5 @@ export function ListScreen({ route }: StackScreenProps<'List'>) {
     </Screen>
   );
 }
+
+const useStyles = createStyles(() => ({ done: { paddingRight: spacing.sm } }));

@@ -13,10 +13,7 @@ interface ItemActions {
   removeItem: () => Promise<void>;
 }
 
-export function useItemActions(
-  item: ListItemRecord,
-  title: string,
-): ItemActions {
+export function useItemActions(item: ListItemRecord): ItemActions {
   const { t } = useTranslation(['lists', 'common']);
   const actions = useListActions();
   const { haptics } = useAdapters();
@@ -24,7 +21,7 @@ export function useItemActions(
   const showEditError = useEditErrorToast();
   const offerUndo = () =>
     showToast({
-      message: t('item.removed', { title }),
+      message: t('item.removed'),
       action: {
         label: t('common:actions.undo'),
         onPress: () => actions.restoreItem(item).catch(showEditError),

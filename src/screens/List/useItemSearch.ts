@@ -7,10 +7,10 @@ import { useApiClient } from '../../libs/hooks/useDependencies';
 const DEBOUNCE_MS = 200;
 
 /** Returns the first page of results for the typed text. */
-export function useItemSearch() {
+export function useItemSearch(initialText = '') {
   const client = useApiClient();
-  const [text, setText] = useState('');
-  const [query, setQuery] = useState('');
+  const [text, setText] = useState(initialText);
+  const [query, setQuery] = useState(initialText);
 
   useEffect(() => {
     const timer = setTimeout(() => setQuery(text.trim()), DEBOUNCE_MS);

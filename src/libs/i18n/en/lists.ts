@@ -46,7 +46,7 @@ export const lists = {
     decrease: 'Decrease quantity of {{title}}',
     remove: 'Remove',
     removeLabel: 'Remove {{title}}',
-    removed: 'Removed {{title}}',
+    removed: 'Item removed',
   },
   total: {
     caption_one: 'Lowest total for 1 item left to buy',
