@@ -1,0 +1,50 @@
+"""The offers from which the app builds a list's purchase plans, also offline."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, or_, select, true
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.orm import Session
+
+from lowtag.catalog.bulk import is_any_of
+from lowtag.catalog.models import Offer, Store
+from lowtag.catalog.queries import OFFER_TOTAL, STORE_BUNDLE
+from lowtag.insights.schemas import PurchaseOffer
+from lowtag.local.areas import Area, bundle_location, select_nearest_location
+
+ROW_KEY = (Offer.product_id, Offer.store_id)
+CHEAPEST_OFFERS = (
+    select(
+        *Offer.__table__.c["product_id", "condition", "local", "ends_at"],
+        OFFER_TOTAL.label("total_cents"),
+        func.coalesce(Offer.url, Store.website_url).label("url"),
+        STORE_BUNDLE,
+    )
+    .join_from(Offer, Store, Store.id == Offer.store_id)
+    .where(Offer.in_stock)
+    .ext(distinct_on(*ROW_KEY))
+    .order_by(*ROW_KEY, OFFER_TOTAL, Offer.local)
+)
+
+
+def list_purchase_offers(
+    session: Session, product_ids: Sequence[UUID], area: Area | None, now: datetime
+) -> list[PurchaseOffer]:
+    """Return each store's cheapest offer; with `area`, its cheapest at a location in the area."""
+    statement = CHEAPEST_OFFERS.where(
+        is_any_of(Offer.product_id, product_ids), or_(Offer.ends_at.is_(None), Offer.ends_at > now)
+    )
+    if area is not None:
+        nearest = select_nearest_location(
+            area.center, Offer.store_id, Offer.location_id, area.radius_miles
+        )
+        statement = (
+            statement.join(nearest, true())
+            .add_columns(bundle_location(nearest))
+            .where(Offer.local)
+            .order_by(nearest.c.distance_miles)
+        )
+    rows = session.execute(statement.order_by(Offer.id))
+    return [PurchaseOffer.model_validate(row) for row in rows]
