@@ -15,6 +15,7 @@ SEED = "lowtag-demo"
 MARKET_PERIOD_DAYS = 45
 STORE_PERIOD_DAYS = 70
 SAMPLE_INTERVAL_DAYS = 4
+CONFIRMATION_INTERVAL_DAYS = 28
 MINIMUM_PRICE_RATIO = 0.68
 
 # The first and last (month, day) of each sale, and its largest discount.
@@ -100,11 +101,15 @@ def simulate_price(product_key: str, store_key: str, list_cents: int, day: date)
 def simulate_price_changes(
     product_key: str, store_key: str, list_cents: int, first_day: date, last_day: date
 ) -> Iterator[DailyPrice]:
-    """Yield the first sampled price from `first_day` on, then each change up to `last_day`."""
+    """Yield the first sampled price from `first_day` on, then each change up to `last_day`.
+
+    An unchanged price is repeated before it would count as unconfirmed and leave a gap.
+    """
     first_sample = math.ceil(first_day.toordinal() / SAMPLE_INTERVAL_DAYS) * SAMPLE_INTERVAL_DAYS
     previous_state = None
     for ordinal in range(first_sample, last_day.toordinal() + 1, SAMPLE_INTERVAL_DAYS):
         price = simulate_price(product_key, store_key, list_cents, date.fromordinal(ordinal))
-        if (price.price_cents, price.in_stock) != previous_state:
+        is_confirmation_due = ordinal % CONFIRMATION_INTERVAL_DAYS == 0
+        if is_confirmation_due or (price.price_cents, price.in_stock) != previous_state:
             previous_state = (price.price_cents, price.in_stock)
             yield price

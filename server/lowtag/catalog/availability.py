@@ -2,20 +2,20 @@
 
 from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import func, select, union, update
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.bulk import is_any_of
+from lowtag.catalog.history import MAX_UNCONFIRMED_DURATION
 from lowtag.catalog.inputs import OfferInput
 from lowtag.catalog.matching import build_listing_key
 from lowtag.catalog.models import Listing, Offer, OfferOrigin, Product
 from lowtag.catalog.writing import BATCH_SIZE, lock_catalog, withdraw_offers
 
 MAX_MISSING_PERCENT = 20
-MAX_UNCONFIRMED_DURATION = timedelta(days=30)
 
 
 @dataclass(frozen=True)

@@ -1,20 +1,28 @@
 """A product's price history: the step series of its lowest in-stock total."""
 
-from collections.abc import Iterable
+from collections import defaultdict
+from collections.abc import Collection, Iterable, Iterator, Sequence
 from datetime import datetime, timedelta
-from itertools import groupby, starmap
+from itertools import groupby
 from operator import attrgetter
-from typing import NamedTuple
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import case, func, null, or_, select, union_all
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, Row, SQLColumnExpression, case, exists, func, select
+from sqlalchemy.orm import Session, aliased
 
-from lowtag.catalog.models import Offer, PricePoint, Product
+from lowtag.catalog.bulk import is_any_of
+from lowtag.catalog.models import Condition, Offer, PricePoint, Product
+from lowtag.catalog.records import OfferRecord
 from lowtag.catalog.service import build_product_not_found_error
+from lowtag.insights.rating import PERIOD_DAY_COUNT, RecentStep
 
 MAX_STEP_COUNT = 600
 STEPS_PER_BUCKET = 3
+MAX_UNCONFIRMED_DURATION = timedelta(days=30)
+
+POINT_TOTAL = PricePoint.price_cents + func.coalesce(PricePoint.shipping_cents, 0)
+IS_NEW = Offer.condition == Condition.NEW
 
 
 class OfferStep(NamedTuple):
@@ -29,28 +37,111 @@ class Step(NamedTuple):
 
 
 def get_history(session: Session, product_id: UUID, days: int | None, now: datetime) -> list[Step]:
-    """Return at most MAX_STEP_COUNT steps that cover the last `days`, or all time for None."""
+    """Return at most MAX_STEP_COUNT steps that cover the last `days`, or all time for None.
+
+    Other conditions count only if the product has no new offer: they would look like price drops.
+    """
     if session.scalar(select(Product.id).where(Product.id == product_id)) is None:
         raise build_product_not_found_error(product_id)
-    steps = build_lowest_steps(load_offer_steps(session, product_id, now))
+    offer_steps = (
+        load_offer_steps(session, [product_id], IS_NEW)[product_id]
+        or load_offer_steps(session, [product_id], ~IS_NEW)[product_id]
+    )
+    steps = [step for step in build_lowest_steps(offer_steps) if step.at <= now]
     if days is not None:
         steps = clip_steps(steps, now - timedelta(days=days))
     return downsample_steps(steps, now)
 
 
-def load_offer_steps(session: Session, product_id: UUID, now: datetime) -> list[OfferStep]:
-    total_cents = PricePoint.price_cents + func.coalesce(PricePoint.shipping_cents, 0)
-    points = (
-        select(PricePoint.at, PricePoint.offer_id, case((PricePoint.in_stock, total_cents)))
-        .join(Offer)
-        .where(PricePoint.product_id == product_id, Offer.product_id == product_id)
-        .where(or_(Offer.ends_at.is_(None), PricePoint.at < Offer.ends_at))
+def load_recent_steps(
+    session: Session, product_ids: Collection[UUID], now: datetime
+) -> dict[UUID, list[RecentStep]]:
+    """Compute `Product.recent_steps` from the stored history."""
+    if not product_ids:
+        return {}
+    start = now - timedelta(days=PERIOD_DAY_COUNT)
+    later = aliased(PricePoint)
+    ended_before_start = exists().where(
+        later.product_id == PricePoint.product_id,
+        later.offer_id == PricePoint.offer_id,
+        later.at > PricePoint.at,
+        later.at <= start,
     )
+    offer_steps = load_offer_steps(session, product_ids, IS_NEW & ~ended_before_start)
+    return {
+        product_id: encode_steps(clip_steps(build_lowest_steps(offer_steps[product_id]), start))
+        for product_id in product_ids
+    }
+
+
+def build_first_steps(offers: Iterable[OfferRecord], now: datetime) -> list[RecentStep]:
+    """Compute `Product.recent_steps` for a product whose history starts with `offers` at `now`."""
+    totals = [
+        offer.price_cents + (offer.shipping_cents or 0)
+        for offer in offers
+        if offer.in_stock and offer.condition is Condition.NEW
+    ]
+    return encode_steps([Step(now, min(totals))] if totals else [])
+
+
+def encode_steps(steps: Iterable[Step]) -> list[RecentStep]:
+    return [(int(at.timestamp()), total_cents) for at, total_cents in steps]
+
+
+def load_offer_steps(
+    session: Session,
+    product_ids: Collection[UUID],
+    point_filter: ColumnElement[bool],
+    amount: SQLColumnExpression[int] = POINT_TOTAL,
+) -> defaultdict[UUID, list[OfferStep]]:
+    """Return each product's steps of `amount`, sorted by time, with the future ends of deals."""
+    points = session.connection().execute(
+        select(
+            *PricePoint.__table__.c["product_id", "offer_id", "at", "confirmation_times"],
+            case((PricePoint.in_stock, amount)).label("cents"),
+            Offer.created_at,
+            Offer.ends_at,
+        )
+        .join_from(PricePoint, Offer)
+        .where(is_any_of(PricePoint.product_id, product_ids), point_filter)
+        .order_by(PricePoint.product_id, PricePoint.offer_id, PricePoint.at)
+    )
+    steps: defaultdict[UUID, list[OfferStep]] = defaultdict(list)
+    for (product_id, _), offer_points in groupby(points, attrgetter("product_id", "offer_id")):
+        steps[product_id] += build_offer_steps(list(offer_points))
+    for product_steps in steps.values():
+        product_steps.sort(key=attrgetter("at"))
+    return steps
+
+
+def build_offer_steps(points: Sequence[Row[*tuple[Any, ...]]]) -> list[OfferStep]:
+    """Turn one offer's points, sorted by time, into steps."""
+    offer_id, created_at, ends_at = points[0].offer_id, points[0].created_at, points[0].ends_at
+    observations = [
+        OfferStep(at, offer_id, point.cents)
+        for point in points
+        for at in (point.at, *point.confirmation_times)
+    ]
+    steps = list(insert_gaps(observations, created_at))
+    if ends_at is None:
+        return steps
     # A deal's end is read from its offer, so the series is right before the worker's sweep.
-    deal_ends = select(Offer.ends_at, Offer.id, null()).where(
-        Offer.product_id == product_id, Offer.ends_at <= now
-    )
-    return list(starmap(OfferStep, session.execute(union_all(points, deal_ends).order_by("at"))))
+    return [*(step for step in steps if step.at < ends_at), OfferStep(ends_at, offer_id, None)]
+
+
+def insert_gaps(observations: Sequence[OfferStep], created_at: datetime) -> Iterator[OfferStep]:
+    """End a backfilled price 30 days after its observation, unless another one follows by then.
+
+    From `created_at` on, `withdraw_unconfirmed_offers` applies the same limit.
+    """
+    next_times = [*(step.at for step in observations[1:]), None]
+    for step, next_time in zip(observations, next_times, strict=True):
+        yield step
+        gap_start = step.at + MAX_UNCONFIRMED_DURATION
+        if gap_start < min(next_time or created_at, created_at):
+            yield OfferStep(gap_start, step.offer_id, None)
+            if next_time is None or next_time > created_at:
+                yield step._replace(at=created_at)
 
 
 def build_lowest_steps(offer_steps: Iterable[OfferStep]) -> list[Step]:

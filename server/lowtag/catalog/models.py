@@ -4,7 +4,17 @@ import enum
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ARRAY, BigInteger, DateTime, ForeignKey, Index, UniqueConstraint, func, text
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    BigInteger,
+    DateTime,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    func,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lowtag.core.database import Model
@@ -105,6 +115,9 @@ class Product(Model):
     lowest_condition: Mapped[Condition | None]
     lowest_local: Mapped[bool | None]
 
+    recent_steps: Mapped[list[tuple[int, int | None]] | None] = mapped_column(JSON)
+    """The lowest new total since 90 days before the last write, as `rate_price` reads it."""
+
 
 class Listing(Model):
     """Links a store's identifier to a product, also while the store names no price for it."""
@@ -151,6 +164,8 @@ class Offer(OfferColumns, Model):
     )
 
     local: Mapped[bool]
+    created_at: Mapped[datetime]
+    """When the offer was first written. Its earlier history is backfilled."""
     listed_at: Mapped[datetime]
     """When a write last named this offer, even with a rejected price. Snapshots read it."""
     deal_id: Mapped[UUID | None]

@@ -11,10 +11,12 @@ from sqlalchemy.orm import Session
 
 from lowtag.catalog import plausibility
 from lowtag.catalog.bulk import is_any_of, load_records, save_records, update_rows
+from lowtag.catalog.history import build_first_steps, load_recent_steps
 from lowtag.catalog.inputs import WriteStatus
 from lowtag.catalog.models import Offer, OfferOrigin, PriceChange, Store, StoreKind
 from lowtag.catalog.records import ChangeRecord, Observation, OfferKey, OfferRecord, PriceState
 from lowtag.catalog.timelines import Timeline, save_timelines
+from lowtag.insights.rating import RecentStep
 
 REVIEWED_ORIGINS = (OfferOrigin.IMPORT, OfferOrigin.RECHECK)
 
@@ -138,6 +140,7 @@ class OfferBatch:
             origin=self.origin,
             seen_at=observation.seen_at,
             local=self.is_local(observation),
+            created_at=self.now,
             listed_at=self.now,
             ends_at=row.ends_at,
         )
@@ -200,6 +203,20 @@ class OfferBatch:
                 mark_updated(observation)
         save_records(self.session, PriceChange, self.list_price_changes())
         self.reviews.save_changes()
+
+    def build_recent_steps(self) -> dict[UUID, list[RecentStep]]:
+        """Compute `Product.recent_steps` wherever the saved changes can have affected it."""
+        offers_by_product: defaultdict[UUID, list[OfferRecord]] = defaultdict(list)
+        for offer in self.changed_offers.values():
+            offers_by_product[offer.product_id].append(offer)
+        product_ids = {timeline.offer.product_id for timeline in self.timelines.values()}
+        product_ids.update(offers_by_product)
+        dated_product_ids = {item.key.product_id for item in self.observations if item.is_dated}
+        ids_without_history = product_ids.intersection(self.created_product_ids) - dated_product_ids
+        return load_recent_steps(self.session, product_ids - ids_without_history, self.now) | {
+            product_id: build_first_steps(offers_by_product[product_id], self.now)
+            for product_id in ids_without_history
+        }
 
     def list_price_changes(self) -> list[ChangeRecord]:
         changes = []

@@ -80,6 +80,7 @@ class PriceRecord:
 @dataclass(slots=True)
 class OfferRecord(PriceRecord):
     local: bool
+    created_at: datetime
     listed_at: datetime
     deal_id: UUID | None
     ends_at: datetime | None

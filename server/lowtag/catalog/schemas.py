@@ -5,6 +5,7 @@ from pydantic import Field
 
 from lowtag.catalog.models import Category, Condition, StoreKind
 from lowtag.core.schemas import ResponseSchema
+from lowtag.insights.rating import PriceRating
 
 
 class StoreResponse(ResponseSchema):
@@ -44,6 +45,7 @@ class ProductResponse(ResponseSchema):
     image_url: str | None
     lowest_price_cents: int | None = Field(description="The lowest in-stock total.")
     offer_count: int = Field(description="The number of in-stock offers.")
+    price_rating: PriceRating | None = Field(description="Of the lowest new, in-stock total.")
     offers: list[OfferResponse] = Field(description="In stock first, each group by total.")
 
 

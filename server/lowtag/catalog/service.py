@@ -7,10 +7,11 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.codes import format_upc, list_gtin_candidates
-from lowtag.catalog.models import Offer, Product, Store
+from lowtag.catalog.models import Condition, Offer, Product, Store
 from lowtag.catalog.queries import STORE_BUNDLE, select_compared_offers
 from lowtag.catalog.schemas import OfferResponse, ProductResponse
 from lowtag.core.errors import InvalidInputError, NotFoundError
+from lowtag.insights.rating import rate_price
 
 PRODUCT_QUERY = select(Product.__table__).where(Product.id == bindparam("product_id"))
 
@@ -38,6 +39,14 @@ def get_product(session: Session, product_id: UUID, now: datetime) -> ProductRes
     ]
     # The stored summary includes a deal that has ended until the worker's next sweep.
     in_stock_totals = [offer.total_cents for offer in offers if offer.in_stock]
+    lowest_new_cents = min(
+        (
+            offer.total_cents
+            for offer in offers
+            if offer.in_stock and offer.condition is Condition.NEW
+        ),
+        default=None,
+    )
     return ProductResponse(
         id=product.id,
         title=product.title,
@@ -48,6 +57,7 @@ def get_product(session: Session, product_id: UUID, now: datetime) -> ProductRes
         image_url=product.image_url,
         lowest_price_cents=min(in_stock_totals, default=None),
         offer_count=len(in_stock_totals),
+        price_rating=rate_price(lowest_new_cents, Condition.NEW, product.recent_steps, now),
         offers=offers,
     )
 

@@ -1,6 +1,6 @@
 """The one write path for products, offers and price history. docs/prices.md has its rules."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -14,6 +14,7 @@ from lowtag.catalog.models import Offer, OfferOrigin, Product
 from lowtag.catalog.offers import OfferBatch
 from lowtag.catalog.queries import select_compared_offers
 from lowtag.catalog.records import Observation, OfferKey
+from lowtag.insights.rating import RecentStep
 from lowtag.search.indexing import refresh_search_documents
 
 CATALOG_LOCK_ID = 0x4C6F77746167
@@ -67,7 +68,7 @@ def write_offers(
     batch.save_changes()
 
     repriced_product_ids = {offer.product_id for offer in batch.changed_offers.values()}
-    update_offer_summaries(session, repriced_product_ids, now)
+    update_offer_summaries(session, batch.build_recent_steps(), now)
     refresh_search_documents(session, repriced_product_ids | matcher.changed_products.keys())
 
     if moved_skus := matcher.list_moved_skus():
@@ -84,12 +85,14 @@ def build_observation(
     return Observation(row, key, seen_at, is_dated=seen_at < now, result=result)
 
 
-def update_offer_summaries(session: Session, product_ids: Collection[UUID], now: datetime) -> None:
-    """Recompute the offer count and the lowest total that `products` stores."""
-    if not product_ids:
+def update_offer_summaries(
+    session: Session, steps_by_product: Mapping[UUID, list[RecentStep]], now: datetime
+) -> None:
+    """Store the products' recent steps, and recompute their offer count and lowest total."""
+    if not steps_by_product:
         return
     offers = select_compared_offers(
-        is_any_of(Offer.product_id, product_ids) & Offer.in_stock, now
+        is_any_of(Offer.product_id, steps_by_product) & Offer.in_stock, now
     ).subquery()
     summary_columns = {
         "offer_count": offers.c.offer_count,
@@ -108,8 +111,8 @@ def update_offer_summaries(session: Session, product_ids: Collection[UUID], now:
         session,
         Product,
         [
-            summaries.get(product_id) or {"id": product_id, **sold_out_summary}
-            for product_id in product_ids
+            summaries.get(product_id, sold_out_summary) | {"id": product_id, "recent_steps": steps}
+            for product_id, steps in steps_by_product.items()
         ],
     )
 

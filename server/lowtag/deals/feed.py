@@ -9,13 +9,14 @@ from sqlalchemy import ColumnElement, RowMapping, func, literal, or_, select, tu
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.models import Category, Offer, Product, Store
-from lowtag.catalog.queries import OFFER_ORDER, STORE_BUNDLE
+from lowtag.catalog.queries import OFFER_ORDER, OFFER_TOTAL, STORE_BUNDLE
 from lowtag.core.errors import NotFoundError
 from lowtag.core.pagination import decode_cursor, encode_cursor
 from lowtag.core.schemas import Page
 from lowtag.deals.models import Deal, DealState
 from lowtag.deals.rules import calculate_percent_off, get_deal_state, is_hot
 from lowtag.deals.schemas import DealResponse, FeedFilters, FeedQuery, NewDealsQuery
+from lowtag.insights.rating import rate_price
 
 MAX_NEW_DEAL_COUNT = 99
 
@@ -28,6 +29,9 @@ STORE_OFFER_URL = (
     .limit(1)
     .scalar_subquery()
 )
+DEAL_TOTAL = (
+    select(OFFER_TOTAL).where(Offer.deal_id == Deal.id, Offer.in_stock).limit(1).scalar_subquery()
+)
 FALLBACK_COLUMNS: dict[str, ColumnElement[Any]] = {
     "url": func.coalesce(Deal.url, STORE_OFFER_URL, Store.website_url),
     "image_url": func.coalesce(Deal.image_url, Product.image_url),
@@ -38,6 +42,8 @@ DEALS_QUERY = (
         *(column for column in Deal.__table__.columns if column.name not in FALLBACK_COLUMNS),
         *(expression.label(name) for name, expression in FALLBACK_COLUMNS.items()),
         func.coalesce(Product.offer_count, 0).label("offer_count"),
+        DEAL_TOTAL.label("total_cents"),
+        Product.recent_steps,
         STORE_BUNDLE,
     )
     .join_from(Deal, Store, Store.id == Deal.store_id)
@@ -115,11 +121,14 @@ def build_feed_conditions(filters: FeedFilters, now: datetime) -> list[ColumnEle
 
 def build_deal_response(row: RowMapping, now: datetime) -> DealResponse:
     percent_off = calculate_percent_off(row["list_price_cents"], row["deal_price_cents"])
+    state = get_deal_state(row["state"], row["expires_at"], now)
+    total_cents = row["total_cents"] if state is DealState.LIVE else None
     return DealResponse.model_validate(
         {
             **row,
             "percent_off": percent_off,
             "hot": is_hot(row["featured"], percent_off),
-            "state": get_deal_state(row["state"], row["expires_at"], now),
+            "state": state,
+            "price_rating": rate_price(total_cents, row["condition"], row["recent_steps"], now),
         }
     )

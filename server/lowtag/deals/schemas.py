@@ -8,6 +8,7 @@ from lowtag.catalog.models import MAX_PRICE_CENTS, Category, Condition
 from lowtag.catalog.schemas import StoreResponse
 from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText
 from lowtag.deals.models import DealState
+from lowtag.insights.rating import PriceRating
 from lowtag.local.schemas import AreaQuery, NearbyLocation
 
 PriceCents = Annotated[int, Field(gt=0, le=MAX_PRICE_CENTS)]
@@ -86,6 +87,7 @@ class DealResponse(ResponseSchema):
     expires_at: datetime | None
     published_at: datetime
     offer_count: int = Field(description="The in-stock offers of the deal's product.")
+    price_rating: PriceRating | None = Field(description="Of the deal's price plus shipping.")
     location: NearbyLocation | None = Field(
         default=None, description="The deal's nearest location, if the request has an area."
     )

@@ -7,6 +7,7 @@ from pydantic import Field, StringConstraints
 from lowtag.catalog.models import Category, Condition
 from lowtag.catalog.schemas import StoreResponse
 from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText
+from lowtag.insights.rating import PriceRating
 from lowtag.sync.schemas import MAX_RECORDS_PER_REQUEST, DeviceTime, RecordInput, RecordResponse
 
 MAX_LIST_COUNT = 50
@@ -84,3 +85,4 @@ class ProductSummary(ResponseSchema):
     lowest_condition: Condition | None
     lowest_local: bool | None
     lowest_store: StoreResponse | None
+    price_rating: PriceRating | None

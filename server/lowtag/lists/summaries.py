@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from lowtag.catalog.models import Offer, Product, Store
 from lowtag.catalog.queries import STORE_BUNDLE, select_compared_offers
+from lowtag.insights.rating import rate_price
 from lowtag.lists.schemas import ProductSummary
 
 
@@ -24,6 +25,7 @@ def list_product_summaries(
             Product.brand,
             Product.category,
             Product.image_url,
+            Product.recent_steps,
             offers.c.total_cents.label("lowest_price_cents"),
             offers.c.condition.label("lowest_condition"),
             offers.c.local.label("lowest_local"),
@@ -36,7 +38,13 @@ def list_product_summaries(
     )
     return [
         ProductSummary.model_validate(
-            {**row._mapping, "lowest_store": row.store if row.store.id else None}
+            {
+                **row._mapping,
+                "lowest_store": row.store if row.store.id else None,
+                "price_rating": rate_price(
+                    row.lowest_price_cents, row.lowest_condition, row.recent_steps, now
+                ),
+            }
         )
         for row in rows
     ]

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from lowtag.core.dependencies import DatabaseSession
+from lowtag.core.dependencies import DatabaseSession, RequestTime
 from lowtag.local.dependencies import ShopperPosition
 from lowtag.search import service
 from lowtag.search.schemas import SearchPage, SearchRequest
@@ -12,6 +12,9 @@ router = APIRouter(tags=["search"])
 
 @router.get("/products/search")
 def search_products(
-    session: DatabaseSession, request: Annotated[SearchRequest, Query()], position: ShopperPosition
+    session: DatabaseSession,
+    request: Annotated[SearchRequest, Query()],
+    position: ShopperPosition,
+    now: RequestTime,
 ) -> SearchPage:
-    return service.search_products(session, request, position)
+    return service.search_products(session, request, now, position)

@@ -106,6 +106,7 @@ def build_scan(
             Product.offer_count,
             Product.lowest_condition,
             Product.lowest_local,
+            Product.recent_steps,
         )
         .join_from(matches, Product, Product.id == matches.c.product_id)
         .order_by(matches.c.step, matches.c.sort_key, Product.id)

@@ -1,10 +1,11 @@
 import enum
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, SkipValidation
 
 from lowtag.catalog.models import MAX_PRICE_CENTS, Category, Condition
 from lowtag.core.schemas import Page, RequestSchema, ResponseSchema, SafeText
+from lowtag.insights.rating import PriceRating, RecentStep
 from lowtag.local.areas import Area
 from lowtag.local.schemas import AreaQuery
 
@@ -56,6 +57,8 @@ class SearchResult(ResponseSchema):
     offer_count: int = Field(description="The number of in-stock offers.")
     lowest_condition: Condition | None
     lowest_local: bool | None
+    price_rating: PriceRating | None = Field(default=None, description="Of `lowest_price_cents`.")
+    recent_steps: SkipValidation[list[RecentStep] | None] = Field(exclude=True)
 
 
 class SearchPage(Page[SearchResult]):

@@ -2,6 +2,7 @@
 
 from collections import Counter
 from dataclasses import dataclass
+from datetime import datetime
 from uuid import UUID
 
 from pydantic import BaseModel, Field
@@ -11,6 +12,7 @@ from lowtag.catalog.models import Category
 from lowtag.core.errors import InvalidInputError
 from lowtag.core.pagination import decode_cursor, encode_cursor
 from lowtag.core.schemas import SafeText
+from lowtag.insights.rating import rate_price
 from lowtag.local.areas import Point
 from lowtag.search.buckets import NO_PRICE_CENTS
 from lowtag.search.partial import find_partial_matches
@@ -61,7 +63,10 @@ class AnalyzedQuery:
 
 
 def search_products(
-    session: Session, parameters: SearchRequest, shopper_position: Point | None = None
+    session: Session,
+    parameters: SearchRequest,
+    now: datetime,
+    shopper_position: Point | None = None,
 ) -> SearchPage:
     area = parameters.resolve_area(shopper_position) if parameters.local else None
     request = ResolvedRequest(**dict(parameters), area=area)
@@ -85,6 +90,10 @@ def search_products(
             SearchCursor(interpretation=interpretation, **position._asdict())
         )
     items = [match.result for match in matches[: request.limit]]
+    for item in items:
+        item.price_rating = rate_price(
+            item.lowest_price_cents, item.lowest_condition, item.recent_steps, now
+        )
     return SearchPage(items=items, next_cursor=next_cursor, **interpretation.model_dump())
 
 

@@ -63,6 +63,7 @@ def upgrade() -> None:
         sa.Column("lowest_total_cents", sa.Integer(), nullable=True),
         sa.Column("lowest_store_id", sa.Uuid(), nullable=True),
         sa.Column("lowest_condition", sa.String(32), nullable=True),
+        sa.Column("recent_steps", sa.JSON(), nullable=True),
         sa.Column("lowest_local", sa.Boolean(), nullable=True),
         sa.ForeignKeyConstraint(["lowest_store_id"], ["stores.id"]),
         sa.PrimaryKeyConstraint("id"),
@@ -105,6 +106,7 @@ def upgrade() -> None:
     op.create_table(
         "offers",
         sa.Column("local", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("listed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deal_id", sa.Uuid(), nullable=True),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),

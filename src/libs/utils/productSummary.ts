@@ -23,6 +23,8 @@ export function summarizeDeal(deal: DealResponse): ProductSummary | null {
     lowest_condition: isLive ? deal.condition : null,
     lowest_local: isLive ? deal.local : null,
     lowest_store: isLive ? deal.store : null,
+    // A deal's rating includes shipping, which its price does not.
+    price_rating: null,
   };
 }
 
@@ -42,5 +44,9 @@ export function summarizeProduct(
     lowest_condition: lowestOffer?.condition ?? null,
     lowest_local: lowestOffer?.local ?? null,
     lowest_store: lowestOffer?.store ?? null,
+    price_rating:
+      product.price_rating?.total_cents === lowest_price_cents
+        ? product.price_rating
+        : null,
   };
 }
