@@ -36,7 +36,11 @@ export const ProductRow = memo(function ProductRowContent({
   const availability =
     lowestCents === null
       ? t('nothingInStock')
-      : joinDetails(condition, t('offerCount', { count: offerCount }));
+      : joinDetails(
+          condition,
+          product.lowest_local && t('inStore'),
+          t('offerCount', { count: offerCount }),
+        );
   return (
     <Touchable
       role="button"

@@ -15,7 +15,9 @@ import {
   textVariants,
   useTheme,
 } from '../libs/theme';
+import { CouponsScreen } from '../screens/Coupons/CouponsScreen';
 import { FeedScreen } from '../screens/Feed/FeedScreen';
+import { LocalScreen } from '../screens/Local/LocalScreen';
 import { SavedScreen } from '../screens/Saved/SavedScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import type { TabParameters } from '../types/routes';
@@ -65,6 +67,24 @@ export function Tabs() {
         name="Search"
         component={SearchScreen}
         options={getTabOptions(t('tabs.search'), 'magnify', 'magnify')}
+      />
+      <Tab.Screen
+        name="Local"
+        component={LocalScreen}
+        options={getTabOptions(
+          t('tabs.local'),
+          'map-marker-outline',
+          'map-marker',
+        )}
+      />
+      <Tab.Screen
+        name="Coupons"
+        component={CouponsScreen}
+        options={getTabOptions(
+          t('tabs.coupons'),
+          'ticket-percent-outline',
+          'ticket-percent',
+        )}
       />
       <Tab.Screen
         name="Saved"

@@ -43,6 +43,8 @@ export function createLinking({
           screens: {
             Feed: '',
             Search: 'search',
+            Local: 'local',
+            Coupons: 'coupons',
             Saved: 'saved',
           },
         },

@@ -8,6 +8,7 @@ import { createHttpClient } from '../services/http.service';
 import { createQueryClient } from '../services/query.service';
 import type { Adapters, Unsubscribe } from '../types/adapters';
 import { createAppearanceStore } from './appearance.store';
+import { createAreaStore } from './area.store';
 import { createDeviceStore, watchDevice } from './device.store';
 import { createIntroductionStore } from './introduction.store';
 import { startNotifications } from './notifications';
@@ -26,6 +27,7 @@ function createStores(
 ) {
   return {
     appearance: createAppearanceStore(adapters.storage),
+    area: createAreaStore(adapters.storage),
     catalogCache: createCatalogCache(queryClient, adapters.storage),
     device: createDeviceStore(adapters),
     introduction: createIntroductionStore(adapters.storage),
@@ -69,6 +71,7 @@ export function createDependencies(adapters: Adapters): Dependencies {
 export async function hydrateStores(stores: Stores): Promise<void> {
   await Promise.all([
     stores.appearance.persist.rehydrate(),
+    stores.area.persist.rehydrate(),
     stores.catalogCache.restoreQueries(),
     stores.introduction.persist.rehydrate(),
     stores.recentSearches.persist.rehydrate(),

@@ -7,6 +7,8 @@ export type TabParameters = {
   Feed: undefined;
   /** `shouldFocus` opens the keyboard once; the screen then clears it. */
   Search: (SearchCriteria & { shouldFocus?: boolean }) | undefined;
+  Local: undefined;
+  Coupons: undefined;
   Saved: { segment?: string } | undefined;
 };
 

@@ -3,11 +3,13 @@ import { alerts } from './en/alerts';
 import { authentication } from './en/authentication';
 import { catalog } from './en/catalog';
 import { common } from './en/common';
+import { coupons } from './en/coupons';
 import { deal } from './en/deal';
 import { feed } from './en/feed';
 import { introduction } from './en/introduction';
 import { lists } from './en/lists';
 import { priceCheck } from './en/priceCheck';
+import { local } from './en/local';
 import { product } from './en/product';
 import { saved } from './en/saved';
 import { scanner } from './en/scanner';
@@ -24,11 +26,13 @@ export const resources = {
   authentication,
   catalog,
   common,
+  coupons,
   deal,
   feed,
   introduction,
   lists,
   priceCheck,
+  local,
   product,
   saved,
   scanner,

@@ -1,7 +1,10 @@
 import type { DealResponse } from '../../api';
 
-/** Also true for a cached deal whose `expires_at` has passed since it was fetched. */
-export function isDealExpired(deal: DealResponse, now: number): boolean {
+/** Also true for a cached deal or coupon whose `expires_at` has passed since it was fetched. */
+export function isDealExpired(
+  deal: Pick<DealResponse, 'state' | 'expires_at'>,
+  now: number,
+): boolean {
   return (
     deal.state === 'expired' ||
     (deal.expires_at !== null && Date.parse(deal.expires_at) <= now)

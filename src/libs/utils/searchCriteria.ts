@@ -19,6 +19,11 @@ const searchCriteriaSchema = z.object({
   category: z.enum(CATEGORIES).optional().catch(undefined),
   min: centsSchema,
   max: centsSchema,
+  local: z
+    .literal([true, 'true'])
+    .transform(() => true)
+    .optional()
+    .catch(undefined),
   sort: z.enum(SEARCH_SORTS).optional().catch(undefined),
 });
 
@@ -31,6 +36,7 @@ export const NO_FILTERS = {
   category: undefined,
   min: undefined,
   max: undefined,
+  local: undefined,
 } satisfies SearchFilters;
 
 export function parseSearchCriteria(
@@ -40,7 +46,7 @@ export function parseSearchCriteria(
 }
 
 export function hasFilters(criteria: SearchCriteria): boolean {
-  return [criteria.category, criteria.min, criteria.max].some(
+  return [criteria.category, criteria.min, criteria.max, criteria.local].some(
     value => value !== undefined,
   );
 }

@@ -7,12 +7,15 @@ import { useGoToStore } from '../../components/GoToStore/useGoToStore';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { OfferRow } from './OfferRow';
+import { ShowDistancesButton } from './ShowDistancesButton';
+import { useLocatedOffers } from './useLocatedOffers';
 
 /** The server sorts the offers: in stock by total, then out of stock. */
 export function OfferList({ product }: { product: ProductResponse }) {
   const { t } = useTranslation(['product', 'catalog']);
   const { goToStore, storeNotice } = useGoToStore();
-  const { offers, lowest_price_cents: lowestCents } = product;
+  const { offers, needsArea } = useLocatedOffers(product);
+  const lowestCents = product.lowest_price_cents;
 
   if (offers.length === 0) {
     return (
@@ -50,6 +53,7 @@ export function OfferList({ product }: { product: ProductResponse }) {
         ))}
       </View>
       {storeNotice}
+      {needsArea && <ShowDistancesButton />}
     </Section>
   );
 }

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { OfferResponse } from '../../api';
+import type { LocatedOffer, OfferResponse } from '../../api';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { Price } from '../../components/Price';
@@ -22,9 +22,10 @@ import {
 import { formatPrice } from '../../libs/utils/money';
 import { joinLabel } from '../../libs/utils/text';
 import { formatTimeAgo } from '../../libs/utils/time';
+import { useOfferChannel } from './useOfferChannel';
 
 interface OfferRowProps {
-  offer: OfferResponse;
+  offer: LocatedOffer;
   /** The product's lowest in-stock total. */
   lowestCents: number | null;
   onPress: () => void;
@@ -64,7 +65,8 @@ export function OfferRow({ offer, lowestCents, onPress }: OfferRowProps) {
   const condition = useConditionLabel(offer.condition);
   const isLowest = offer.in_stock && offer.total_cents === lowestCents;
   const textColor = offer.in_stock ? 'text' : 'textMuted';
-  const shipping = offer.in_stock && formatShipping(t, offer);
+  const { channel, pickup } = useOfferChannel(offer);
+  const shipping = offer.in_stock && (pickup ?? formatShipping(t, offer));
   const age = t('checked', {
     age: formatTimeAgo(translateCommon, offer.seen_at, now),
   });
@@ -87,6 +89,7 @@ export function OfferRow({ offer, lowestCents, onPress }: OfferRowProps) {
         preferredLabel,
         dealLabel,
         condition,
+        channel,
         shipping,
         age,
       )}
@@ -103,6 +106,7 @@ export function OfferRow({ offer, lowestCents, onPress }: OfferRowProps) {
           {preferredLabel && (
             <Badge size="sm" tone="accent" icon="star" label={preferredLabel} />
           )}
+          <Badge size="sm" label={channel} />
           {dealLabel && <Badge size="sm" tone="accent" label={dealLabel} />}
           {condition && <Badge size="sm" label={condition} />}
         </View>

@@ -17,6 +17,7 @@ import { OfferList } from './OfferList';
 import { ProductActionBar } from './ProductActionBar';
 import { ProductSkeleton } from './ProductSkeleton';
 import { ProductSummary } from './ProductSummary';
+import { RelatedCoupons } from './RelatedCoupons';
 import { ShelfPriceCheck } from './ShelfPriceCheck';
 
 export function ProductScreen({ route }: StackScreenProps<'Product'>) {
@@ -60,6 +61,7 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
               <ShelfPriceCheck product={product} />
             )}
             <OfferList product={product} />
+            <RelatedCoupons productId={product.id} />
             <PriceHistory productId={product.id} />
           </ScreenContent>
           <ProductActionBar product={product} />

@@ -15,6 +15,7 @@ export function SavedSearchRow({ search }: { search: SavedSearchRecord }) {
   const { t: translateSearch } = useTranslation('search');
   const navigation = useNavigation();
   const removeSavedSearch = useRemoveSavedSearch();
+  const { t: translateLocal } = useTranslation('local');
   const criteria = parseSearchCriteria({
     ...search.filters,
     q: search.query || undefined,
@@ -25,6 +26,7 @@ export function SavedSearchRow({ search }: { search: SavedSearchRecord }) {
   const filters = joinDetails(
     criteria.q && category,
     formatPriceRange(translateSearch, criteria),
+    criteria.local && translateLocal('localOnly'),
     criteria.sort && translateSearch(`filters.sorts.${criteria.sort}`),
   );
   return (

@@ -2,19 +2,24 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { AreaChip } from '../../components/Area/AreaChip';
 import { Chip, ChipRow } from '../../components/Chip';
+import type { Area } from '../../libs/utils/area';
 import { formatPriceRange } from '../../libs/utils/priceRange';
 import type { SearchFilters } from '../../libs/utils/searchCriteria';
 import { FilterSheet } from './FilterSheet';
 
 interface FilterBarProps {
   criteria: SearchFilters;
+  /** The area of the "local only" filter. */
+  area?: Area | null;
   onChange: (changes: SearchFilters) => void;
 }
 
-export function FilterBar({ criteria, onChange }: FilterBarProps) {
+export function FilterBar({ criteria, area, onChange }: FilterBarProps) {
   const { t } = useTranslation('search');
   const { t: translateCatalog } = useTranslation('catalog');
+  const { t: translateLocal } = useTranslation('local');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => {
     Keyboard.dismiss();
@@ -28,6 +33,16 @@ export function FilterBar({ criteria, onChange }: FilterBarProps) {
           trailingIcon="chevron-down"
           onPress={openSheet}
         />
+        <Chip
+          role="checkbox"
+          label={translateLocal('localOnly')}
+          isSelected={!!criteria.local}
+          onPress={() => {
+            Keyboard.dismiss();
+            onChange({ local: criteria.local ? undefined : true });
+          }}
+        />
+        {area && <AreaChip area={area} />}
         <FilterChip
           name={t('filters.category')}
           value={

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AreaPrompt } from '../../components/Area/AreaPrompt';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { FilterBar } from './FilterBar';
@@ -11,7 +12,7 @@ import { useSearch, type SearchScreenProps } from './useSearch';
 export function SearchScreen(props: SearchScreenProps) {
   const { t } = useTranslation();
   const search = useSearch(props);
-  const { criteria, updateCriteria } = search;
+  const { criteria, updateCriteria, shopperArea } = search;
   return (
     <Screen>
       <TabHeader title={t('tabs.search')} />
@@ -23,8 +24,16 @@ export function SearchScreen(props: SearchScreenProps) {
         <SearchSuggestions onSelect={updateCriteria} />
       ) : (
         <>
-          <FilterBar criteria={criteria} onChange={updateCriteria} />
-          <SearchResults search={search} />
+          <FilterBar
+            criteria={criteria}
+            area={shopperArea?.area}
+            onChange={updateCriteria}
+          />
+          {shopperArea && !shopperArea.area ? (
+            <AreaPrompt status={shopperArea.positionStatus} />
+          ) : (
+            <SearchResults search={search} />
+          )}
         </>
       )}
     </Screen>

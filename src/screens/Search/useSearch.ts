@@ -3,7 +3,9 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { searchProducts, type SearchPage, type SearchResult } from '../../api';
+import { useArea, type ShopperArea } from '../../libs/hooks/useArea';
 import { useApiClient } from '../../libs/hooks/useDependencies';
+import { buildAreaRequest } from '../../libs/utils/area';
 import {
   cursorPaging,
   flattenPages,
@@ -24,6 +26,8 @@ export interface Search {
   updateCriteria: (changes: SearchCriteria) => void;
   /** Whether there is nothing to search for yet. */
   isIdle: boolean;
+  /** Null without the "local only" filter. */
+  shopperArea: ShopperArea | null;
   list: ListState<SearchResult>;
   /** How the server interpreted the query. */
   interpretation: SearchPage | undefined;
@@ -38,20 +42,26 @@ export function useSearch({ route, navigation }: SearchScreenProps): Search {
     [route.params],
   );
   const isIdle = !criteria.q && !criteria.category;
+  const shopperArea = useArea(!!criteria.local);
+  const areaRequest =
+    criteria.local && shopperArea.area
+      ? buildAreaRequest(shopperArea.area)
+      : undefined;
 
   // Each set of criteria has its own cache entry, so a late response can't replace a newer one.
   const pages = useInfiniteQuery({
     ...cursorPaging,
-    queryKey: ['search', criteria],
+    queryKey: ['search', criteria, areaRequest],
     queryFn: async ({ pageParam, signal }) =>
       (
         await searchProducts({
           client,
           signal,
-          query: { ...criteria, cursor: pageParam },
+          query: { ...criteria, ...areaRequest?.query, cursor: pageParam },
+          headers: areaRequest?.headers,
         })
       ).data,
-    enabled: !isIdle,
+    enabled: !isIdle && (!criteria.local || !!areaRequest),
     placeholderData: keepPreviousData,
   });
   const results = useMemo(() => flattenPages(pages.data), [pages.data]);
@@ -60,6 +70,7 @@ export function useSearch({ route, navigation }: SearchScreenProps): Search {
     criteria,
     updateCriteria: navigation.setParams,
     isIdle,
+    shopperArea: criteria.local ? shopperArea : null,
     list: getListState(pages, results),
     interpretation: pages.data?.pages[0],
     hasRefreshFailed: pages.isRefetchError,

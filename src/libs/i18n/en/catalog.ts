@@ -19,6 +19,7 @@ export const catalog = {
   browseDeals: 'Browse deals',
   hot: 'Hot',
   expired: 'Expired',
+  inStore: 'In store',
   outOfStock: 'Out of stock',
   nothingInStock: 'No offers in stock',
   noOffers: 'No offers yet',

@@ -1,6 +1,12 @@
 export const common = {
   appName: 'Lowtag',
-  tabs: { deals: 'Deals', search: 'Search', saved: 'Saved' },
+  tabs: {
+    deals: 'Deals',
+    search: 'Search',
+    local: 'Local',
+    coupons: 'Coupons',
+    saved: 'Saved',
+  },
   actions: {
     back: 'Back',
     cancel: 'Cancel',
