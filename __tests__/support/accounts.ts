@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { FakeAdapterOptions, FakeAdapters } from '../../dev/fakes';
 import type { SessionResponse } from '../../src/api';
 import { createSessionStorage } from '../../src/services/session.service';
@@ -35,7 +35,9 @@ export async function createSignedInDevice(
 }
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  // The asynchronous `act` includes the updates that follow a fake adapter's promise.
+  await act(async () => fireEvent.press(button));
 }
 
 export async function fillField(label: string, text: string) {

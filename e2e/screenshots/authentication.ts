@@ -55,6 +55,6 @@ defineScreenshots('authentication', {
     const { headers } = await startSignedIn(page, api);
     await page.request.post(`${api.url}/auth/logout`, { headers });
     await page.goto('/app/account');
-    await page.getByText('Nothing was lost').waitFor();
+    await page.getByText('Sign in again').waitFor();
   },
 });

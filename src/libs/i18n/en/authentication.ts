@@ -15,7 +15,7 @@ export const authentication = {
     code: 'Enter the 6 digits from the email',
   },
   reasons: {
-    default: 'Keep your lists, alerts and searches on all your devices.',
+    default: 'Your lists and alerts, on all your devices.',
     savedSearch:
       'With an account, your saved searches are on all your devices.',
     alert: 'With an account, we can tell you when the price drops.',
@@ -34,7 +34,7 @@ export const authentication = {
   },
   reset: {
     title: 'Reset your password',
-    message: 'Enter your account’s email and we’ll send you a code.',
+    message: 'We’ll email you a 6-digit code.',
     sendCode: 'Send code',
     codeTitle: 'Check your email',
     codeMessage: 'If {{email}} has an account, a code is on its way there.',
@@ -55,7 +55,7 @@ export const authentication = {
   },
   expiry: {
     title: 'You’ve been signed out',
-    message: 'Sign in again to get your lists back. Nothing was lost.',
+    message: 'Sign in again to see your lists and sync your changes.',
   },
   errors: {
     email_taken: 'This email already has an account. Sign in instead.',
