@@ -63,7 +63,12 @@ export function UserCard({ user }: { user: UserResponse }) {
         </Text>
       </View>
       <View style={styles.details}>
-        <Text variant="headline" weight="bold">
+        <Text
+          variant="headline"
+          weight="bold"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {user.email}
         </Text>
         <Text variant="footnote" color="textMuted">
