@@ -17,7 +17,7 @@ from lowtag.local.areas import Area, bundle_location, select_nearest_location
 ROW_KEY = (Offer.product_id, Offer.store_id)
 CHEAPEST_OFFERS = (
     select(
-        *Offer.__table__.c["product_id", "condition", "local", "ends_at"],
+        *Offer.__table__.c["product_id", "condition", "local", "deal_id", "ends_at"],
         OFFER_TOTAL.label("total_cents"),
         func.coalesce(Offer.url, Store.website_url).label("url"),
         STORE_BUNDLE,

@@ -55,5 +55,6 @@ class PurchaseOffer(ResponseSchema):
     condition: Condition
     local: bool
     url: str = Field(description="The offer's page, or else the store's website.")
+    deal_id: UUID | None
     ends_at: datetime | None
     location: NearbyLocation | None = Field(default=None, description="Only for pickup.")
