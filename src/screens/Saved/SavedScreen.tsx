@@ -2,13 +2,13 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen';
+import { SegmentTabs } from '../../components/SegmentTabs';
 import { SyncBanner } from '../../components/SyncBanner';
 import { TabHeader } from '../../components/TabHeader';
 import type { TabParameters } from '../../types/routes';
 import { AlertsSegment } from './AlertsSegment';
 import { ListsSegment } from './ListsSegment';
 import { SearchesSegment } from './SearchesSegment';
-import { SegmentTabs } from './SegmentTabs';
 
 const SEGMENTS = [
   { name: 'lists', Content: ListsSegment },
