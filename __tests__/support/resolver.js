@@ -3,7 +3,11 @@ const resolveWorklets = require('react-native-worklets/jest/resolver');
 
 // Metro loads Gesture Handler from its `react-native` field. Its precompiled `main` build has no worklets.
 function selectEntryPoint(manifest) {
-  return manifest.name === 'react-native-gesture-handler'
+  // The manifest of its `ReanimatedSwipeable` subpath has no name.
+  const isGestureHandler =
+    manifest.name === 'react-native-gesture-handler' ||
+    manifest['react-native'] === '../src/components/ReanimatedSwipeable/';
+  return isGestureHandler
     ? { ...manifest, main: manifest['react-native'] }
     : manifest;
 }
