@@ -7,7 +7,9 @@ export const KNOWN_UPC = '012345678905';
 /** Returns a device, and the list to which the path of each of its requests is appended. */
 export async function createRecordedDevice() {
   const requests: string[] = [];
-  const apiUrl = await startProxy(url => void requests.push(url));
+  const apiUrl = await startProxy(url => {
+    requests.push(url);
+  });
   return { device: createDevice({ apiUrl }), requests };
 }
 

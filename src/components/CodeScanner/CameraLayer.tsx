@@ -96,7 +96,7 @@ export function CameraProblemMessage({
       <Text color="textMuted" align="center" style={styles.explanation}>
         {t(`camera.${problem}.message`)}
       </Text>
-      {problem === 'denied' && openSettings && (
+      {problem !== 'error' && openSettings && (
         <Button
           label={t('camera.openSettings')}
           onPress={() => openSettings().catch(reportFailure)}

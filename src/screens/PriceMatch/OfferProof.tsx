@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { ProductImage } from '../../components/ProductImage';
 import { StoreAvatar } from '../../components/StoreAvatar';
 import { Text } from '../../components/Text';
+import { useDeal } from '../../libs/hooks/useDeal';
 import { createStyles, radii, sizes, spacing } from '../../libs/theme';
 import { formatPrice } from '../../libs/utils/money';
 import { joinDetails } from '../../libs/utils/text';
@@ -31,6 +32,7 @@ function formatDateTime(timestamp: string | number): string {
 export function OfferProof({ product, offer, now }: OfferProofProps) {
   const styles = useStyles();
   const { t } = useTranslation('priceCheck');
+  const couponCode = useDeal(offer.deal_id).data?.coupon_code;
   const { shipping_cents: shippingCents } = offer;
   const shipping = shippingCents
     ? formatPrice(shippingCents)
@@ -82,6 +84,9 @@ export function OfferProof({ product, offer, now }: OfferProofProps) {
         )}
         <Fact label={t('match.price')} value={formatPrice(offer.price_cents)} />
         {!offer.local && <Fact label={t('match.shipping')} value={shipping} />}
+        {!!couponCode && (
+          <Fact label={t('match.couponCode')} value={couponCode} />
+        )}
         <Fact label={t('match.website')} value={getSecureHost(offer.url)} />
       </View>
     </>

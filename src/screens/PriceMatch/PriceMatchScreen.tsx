@@ -16,7 +16,10 @@ import type { StackScreenProps } from '../../types/routes';
 import { OfferProof } from './OfferProof';
 
 /** The cheapest comparable offer, laid out for a cashier to read. */
-export function PriceMatchScreen({ route }: StackScreenProps<'PriceMatch'>) {
+export function PriceMatchScreen({
+  navigation,
+  route,
+}: StackScreenProps<'PriceMatch'>) {
   const { t } = useTranslation('priceCheck');
   const now = useNow();
   const query = useProduct(route.params.productId);
@@ -34,6 +37,11 @@ export function PriceMatchScreen({ route }: StackScreenProps<'PriceMatch'>) {
           icon="scale-unbalanced"
           title={t('noComparison')}
           message={t('noComparisonMessage')}
+          action={{
+            label: t('showOffers'),
+            onPress: () =>
+              navigation.popTo('Product', { productId: product.id }),
+          }}
         />
       )}
       {product && offer && (

@@ -39,13 +39,9 @@ export function ScannedItems({
         />
       </View>
       {/* The key scrolls back to the top for each new item. */}
-      <ScrollView
-        key={items[0]?.product.id}
-        nestedScrollEnabled
-        style={styles.items}
-      >
+      <ScrollView key={items[0]?.id} nestedScrollEnabled style={styles.items}>
         {items.map(item => (
-          <ScannedItemRow key={item.product.id} item={item} />
+          <ScannedItemRow key={item.id} item={item} />
         ))}
       </ScrollView>
     </View>

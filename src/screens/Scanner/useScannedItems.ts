@@ -11,6 +11,8 @@ import { joinLabel } from '../../libs/utils/text';
 import { selectRecords } from '../../services/sync/partitions';
 
 export interface ScannedItem {
+  /** The ids of the list and the product. */
+  id: string;
   product: ProductResponse;
   /** "Added to …" or "Already on …". */
   outcome: string;
@@ -19,7 +21,7 @@ export interface ScannedItem {
 }
 
 interface ScannedItems {
-  /** Newest first, one for each product. */
+  /** Newest first, one for each list and product. */
   items: ScannedItem[];
   addProduct: (list: ListRecord, product: ProductResponse) => Promise<void>;
 }
@@ -32,11 +34,12 @@ export function useScannedItems(): ScannedItems {
   const showEditError = useEditErrorToast();
   const [items, setItems] = useState<ScannedItem[]>([]);
 
-  function removeRow(productId: string) {
-    setItems(rows => rows.filter(row => row.product.id !== productId));
+  function removeRow(id: string) {
+    setItems(rows => rows.filter(row => row.id !== id));
   }
 
   async function addProduct(list: ListRecord, product: ProductResponse) {
+    const id = `${list.id}/${product.id}`;
     const key = { list_id: list.id, product_id: product.id };
     const listedItem = selectRecords(
       sync.getState().partitions,
@@ -51,15 +54,15 @@ export function useScannedItems(): ScannedItems {
       (listedItem
         ? listActions.setItemChecked(key, true)
         : listActions.removeItem(key)
-      ).then(() => removeRow(product.id), showEditError);
+      ).then(() => removeRow(id), showEditError);
     const outcome = t(isChanged ? 'add.added' : 'add.alreadyListed', {
       name: list.name,
     });
     setItems(rows => {
-      const previousRow = rows.find(row => row.product.id === product.id);
+      const previousRow = rows.find(row => row.id === id);
       const previousUndo = previousRow?.undoScan ?? null;
       return [
-        { product, outcome, undoScan: isChanged ? undoScan : previousUndo },
+        { id, product, outcome, undoScan: isChanged ? undoScan : previousUndo },
         ...rows.filter(row => row !== previousRow),
       ];
     });

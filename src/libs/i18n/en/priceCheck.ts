@@ -12,6 +12,7 @@ export const priceCheck = {
   },
   noComparison: 'Nothing to compare with',
   noComparisonMessage: 'No store we track has this new and in stock.',
+  showOffers: 'See all offers',
   showCashier: 'Show the cashier',
   match: {
     title: 'Price match',
@@ -25,6 +26,7 @@ export const priceCheck = {
     checked: 'Price checked',
     ends: 'Offer ends',
     today: 'Today',
+    couponCode: 'Code at checkout',
     website: 'Website',
     openPage: 'Show it on their site',
   },

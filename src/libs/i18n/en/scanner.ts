@@ -9,7 +9,7 @@ export const scanner = {
   scanAgain: 'Scan again',
   anotherCode: 'Another code',
   invalidTitle: 'Invalid code',
-  invalidMessage: 'That barcode didn’t read correctly. Try it again.',
+  invalidMessage: 'That didn’t read correctly. Try again.',
   camera: {
     denied: {
       title: 'Camera access is off',
@@ -18,7 +18,8 @@ export const scanner = {
     },
     'no-camera': {
       title: 'No camera found',
-      message: 'Type the number under the barcode instead.',
+      message:
+        'It may be turned off in Settings. You can also type the number under the barcode.',
     },
     error: {
       title: 'The camera didn’t start',
@@ -29,12 +30,12 @@ export const scanner = {
   },
   form: {
     label: 'Barcode number',
-    hint: 'All digits under the barcode, including the small ones at each end',
+    hint: 'Include the small digits at each end',
     submit: 'Look up',
   },
   notFound: {
     title: 'Not found',
-    message: 'We don’t know this code yet. Try the product’s name.',
+    message: 'No product has this code. Try its name.',
     search: 'Search',
   },
   failure: {
