@@ -1,0 +1,98 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import type { CheaperOffer, DealCheck } from '../../api';
+import { useConditionLabel } from '../../libs/hooks/useConditionLabel';
+import { useNow } from '../../libs/hooks/useDevice';
+import { sizes } from '../../libs/theme';
+import { formatPrice } from '../../libs/utils/money';
+import { joinDetails, joinLabel } from '../../libs/utils/text';
+import { formatDate } from '../../libs/utils/time';
+import { Banner } from '../Banner';
+import { useGoToStore } from '../GoToStore/useGoToStore';
+import { Icon } from '../Icon';
+import { RetryBanner } from '../RetryBanner';
+import { Skeleton, SkeletonBlock } from '../Skeleton';
+import { Touchable } from '../Touchable';
+
+export function DealFindings({ query }: { query: UseQueryResult<DealCheck> }) {
+  const { t } = useTranslation('insights');
+  const now = useNow();
+
+  if (!query.data) {
+    return query.isError ? (
+      <RetryBanner title={t('check.failed')} onRetry={query.refetch} />
+    ) : (
+      <Skeleton>
+        <SkeletonBlock height={sizes.touchTarget} />
+      </Skeleton>
+    );
+  }
+  const {
+    cheaper_offer: cheaperOffer,
+    inflated_list_price: listPrice,
+    price_increase: increase,
+  } = query.data;
+  return (
+    <>
+      {cheaperOffer ? (
+        <CheaperOfferLink {...cheaperOffer} />
+      ) : (
+        <Banner tone="neutral" icon="check" title={t('check.passed')} />
+      )}
+      {listPrice && (
+        <Banner
+          icon="tag-off-outline"
+          title={t('check.listPrice', {
+            price: formatPrice(listPrice.list_price_cents),
+          })}
+          message={t('check.listPriceMessage', {
+            price: formatPrice(listPrice.highest_price_cents),
+          })}
+        />
+      )}
+      {increase && (
+        <Banner
+          icon="trending-up"
+          title={t('check.increase')}
+          message={t('check.increaseMessage', {
+            previous: formatPrice(increase.previous_price_cents),
+            price: formatPrice(increase.price_cents),
+            date: formatDate(increase.raised_at, now),
+          })}
+        />
+      )}
+    </>
+  );
+}
+
+function CheaperOfferLink({ offer, saving_cents: savingCents }: CheaperOffer) {
+  const { t } = useTranslation('insights');
+  const { goToStore, storeNotice } = useGoToStore();
+  const title = t('check.cheaper', {
+    saving: formatPrice(savingCents),
+    store: offer.store.name,
+  });
+  const message = joinDetails(
+    t('check.cheaperMessage', { total: formatPrice(offer.total_cents) }),
+    useConditionLabel(offer.condition),
+    offer.local && t('inStore'),
+  );
+  return (
+    <>
+      <Touchable
+        role="link"
+        aria-label={joinLabel(title, message)}
+        onPress={() => goToStore(offer)}
+      >
+        <Banner
+          icon="storefront-outline"
+          title={title}
+          message={message}
+          trailing={<Icon name="chevron-right" color="accentText" />}
+        />
+      </Touchable>
+      {storeNotice}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { TFunction } from 'i18next';
+
+import type { PriceRating, RatingLevel } from '../../api';
+import type { Tone } from '../../libs/theme';
+import { formatCompactPrice } from '../../libs/utils/money';
+import type { IconName } from '../Icon';
+
+export const LEVEL_STYLES: Record<RatingLevel, { icon: IconName; tone: Tone }> =
+  {
+    lowest: { icon: 'trending-down', tone: 'success' },
+    good: { icon: 'trending-down', tone: 'success' },
+    usual: { icon: 'trending-neutral', tone: 'neutral' },
+    high: { icon: 'trending-up', tone: 'danger' },
+  };
+
+/** "Lowest price in 90 days". */
+export function formatRatingTitle(
+  t: TFunction<'insights'>,
+  rating: PriceRating,
+): string {
+  return t(`rating.titles.${rating.level}`, { days: rating.history_day_count });
+}
+
+/** "$60 below its usual $179". */
+export function formatComparison(
+  t: TFunction<'insights'>,
+  { total_cents: totalCents, median_total_cents: usualCents }: PriceRating,
+): string {
+  if (totalCents === usualCents) {
+    return t('rating.equal');
+  }
+  return t(totalCents < usualCents ? 'rating.below' : 'rating.above', {
+    difference: formatCompactPrice(Math.abs(totalCents - usualCents)),
+    usual: formatCompactPrice(usualCents),
+  });
+}
