@@ -53,7 +53,7 @@ defineScreenshots('product', {
       lowest_price_cents: null,
     });
     await api.stubResponse(`/products/${product.id}/history`, { items: [] });
-    await openProduct(page, product.id, 'Not enough history yet');
+    await openProduct(page, product.id, 'No price changes yet');
   },
   'extreme-content': async ({ page, api }) => {
     const product = await getDemoProduct(api);

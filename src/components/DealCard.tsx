@@ -13,6 +13,7 @@ import { formatAge, formatTimeAgo } from '../libs/utils/time';
 import { DealBadge } from './DealBadge';
 import { AddToListCardButton } from './Lists/AddToListActions';
 import { ListPrice, Price } from './Price';
+import { RatingLabel, useRatingLabel } from './PriceRating/RatingLabel';
 import { ProductImage } from './ProductImage';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,6 +32,7 @@ export const DealCard = memo(function DealCardContent({
   const { t } = useTranslation(['common', 'catalog']);
   const now = useNow();
   const condition = useConditionLabel(deal.condition);
+  const ratingLabel = useRatingLabel(deal.price_rating);
   const listPriceCents = getDiscountedListPrice(deal);
   const percentOff =
     deal.percent_off === null
@@ -43,6 +45,7 @@ export const DealCard = memo(function DealCardContent({
     listPriceCents !== null &&
       t('catalog:listPrice', { price: formatPrice(listPriceCents) }),
     percentOff,
+    ratingLabel,
     deal.hot && t('catalog:hot'),
     deal.store.name,
     formatTimeAgo(t, deal.published_at, now),
@@ -87,6 +90,7 @@ export const DealCard = memo(function DealCardContent({
               {percentOff}
             </Text>
           )}
+          <RatingLabel rating={deal.price_rating} />
           {condition && (
             <Text variant="footnote" weight="semibold" color="textMuted">
               {condition}

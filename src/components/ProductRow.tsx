@@ -9,6 +9,7 @@ import { formatPrice } from '../libs/utils/money';
 import { joinDetails, joinLabel } from '../libs/utils/text';
 import { Icon, type IconName } from './Icon';
 import { Price } from './Price';
+import { RatingLabel, useRatingLabel } from './PriceRating/RatingLabel';
 import { ProductImage } from './ProductImage';
 import { Skeleton, SkeletonBlock } from './Skeleton';
 import { Text } from './Text';
@@ -32,6 +33,7 @@ export const ProductRow = memo(function ProductRowContent({
   const styles = useStyles();
   const { t } = useTranslation('catalog');
   const condition = useConditionLabel(product.lowest_condition);
+  const ratingLabel = useRatingLabel(product.price_rating);
   const { lowest_price_cents: lowestCents, offer_count: offerCount } = product;
   const availability =
     lowestCents === null
@@ -48,6 +50,7 @@ export const ProductRow = memo(function ProductRowContent({
         product.title,
         lowestCents !== null && formatPrice(lowestCents),
         availability,
+        ratingLabel,
       )}
       onPress={() => onPress(product)}
       style={styles.row}
@@ -71,6 +74,7 @@ export const ProductRow = memo(function ProductRowContent({
           >
             {availability}
           </Text>
+          <RatingLabel rating={product.price_rating} />
         </View>
       </View>
       <Icon name={icon} color={iconColor} />

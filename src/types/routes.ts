@@ -13,7 +13,7 @@ export type TabParameters = {
 };
 
 /** The action that sent a guest to sign in. */
-export type LoginReason = 'savedSearch' | 'alert';
+export type LoginReason = 'savedSearch' | 'alert' | 'report';
 
 type LoginParameters = { reason?: LoginReason; email?: string } | undefined;
 

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePriceHistory } from '../../libs/hooks/useCatalog';
+import { usePriceHistory, useProduct } from '../../libs/hooks/useCatalog';
 import { useNow } from '../../libs/hooks/useDevice';
 import { sizes } from '../../libs/theme';
 import { buildPriceSeries } from '../../libs/utils/priceChart';
 import { DAY_MS } from '../../libs/utils/time';
 import { Banner } from '../Banner';
-import { Button } from '../Button';
+import { RetryBanner } from '../RetryBanner';
 import { Section } from '../Section';
 import { SegmentedControl } from '../SegmentedControl';
 import { Skeleton, SkeletonBlock } from '../Skeleton';
+import { Text } from '../Text';
 import { PriceChart } from './PriceChart';
 
 const RANGE_DAY_COUNTS = { month: 30, quarter: 90, year: 365, all: Infinity };
@@ -19,9 +20,12 @@ const RANGES = Object.keys(RANGE_DAY_COUNTS) as Range[];
 
 /** The history section of a product. It loads, and fails, apart from its screen. */
 export function PriceHistory({ productId }: { productId: string }) {
-  const { t } = useTranslation(['catalog', 'common']);
+  const { t } = useTranslation('catalog');
   const now = useNow();
   const { data: changes, isError, refetch } = usePriceHistory(productId);
+  const conditions = new Set(
+    useProduct(productId).data?.offers.map(offer => offer.condition),
+  );
   const [range, setRange] = useState<Range>('quarter');
   const title = t('history.title');
 
@@ -29,18 +33,7 @@ export function PriceHistory({ productId }: { productId: string }) {
     return (
       <Section title={title}>
         {isError ? (
-          <Banner
-            tone="neutral"
-            icon="alert-circle-outline"
-            title={t('history.failed')}
-            trailing={
-              <Button
-                variant="text"
-                label={t('common:actions.retry')}
-                onPress={() => refetch()}
-              />
-            }
-          />
+          <RetryBanner title={t('history.failed')} onRetry={refetch} />
         ) : (
           <Skeleton>
             <SkeletonBlock height={sizes.chart} />
@@ -94,6 +87,11 @@ export function PriceHistory({ productId }: { productId: string }) {
           icon="chart-timeline-variant"
           title={t('history.nothingInStock')}
         />
+      )}
+      {conditions.has('new') && conditions.size > 1 && (
+        <Text variant="footnote" color="textMuted">
+          {t('history.newOnly')}
+        </Text>
       )}
     </Section>
   );

@@ -6,6 +6,7 @@ import { common } from './en/common';
 import { coupons } from './en/coupons';
 import { deal } from './en/deal';
 import { feed } from './en/feed';
+import { insights } from './en/insights';
 import { introduction } from './en/introduction';
 import { lists } from './en/lists';
 import { priceCheck } from './en/priceCheck';
@@ -29,6 +30,7 @@ export const resources = {
   coupons,
   deal,
   feed,
+  insights,
   introduction,
   lists,
   priceCheck,

@@ -1,9 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { DealResponse } from '../../api';
 import { Banner } from '../../components/Banner';
 import { CouponCode } from '../../components/CouponCode';
+import { PublishedDealCheck } from '../../components/DealCheck/PublishedDealCheck';
 import { PriceHistory } from '../../components/PriceHistory/PriceHistory';
+import { DealRating } from '../../components/PriceRating/DealRating';
+import { DealCodeReports } from '../../components/Reports/CodeReports';
+import { EndedReport } from '../../components/Reports/EndedReport';
 import { useNow } from '../../libs/hooks/useDevice';
 import { isDealExpired } from '../../libs/utils/deals';
 import { AllOffersLink } from './AllOffersLink';
@@ -13,6 +18,7 @@ import { DealSummary } from './DealSummary';
 export function DealDetails({ deal }: { deal: DealResponse }) {
   const { t } = useTranslation('deal');
   const isExpired = isDealExpired(deal, useNow());
+  const isComparable = !isExpired && deal.product_id !== null;
   return (
     <>
       <DealSummary deal={deal} isExpired={isExpired} />
@@ -23,9 +29,14 @@ export function DealDetails({ deal }: { deal: DealResponse }) {
           message={t('expiredMessage')}
         />
       )}
+      {isComparable && <DealRating deal={deal} />}
       {!isExpired && !!deal.coupon_code && (
-        <CouponCode code={deal.coupon_code} />
+        <View>
+          <CouponCode code={deal.coupon_code} />
+          <DealCodeReports dealId={deal.id} code={deal.coupon_code} />
+        </View>
       )}
+      {isComparable && <PublishedDealCheck dealId={deal.id} />}
       {deal.product_id !== null && (
         <>
           <PriceHistory productId={deal.product_id} />
@@ -33,6 +44,7 @@ export function DealDetails({ deal }: { deal: DealResponse }) {
         </>
       )}
       <CuratorNote deal={deal} />
+      {!isExpired && <EndedReport dealId={deal.id} />}
     </>
   );
 }

@@ -6,6 +6,10 @@ import { useWindowDimensions, View } from 'react-native';
 import type { ListItemRecord, ProductSummary } from '../../api';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import {
+  RatingLabel,
+  useRatingLabel,
+} from '../../components/PriceRating/RatingLabel';
 import { ProductImage } from '../../components/ProductImage';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -53,6 +57,8 @@ export const ItemRow = memo(function ItemRowContent({
   const navigation = useNavigation();
   const title = product?.title ?? t('item.unknownTitle');
   const priceLine = usePriceLine(product);
+  const rating = item.checked ? null : product?.price_rating;
+  const ratingLabel = useRatingLabel(rating);
   const actions = useItemActions(item);
   // Below this width, the quantity wraps under the product.
   const flexBasis = sizes.cardMinWidth * useWindowDimensions().fontScale;
@@ -75,7 +81,7 @@ export const ItemRow = memo(function ItemRowContent({
         <View style={styles.content}>
           <Touchable
             role="button"
-            aria-label={joinLabel(title, priceLine)}
+            aria-label={joinLabel(title, priceLine, ratingLabel)}
             onPress={() =>
               navigation.navigate('Product', { productId: item.product_id })
             }
@@ -96,6 +102,7 @@ export const ItemRow = memo(function ItemRowContent({
                   {priceLine}
                 </Text>
               )}
+              <RatingLabel rating={rating} />
             </View>
           </Touchable>
           {isRemoving ? (

@@ -2,21 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
-import { Price } from '../../components/Price';
+import { PurchasePlanCard } from '../../components/PurchasePlans/PurchasePlanCard';
 import { Text } from '../../components/Text';
-import { useListItems, useListProducts } from '../../libs/hooks/useLists';
+import { useListItems } from '../../libs/hooks/useLists';
 import { createStyles, radii, spacing } from '../../libs/theme';
-import { calculateListTotal } from '../../libs/utils/listTotal';
 
 export function TotalCard({ listId }: { listId: string }) {
   const styles = useStyles();
   const { t } = useTranslation('lists');
-  const { totalCents, pricedCount, unpricedCount } = calculateListTotal(
-    useListItems(listId),
-    useListProducts(),
-  );
+  const items = useListItems(listId);
 
-  if (pricedCount + unpricedCount === 0) {
+  if (items.every(item => item.checked)) {
     return (
       <View style={[styles.card, styles.done]}>
         <Text variant="footnote" color="success">
@@ -33,21 +29,7 @@ export function TotalCard({ listId }: { listId: string }) {
   }
   return (
     <View style={styles.card}>
-      {pricedCount > 0 ? (
-        <>
-          <Text variant="footnote" color="textMuted">
-            {t('total.caption', { count: pricedCount })}
-          </Text>
-          <Price variant="display" cents={totalCents} />
-        </>
-      ) : (
-        <Text variant="title">{t('total.noPrices')}</Text>
-      )}
-      {unpricedCount > 0 && (
-        <Text variant="footnote" color="textMuted">
-          {t('total.unpriced', { count: unpricedCount })}
-        </Text>
-      )}
+      <PurchasePlanCard listId={listId} />
     </View>
   );
 }

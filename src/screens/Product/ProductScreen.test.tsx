@@ -63,7 +63,7 @@ test('a product with nothing in stock says so', async () => {
 test('a product first seen today has no chart', async () => {
   await openProduct([{ price_cents: 9000 }]);
 
-  expect(await screen.findByText('Not enough history yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No price changes yet')).toBeOnTheScreen();
 });
 
 test('the chart has a summary for screen readers', async () => {

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import type { ProductResponse } from '../../api';
+import { ProductRating } from '../../components/PriceRating/ProductRating';
 import { ProductImage } from '../../components/ProductImage';
 import { Text } from '../../components/Text';
 import { createStyles, sizes, spacing } from '../../libs/theme';
@@ -24,6 +25,7 @@ export function ProductSummary({ product }: { product: ProductResponse }) {
         >
           {product.title}
         </Text>
+        <ProductRating product={product} />
       </View>
     </View>
   );

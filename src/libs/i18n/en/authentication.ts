@@ -19,6 +19,7 @@ export const authentication = {
     savedSearch:
       'With an account, your saved searches are on all your devices.',
     alert: 'With an account, we can tell you when the price drops.',
+    report: 'With an account, you can tell other shoppers what worked.',
   },
   login: {
     title: 'Welcome back',

@@ -47,12 +47,13 @@ export const catalog = {
     today: 'Today',
     low: 'Lowest total: {{price}} on {{date}}',
     selection: '{{price}} on {{date}}',
-    selectionOutOfStock: 'Out of stock on {{date}}',
+    selectionOutOfStock: 'No in-stock price seen on {{date}}',
     summary:
       'Price history since {{startDate}}. Lowest {{low}} on {{lowDate}}, highest {{high}}. Now: {{current}}.',
-    emptyTitle: 'Not enough history yet',
+    emptyTitle: 'No price changes yet',
     emptyMessage: 'We record every price change from here on.',
-    nothingInStock: 'Nothing was in stock in this period.',
+    nothingInStock: 'We saw no in-stock price in this period.',
+    newOnly: 'The chart shows new items only.',
     failed: 'The price history didn’t load.',
   },
 } as const;

@@ -49,12 +49,6 @@ export const lists = {
     removed: 'Item removed',
   },
   total: {
-    caption_one: 'Lowest total for 1 item left to buy',
-    caption_other: 'Lowest total for {{count}} items left to buy',
-    unpriced_one: '1 item has no price right now and isn’t counted.',
-    unpriced_other:
-      '{{count}} items have no price right now and aren’t counted.',
-    noPrices: 'No prices right now',
     doneTitle: 'All done',
     doneMessage: 'You’ve checked off everything on this list.',
   },
