@@ -32,8 +32,14 @@ def get_store(session: Session, store_id: UUID) -> Store:
 
 
 def create_store(session: Session, fields: CuratorStoreFields) -> Store:
-    logo_url = normalize_image_url(fields.logo_url, "logo_url")
-    return stores.create_store(session, **fields.model_dump() | {"logo_url": logo_url})
+    return stores.create_store(
+        session,
+        fields.name,
+        website_url=fields.website_url,
+        kind=fields.kind,
+        alerts_supported=fields.alerts_supported,
+        logo_url=normalize_image_url(fields.logo_url, "logo_url"),
+    )
 
 
 def update_store(session: Session, store_id: UUID, fields: CuratorStoreFields) -> Store:

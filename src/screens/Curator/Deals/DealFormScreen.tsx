@@ -1,0 +1,108 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { getCuratorDeal, type CuratorDeal } from '../../../api';
+import { Banner } from '../../../components/Banner';
+import type { ButtonProps } from '../../../components/Button';
+import type { CuratorScreenProps } from '../../../types/curatorRoutes';
+import { ConflictSheet } from '../forms/ConflictSheet';
+import { EditorLayout } from '../forms/EditorLayout';
+import { ImageField } from '../forms/ImageField';
+import { PageLinkField } from '../forms/PageLinkField';
+import { useCuratorQuery } from '../hooks';
+import { useLinkedProduct } from '../Products/useProductSearch';
+import { RecordLoader } from '../RecordLoader';
+import { DetailFields, MainFields, ScheduleFields } from './DealFieldGroups';
+import { DealOrigins } from './DealOrigins';
+import { DealPreview } from './DealPreview';
+import { useDealForm } from './useDealForm';
+
+export function DealFormScreen({ route }: CuratorScreenProps<'DealForm'>) {
+  const dealId = route.params?.dealId;
+  return dealId ? (
+    <SavedDealEditor key={dealId} dealId={dealId} />
+  ) : (
+    <DealEditor />
+  );
+}
+
+function SavedDealEditor({ dealId }: { dealId: string }) {
+  const { t } = useTranslation('curator');
+  const query = useCuratorQuery(['deals', dealId], options =>
+    getCuratorDeal({ ...options, path: { deal_id: dealId } }),
+  );
+  return (
+    <RecordLoader title={t('deals.edit')} query={query}>
+      {deal => <DealEditor initialDeal={deal} />}
+    </RecordLoader>
+  );
+}
+
+function DealEditor({ initialDeal }: { initialDeal?: CuratorDeal }) {
+  const { t } = useTranslation(['curator', 'catalog', 'common']);
+  const { form, editor, versions, submitDeal, fillFromPage, isPublishing } =
+    useDealForm(initialDeal);
+  const { control } = form;
+  const product = useLinkedProduct(useWatch({ control, name: 'product_id' }));
+  const deal = versions.record;
+  const state = deal?.state ?? 'draft';
+
+  const saveButton: ButtonProps = {
+    label: t(state === 'draft' ? 'deals.saveDraft' : 'common:actions.save'),
+    variant: state === 'live' ? 'primary' : 'secondary',
+    isLoading: editor.isSubmitting && !isPublishing,
+    onPress: () => submitDeal('save'),
+  };
+  const publishButton: ButtonProps = {
+    label: t(state === 'draft' ? 'deals.publish.label' : 'deals.publish.again'),
+    isLoading: isPublishing,
+    onPress: () => submitDeal('publish'),
+  };
+  return (
+    <EditorLayout
+      title={t(initialDeal ? 'deals.edit' : 'deals.add')}
+      editor={editor}
+      buttons={state === 'live' ? [saveButton] : [saveButton, publishButton]}
+      imageHeader={
+        <ImageField
+          control={control}
+          name="image_url"
+          kind="photo"
+          fallbackUrl={product?.image_url}
+        />
+      }
+    >
+      {state === 'live' && deal?.price_changed && (
+        <Banner
+          tone="danger"
+          icon="trending-up"
+          title={t('catalog:priceChanged')}
+          message={t('deals.flagMessage')}
+        />
+      )}
+      {state === 'expired' && (
+        <Banner
+          icon="clock-alert-outline"
+          title={t('catalog:expired')}
+          message={t('deals.expiredMessage')}
+        />
+      )}
+      <PageLinkField
+        control={control}
+        name="url"
+        label={t('fields.url')}
+        onPageRead={fillFromPage}
+      />
+      <MainFields form={form} />
+      <DealPreview form={form} product={product} />
+      {initialDeal && <DealOrigins dealId={initialDeal.id} />}
+      <DetailFields form={form} />
+      <ScheduleFields form={form} />
+      <ConflictSheet
+        form={form}
+        conflict={versions.conflict}
+        onClose={versions.closeConflict}
+      />
+    </EditorLayout>
+  );
+}

@@ -1,0 +1,79 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ProductResponse } from '../../../api';
+import { DealCardContent } from '../../../components/DealCard';
+import { Text } from '../../../components/Text';
+import { useNow } from '../../../libs/hooks/useDevice';
+import { createStyles, radii, sizes, spacing } from '../../../libs/theme';
+import { parsePrice } from '../../../libs/utils/money';
+import { useStoreById } from '../hooks';
+import { calculatePercentOff, HOT_PERCENT_OFF } from './rules';
+import type { DealForm } from './useDealForm';
+
+interface DealPreviewProps {
+  form: DealForm;
+  product: ProductResponse | undefined;
+}
+
+function readCents(text = ''): number | null {
+  const price = parsePrice(text);
+  return price.status === 'valid' ? price.cents : null;
+}
+
+/** The feed's card for the form's current input. */
+export function DealPreview({ form, product }: DealPreviewProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('curator');
+  const now = useNow();
+  const values = useWatch({ control: form.control });
+  const store = useStoreById(values.store_id ?? null);
+  const dealCents = readCents(values.deal_price_cents);
+  const listCents = readCents(values.list_price_cents);
+  const percentOff = calculatePercentOff(listCents, dealCents);
+  return (
+    <View style={styles.frame}>
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="footnote"
+        weight="semibold"
+        color="textMuted"
+      >
+        {t('deals.preview')}
+      </Text>
+      <View style={styles.card}>
+        <DealCardContent
+          deal={{
+            title: values.title?.trim() || t('deals.untitled'),
+            store: { name: store?.name ?? t('fields.store_id') },
+            image_url: values.image_url ?? product?.image_url ?? null,
+            deal_price_cents: dealCents ?? 0,
+            list_price_cents: listCents,
+            percent_off: percentOff,
+            hot: values.featured || (percentOff ?? 0) >= HOT_PERCENT_OFF,
+            condition: values.condition ?? 'new',
+            price_changed: false,
+            state: 'live',
+            published_at: new Date(now).toISOString(),
+            expires_at: values.expires_at ?? null,
+          }}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  frame: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: sizes.border,
+    borderStyle: 'dashed',
+    borderColor: colors.borderStrong,
+  },
+  card: { width: sizes.cardMinWidth },
+}));

@@ -1,0 +1,168 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import {
+  createDeal,
+  getCuratorDeal,
+  publishDeal,
+  updateDeal,
+  type Category,
+  type Condition,
+  type CuratorDeal,
+  type DealFields,
+  type ProductPageResponse,
+} from '../../../api';
+import { useApiClient } from '../../../libs/hooks/useDependencies';
+import { formatPriceInput } from '../../../libs/utils/money';
+import { fillForm } from '../forms/fillForm';
+import { useFieldSchemas, type FieldSchemas } from '../forms/useFieldSchemas';
+import { useEditor, type SaveResult } from '../forms/useEditor';
+import { useVersionedRecord } from '../forms/useVersionedRecord';
+import { useRefreshCatalog } from '../hooks';
+
+function createDealSchema(fields: FieldSchemas) {
+  return z.object({
+    url: fields.optionalText,
+    image_url: fields.optionalChoice,
+    title: fields.requiredText,
+    store_id: fields.requiredChoice,
+    deal_price_cents: fields.requiredPrice,
+    list_price_cents: fields.optionalPrice,
+    product_id: fields.optionalChoice,
+    coupon_code: fields.optionalText,
+    category: z.custom<Category | null>(),
+    condition: z.custom<Condition>(),
+    note: z.string(),
+    source_site: fields.optionalText,
+    starts_at: fields.optionalChoice,
+    expires_at: fields.optionalChoice,
+    local: z.boolean(),
+    location_id: fields.optionalChoice,
+    featured: z.boolean(),
+  });
+}
+
+function toDealValues(
+  deal?: CuratorDeal,
+): z.input<ReturnType<typeof createDealSchema>> {
+  return {
+    url: deal?.url ?? '',
+    image_url: deal?.image_url ?? null,
+    title: deal?.title ?? '',
+    store_id: deal?.store_id ?? null,
+    deal_price_cents: formatPriceInput(deal?.deal_price_cents),
+    list_price_cents: formatPriceInput(deal?.list_price_cents),
+    product_id: deal?.product_id ?? null,
+    coupon_code: deal?.coupon_code ?? '',
+    category: deal?.category ?? null,
+    condition: deal?.condition ?? 'new',
+    note: deal?.note ?? '',
+    source_site: deal?.source_site ?? '',
+    starts_at: deal?.starts_at ?? null,
+    expires_at: deal?.expires_at ?? null,
+    local: deal?.local ?? false,
+    location_id: deal?.location_id ?? null,
+    featured: deal?.featured ?? false,
+  };
+}
+
+export type DealForm = ReturnType<typeof useDealForm>['form'];
+
+export function useDealForm(initialDeal: CuratorDeal | undefined) {
+  const { t } = useTranslation(['common', 'curator']);
+  const client = useApiClient();
+  const refreshCatalog = useRefreshCatalog();
+  const shouldPublish = useRef(false);
+  const wasPublished = !!initialDeal?.published_at;
+  const fieldSchemas = useFieldSchemas(
+    () => wasPublished || shouldPublish.current,
+  );
+  const form = useForm({
+    resolver: zodResolver(createDealSchema(fieldSchemas)),
+    defaultValues: toDealValues(initialDeal),
+  });
+  const versions = useVersionedRecord({
+    form,
+    initialRecord: initialDeal,
+    conflictCode: 'deal_changed',
+    toValues: toDealValues,
+    fetchRecord: id => getCuratorDeal({ client, path: { deal_id: id } }),
+  });
+  const { record: deal } = versions;
+
+  const saveFields = async (fields: DealFields): Promise<CuratorDeal> => {
+    if (deal && !form.formState.isDirty) {
+      return deal;
+    }
+    const { data } = deal
+      ? await updateDeal({
+          client,
+          path: { deal_id: deal.id },
+          body: { ...fields, version: deal.version },
+        })
+      : await createDeal({ client, body: fields });
+    // If publishing fails next, the form stays open on the saved deal.
+    versions.adoptRecord(data);
+    refreshCatalog();
+    return data;
+  };
+  const saveDeal = async (fields: DealFields): Promise<SaveResult> => {
+    const { id, version, state } = await saveFields(fields);
+    if (!shouldPublish.current) {
+      return {
+        message: t(
+          state === 'draft'
+            ? 'curator:deals.draftSaved'
+            : 'curator:deals.saved',
+        ),
+      };
+    }
+    await publishDeal({ client, path: { deal_id: id }, query: { version } });
+    return { message: t('curator:deals.publish.done') };
+  };
+  const editor = useEditor(form, fields =>
+    saveDeal(fields).catch(versions.handleSaveError),
+  );
+
+  const submitDeal = (intent: 'save' | 'publish') => {
+    if (!editor.isSubmitting) {
+      shouldPublish.current = intent === 'publish';
+      editor.submitForm();
+    }
+  };
+  const fillFromPage = (page: ProductPageResponse): string => {
+    if (page.store_id && page.store_id !== form.getValues('store_id')) {
+      form.setValue('location_id', null, { shouldDirty: true });
+    }
+    fillForm(form, {
+      url: page.url,
+      title: page.title,
+      image_url: page.image_url,
+      store_id: page.store_id,
+      product_id: page.product_id,
+      category: page.category,
+      condition: page.condition,
+      deal_price_cents: formatPriceInput(page.deal_price_cents),
+      list_price_cents: formatPriceInput(page.list_price_cents),
+    });
+    const notices = [
+      page.price_problem && t(`curator:page.${page.price_problem}`),
+      page.in_stock === false && t('curator:page.outOfStock'),
+      !page.store_id &&
+        t('curator:page.unknownStore', { name: page.store_name }),
+    ];
+    return notices.filter(Boolean).join(' ');
+  };
+
+  return {
+    form,
+    editor,
+    versions,
+    submitDeal,
+    fillFromPage,
+    isPublishing: editor.isSubmitting && shouldPublish.current,
+  };
+}

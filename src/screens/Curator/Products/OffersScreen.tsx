@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+
+import { listProductOffers, type CuratorOffer } from '../../../api';
+import { BackButton } from '../../../components/BackButton';
+import { Badge } from '../../../components/Badge';
+import { Price } from '../../../components/Price';
+import { Screen } from '../../../components/Screen';
+import { ScreenHeader } from '../../../components/ScreenHeader';
+import { StoreAvatar } from '../../../components/StoreAvatar';
+import { useConditionLabel } from '../../../libs/hooks/useConditionLabel';
+import { useNow } from '../../../libs/hooks/useDevice';
+import { formatPrice } from '../../../libs/utils/money';
+import { joinDetails } from '../../../libs/utils/text';
+import { formatTimeAgo } from '../../../libs/utils/time';
+import type { CuratorScreenProps } from '../../../types/curatorRoutes';
+import { AddButton } from '../lists/AddButton';
+import { RecordList } from '../lists/RecordList';
+import { RecordRow } from '../lists/RecordRow';
+import { useRecordList } from '../lists/useRecordList';
+import { ProductHeading } from './ProductHeading';
+
+export function OffersScreen({
+  route,
+  navigation,
+}: CuratorScreenProps<'Offers'>) {
+  const { t } = useTranslation('curator');
+  const { productId } = route.params;
+  const list = useRecordList(['offers', productId], options =>
+    listProductOffers({ ...options, path: { product_id: productId } }),
+  );
+  const openForm = (offerId?: string) =>
+    navigation.navigate('OfferForm', { productId, offerId });
+  const addOffer = { label: t('offers.add'), onPress: () => openForm() };
+  return (
+    <Screen>
+      <ScreenHeader title={t('offers.title')} left={<BackButton />} />
+      <ProductHeading productId={productId} />
+      <RecordList
+        list={list}
+        renderRow={offer => (
+          <OfferCard offer={offer} onPress={() => openForm(offer.id)} />
+        )}
+        emptyState={{
+          icon: 'currency-usd',
+          title: t('offers.empty.title'),
+          message: t('offers.empty.message'),
+          action: addOffer,
+        }}
+      />
+      {list.state.status === 'ready' && <AddButton {...addOffer} />}
+    </Screen>
+  );
+}
+
+function OfferCard({
+  offer,
+  onPress,
+}: {
+  offer: CuratorOffer;
+  onPress: () => void;
+}) {
+  const { t } = useTranslation(['common', 'curator', 'catalog']);
+  const now = useNow();
+  const condition = useConditionLabel(offer.condition);
+  return (
+    <RecordRow
+      leading={<StoreAvatar store={offer.store} size="lg" />}
+      title={joinDetails(offer.store.name, offer.location_name)}
+      caption={joinDetails(
+        !!offer.shipping_cents &&
+          t('curator:offers.shipping', {
+            price: formatPrice(offer.shipping_cents),
+          }),
+        t('curator:offers.seen', { age: formatTimeAgo(t, offer.seen_at, now) }),
+      )}
+      onPress={onPress}
+    >
+      <Price cents={offer.price_cents} variant="headline" />
+      {condition && <Badge size="sm" label={condition} />}
+      {!offer.in_stock && <Badge size="sm" label={t('catalog:outOfStock')} />}
+    </RecordRow>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { ProductRow } from '../../../components/ProductRow';
+import { useCuratorNavigation } from '../hooks';
+import { AddButton } from '../lists/AddButton';
+import { RecordList } from '../lists/RecordList';
+import { ProductSearchField } from './ProductSearchField';
+import { useProductSearch } from './useProductSearch';
+
+export function ProductsSection() {
+  const { t } = useTranslation('curator');
+  const navigation = useCuratorNavigation();
+  const search = useProductSearch();
+  const openOffers = (product: { id: string }) =>
+    navigation.navigate('Offers', { productId: product.id });
+  const addProduct = {
+    label: t('products.add'),
+    onPress: () =>
+      navigation.navigate('ProductForm', { shouldOpenOffers: true }),
+  };
+  return (
+    <>
+      <ProductSearchField search={search} onScan={openOffers} />
+      {search.isIdle ? (
+        <EmptyState
+          icon="package-variant-closed"
+          title={t('products.idle.title')}
+          message={t('products.idle.message')}
+          action={addProduct}
+        />
+      ) : (
+        <RecordList
+          list={search.list}
+          renderRow={product => (
+            <ProductRow product={product} onPress={openOffers} />
+          )}
+          emptyState={{
+            icon: 'magnify',
+            title: t('products.empty.title'),
+            message: t('products.empty.message'),
+            action: addProduct,
+          }}
+        />
+      )}
+      {search.list.state.status === 'ready' && <AddButton {...addProduct} />}
+    </>
+  );
+}

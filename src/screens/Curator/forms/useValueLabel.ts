@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Category, Condition } from '../../../api';
+import { useNow } from '../../../libs/hooks/useDevice';
+import { formatDate } from '../../../libs/utils/time';
+import { useStoreById } from '../hooks';
+import { useLinkedProduct } from '../Products/useProductSearch';
+import { getDayTime } from './dates';
+
+/** Describes the value of a deal's or a coupon's form field as the form shows it. */
+export function useValueLabel(
+  name: string,
+  value: string | boolean | null,
+): string {
+  const { t } = useTranslation(['curator', 'catalog']);
+  const now = useNow();
+  const id = typeof value === 'string' ? value : null;
+  const store = useStoreById(id);
+  const product = useLinkedProduct(name === 'product_id' ? id : null);
+  if (typeof value === 'boolean') {
+    return t(value ? 'conflict.on' : 'conflict.off');
+  }
+  if (!value) {
+    return t('conflict.empty');
+  }
+  switch (name) {
+    case 'deal_price_cents':
+    case 'list_price_cents':
+      return `$${value}`;
+    case 'starts_at':
+      return formatDate(value, now);
+    case 'expires_at':
+      return formatDate(getDayTime(value, 'end'), now);
+    case 'category':
+      return t(`catalog:categories.${value as Category}`);
+    case 'condition':
+      return t(`catalog:conditions.${value as Condition}`);
+    case 'store_id':
+      return store?.name ?? t('fields.store_id');
+    case 'product_id':
+      return product?.title ?? t('fields.product_id');
+    case 'image_url':
+    case 'location_id':
+      return t(`fields.${name}`);
+    default:
+      return value;
+  }
+}

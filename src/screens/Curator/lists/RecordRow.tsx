@@ -1,0 +1,80 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { createStyles, radii, sizes, spacing } from '../../../libs/theme';
+
+interface RecordRowProps extends PropsWithChildren {
+  leading: ReactNode;
+  title: string;
+  caption: string;
+  /** Buttons under the record, outside its touch target. */
+  actions?: ReactNode;
+  onPress: () => void;
+}
+
+/** A card in a curator's list. `children` wrap on a line under the title. */
+export function RecordRow({
+  leading,
+  title,
+  caption,
+  actions,
+  onPress,
+  children,
+}: RecordRowProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <Touchable role="button" onPress={onPress} style={styles.record}>
+        {leading}
+        <View style={styles.text}>
+          <Text weight="semibold" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="footnote" color="textMuted" numberOfLines={2}>
+            {caption}
+          </Text>
+          <View style={styles.details}>{children}</View>
+        </View>
+        <Icon name="chevron-right" color="textMuted" />
+      </Touchable>
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  card: {
+    marginHorizontal: spacing.listGutter,
+    marginTop: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: sizes.border,
+    borderColor: colors.borderStrong,
+  },
+  record: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  text: { flex: 1, gap: spacing.xxs },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    columnGap: spacing.lg,
+    paddingHorizontal: spacing.md,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+  },
+}));
