@@ -6,7 +6,11 @@ import { isDealExpired } from '../libs/utils/deals';
 import { Badge } from './Badge';
 
 /** "Expired", "Hot" or nothing. */
-export function DealBadge({ deal }: { deal: DealResponse }) {
+export function DealBadge({
+  deal,
+}: {
+  deal: Pick<DealResponse, 'state' | 'expires_at' | 'hot'>;
+}) {
   const { t } = useTranslation('catalog');
   const now = useNow();
   if (isDealExpired(deal, now)) {

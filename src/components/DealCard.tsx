@@ -24,7 +24,7 @@ interface DealCardProps {
   onPress: (deal: DealResponse) => void;
 }
 
-export const DealCard = memo(function DealCardContent({
+export const DealCard = memo(function PressableDealCard({
   deal,
   onPress,
 }: DealCardProps) {
@@ -46,6 +46,7 @@ export const DealCard = memo(function DealCardContent({
       t('catalog:listPrice', { price: formatPrice(listPriceCents) }),
     percentOff,
     ratingLabel,
+    deal.price_changed && t('catalog:priceChanged'),
     deal.hot && t('catalog:hot'),
     deal.store.name,
     formatTimeAgo(t, deal.published_at, now),
@@ -97,11 +98,83 @@ export const DealCard = memo(function DealCardContent({
             </Text>
           )}
         </View>
+        <DealCardContent deal={deal} />
       </Touchable>
       <AddToListCardButton deal={deal} />
     </View>
   );
 });
+
+/** What a card shows. A curator's unsaved form can supply it. */
+type CardValues = Pick<
+  DealResponse,
+  | 'title'
+  | 'image_url'
+  | 'deal_price_cents'
+  | 'list_price_cents'
+  | 'percent_off'
+  | 'hot'
+  | 'price_changed'
+  | 'condition'
+  | 'state'
+  | 'published_at'
+  | 'expires_at'
+> & { store: { name: string } };
+
+export function DealCardContent({ deal }: { deal: CardValues }) {
+  const styles = useStyles();
+  const { t } = useTranslation(['common', 'catalog']);
+  const now = useNow();
+  const condition = useConditionLabel(deal.condition);
+  const listPriceCents = getDiscountedListPrice(deal);
+  return (
+    <>
+      <View style={styles.picture}>
+        <ProductImage url={deal.image_url} style={styles.image} />
+        <View style={styles.badge}>
+          <DealBadge deal={deal} />
+        </View>
+      </View>
+      <View style={styles.source}>
+        <Text
+          variant="footnote"
+          color="textMuted"
+          numberOfLines={1}
+          style={styles.storeName}
+        >
+          {deal.store.name}
+        </Text>
+        <Text variant="footnote" color="textMuted" style={styles.age}>
+          {` · ${formatAge(t, deal.published_at, now)}`}
+        </Text>
+      </View>
+      <Text weight="semibold" numberOfLines={2}>
+        {deal.title}
+      </Text>
+      <View style={styles.line}>
+        <Price cents={deal.deal_price_cents} />
+        {listPriceCents !== null && <ListPrice cents={listPriceCents} />}
+      </View>
+      <View style={styles.line}>
+        {deal.percent_off !== null && (
+          <Text variant="footnote" weight="semibold" color="accentText">
+            {t('catalog:percentOff', { percent: deal.percent_off })}
+          </Text>
+        )}
+        {condition && (
+          <Text variant="footnote" weight="semibold" color="textMuted">
+            {condition}
+          </Text>
+        )}
+      </View>
+      {deal.price_changed && (
+        <Text variant="footnote" weight="semibold" color="danger">
+          {t('catalog:priceChanged')}
+        </Text>
+      )}
+    </>
+  );
+}
 
 const useStyles = createStyles(() => ({
   card: { paddingBottom: spacing.lg },

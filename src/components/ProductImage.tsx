@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useImageSource } from '../libs/hooks/useImageSource';
+import { useImageSource, type ImageSize } from '../libs/hooks/useImageSource';
 import { createStyles, radii, spacing, ThemeProvider } from '../libs/theme';
 import { Icon } from './Icon';
 
@@ -9,13 +9,20 @@ interface ProductImageProps {
   url: string | null | undefined;
   /** The side of a square image. Without it, `style` sets the dimensions. */
   size?: number;
+  /** The file to request, for an uploaded image. */
+  imageSize?: ImageSize;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Decorative: the product's title is always beside it. */
-export function ProductImage({ url, size, style }: ProductImageProps) {
+export function ProductImage({
+  url,
+  size,
+  imageSize,
+  style,
+}: ProductImageProps) {
   const styles = useStyles();
-  const { source, onError } = useImageSource(url);
+  const { source, onError } = useImageSource(url, imageSize);
   return (
     <View
       aria-hidden

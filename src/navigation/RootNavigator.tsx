@@ -27,6 +27,7 @@ import { ProductScreen } from '../screens/Product/ProductScreen';
 import { ScannerScreen } from '../screens/Scanner/ScannerScreen';
 import { StoreBrowserScreen } from '../screens/StoreBrowser/StoreBrowserScreen';
 import type { StackParameters } from '../types/routes';
+import { CuratorNavigator } from './CuratorNavigator';
 import { createLinking } from './linking';
 import { Tabs } from './Tabs';
 
@@ -59,7 +60,7 @@ export function RootNavigator() {
   const adapters = useAdapters();
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
-  const isSignedIn = useUser() !== null;
+  const user = useUser();
   const linking = useMemo(() => createLinking(adapters), [adapters]);
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   return (
@@ -84,8 +85,11 @@ export function RootNavigator() {
         <Stack.Screen name="StoreBrowser" component={StoreBrowserScreen} />
         <Stack.Screen name="List" component={ListScreen} />
         <Stack.Screen name="FindItem" component={FindItemScreen} />
+        {user?.role === 'curator' && (
+          <Stack.Screen name="Curator" component={CuratorNavigator} />
+        )}
         {/* A sign-in or sign-out closes the screens of the other group. */}
-        {isSignedIn ? (
+        {user ? (
           <Stack.Group>
             <Stack.Screen
               name="Notifications"

@@ -5,6 +5,7 @@ import {
 
 import type { Adapters } from '../types/adapters';
 import type { StackParameters } from '../types/routes';
+import { curatorPaths } from './CuratorNavigator';
 
 const PATH_PREFIX = 'app';
 
@@ -49,6 +50,7 @@ export function createLinking({
           },
         },
         Account: 'account',
+        Curator: curatorPaths,
         Notifications: 'notifications',
         Deal: 'deals/:dealId',
         Product: 'products/:productId',

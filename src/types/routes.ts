@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { SearchCriteria } from '../libs/utils/searchCriteria';
+import type { CuratorParameters } from './curatorRoutes';
 
 export type TabParameters = {
   Feed: undefined;
@@ -20,6 +21,7 @@ type LoginParameters = { reason?: LoginReason; email?: string } | undefined;
 export type StackParameters = {
   Tabs: NavigatorScreenParams<TabParameters> | undefined;
   Account: undefined;
+  Curator: NavigatorScreenParams<CuratorParameters> | undefined;
   Login: LoginParameters;
   Registration: LoginParameters;
   PasswordReset: { email: string } | undefined;

@@ -2,14 +2,22 @@ import { useState } from 'react';
 
 import { useAdapters } from './useDependencies';
 
+export type ImageSize = 'card' | 'detail';
+
 interface ImageSource {
   /** Null when there is no image or it failed to load. */
   source: string | null;
   onError: () => void;
 }
 
-/** Resolves an image address from the API, which is absolute or a path on the server. */
-export function useImageSource(url: string | null | undefined): ImageSource {
+/**
+ * Resolves an image address from the API, which is absolute or a path on the server. An uploaded
+ * image's path names its detail size.
+ */
+export function useImageSource(
+  url: string | null | undefined,
+  size: ImageSize = 'card',
+): ImageSource {
   const { apiUrl } = useAdapters().configuration;
   // The URL is stored instead of a flag because list rows are recycled.
   const [failedUrl, setFailedUrl] = useState<string | null>();
@@ -17,5 +25,8 @@ export function useImageSource(url: string | null | undefined): ImageSource {
   if (!url || url === failedUrl) {
     return { source: null, onError };
   }
-  return { source: url.startsWith('/') ? apiUrl + url : url, onError };
+  const source = url.startsWith('/')
+    ? apiUrl + url.replace(/\/detail\.webp$/, `/${size}.webp`)
+    : url;
+  return { source, onError };
 }

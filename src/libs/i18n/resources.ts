@@ -4,6 +4,7 @@ import { authentication } from './en/authentication';
 import { catalog } from './en/catalog';
 import { common } from './en/common';
 import { coupons } from './en/coupons';
+import { curator } from './en/curator';
 import { deal } from './en/deal';
 import { feed } from './en/feed';
 import { insights } from './en/insights';
@@ -16,6 +17,7 @@ import { saved } from './en/saved';
 import { scanner } from './en/scanner';
 import { search } from './en/search';
 import { store } from './en/store';
+import { sources } from './en/sources';
 
 /**
  * One namespace per feature. A namespace's `errors` object maps the `code` of
@@ -28,6 +30,7 @@ export const resources = {
   catalog,
   common,
   coupons,
+  curator,
   deal,
   feed,
   insights,
@@ -40,4 +43,5 @@ export const resources = {
   scanner,
   search,
   store,
+  sources,
 };

@@ -12,6 +12,8 @@ export function isDealExpired(
 }
 
 /** The list price, only when the deal is below it. */
-export function getDiscountedListPrice(deal: DealResponse): number | null {
+export function getDiscountedListPrice(
+  deal: Pick<DealResponse, 'percent_off' | 'list_price_cents'>,
+): number | null {
   return deal.percent_off === null ? null : deal.list_price_cents;
 }

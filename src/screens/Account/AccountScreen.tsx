@@ -13,6 +13,7 @@ import { APP_VERSION } from '../../libs/utils/version';
 import { GuestCard, UserCard } from './AccountCards';
 import { AppearanceControl } from './AppearanceControl';
 import { CategoriesRow } from './CategoriesRow';
+import { CuratorRow } from './CuratorRow';
 import { EmailAlertsRow } from './EmailAlertsRow';
 import { HomeZipRow } from './HomeZipRow';
 import { DeletionRow, PasswordRow, SignOutRow } from './SessionRows';
@@ -28,6 +29,7 @@ export function AccountScreen() {
       <ScreenContent>
         <SessionExpiryBanner />
         {user ? <UserCard user={user} /> : <GuestCard />}
+        {user?.role === 'curator' && <CuratorRow />}
         <Section title={t('sections.shopping')}>
           <View>
             <CategoriesRow />

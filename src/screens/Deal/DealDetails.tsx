@@ -16,7 +16,7 @@ import { CuratorNote } from './CuratorNote';
 import { DealSummary } from './DealSummary';
 
 export function DealDetails({ deal }: { deal: DealResponse }) {
-  const { t } = useTranslation('deal');
+  const { t } = useTranslation(['deal', 'catalog']);
   const isExpired = isDealExpired(deal, useNow());
   const isComparable = !isExpired && deal.product_id !== null;
   return (
@@ -30,6 +30,14 @@ export function DealDetails({ deal }: { deal: DealResponse }) {
         />
       )}
       {isComparable && <DealRating deal={deal} />}
+      {!isExpired && deal.price_changed && (
+        <Banner
+          tone="danger"
+          icon="trending-up"
+          title={t('catalog:priceChanged')}
+          message={t('priceChangedMessage')}
+        />
+      )}
       {!isExpired && !!deal.coupon_code && (
         <View>
           <CouponCode code={deal.coupon_code} />

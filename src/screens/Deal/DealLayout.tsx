@@ -78,7 +78,13 @@ export function DealLayout({
       >
         <View style={[styles.hero, topPadding]}>
           <View style={{ height: heroHeight }}>
-            {deal && <ProductImage url={deal.image_url} style={styles.image} />}
+            {deal && (
+              <ProductImage
+                url={deal.image_url}
+                imageSize="detail"
+                style={styles.image}
+              />
+            )}
           </View>
         </View>
         <View style={styles.sheet}>

@@ -20,6 +20,7 @@ export const catalog = {
   hot: 'Hot',
   expired: 'Expired',
   inStore: 'In store',
+  priceChanged: 'Price has changed',
   outOfStock: 'Out of stock',
   nothingInStock: 'No offers in stock',
   noOffers: 'No offers yet',
