@@ -1,0 +1,42 @@
+export const privacy = {
+  title: 'Privacy',
+  link: 'Privacy policy',
+  summary: {
+    title: 'No ads, no trackers',
+    message:
+      'Lowtag has no analytics or advertising code, sets no cookies and doesn’t sell your data.',
+  },
+  topics: {
+    device: {
+      title: 'On your device',
+      text: 'Your lists, settings, recent searches, chosen area and recently viewed prices are kept here so that Lowtag works offline. As a guest, your lists stay on this device. Uninstalling the app, or clearing this site’s data in your browser, removes them.',
+    },
+    account: {
+      title: 'With an account',
+      text: 'We store your email address, a hash of your password, your lists and the purchases you note on them, your alerts, saved searches and preferences (including a home ZIP code, if you set one), and the deals and codes you report. Each signed-in device gets a random id, so that alerts reach it. We email you only for alerts you asked for and for confirmation or reset codes.',
+    },
+    location: {
+      title: 'Location and camera',
+      text: 'If you allow it, your approximate position is sent with requests for nearby offers. Our server doesn’t store it. The camera picture never leaves your device: only the scanned code is sent, to look up the product.',
+    },
+    requests: {
+      title: 'Requests to our server',
+      text: 'Our server sees your IP address and what you search for while it answers. To slow down password guessing and abuse, it briefly counts attempts under a scrambled form of your IP or email address.',
+    },
+    stores: {
+      title: 'Stores',
+      text: 'Product pictures can load from a store’s own servers, which then see your IP address. When you go to a store, its privacy policy applies. Lowtag never stores your store logins or payment details.',
+    },
+    retention: {
+      title: 'How long we keep it',
+      text: 'Your account stays until you delete it. Notifications, and the records of things you deleted, are removed after 90 days. A device that hasn’t been used for 90 days is signed out.',
+    },
+  },
+  deletion: {
+    warning: 'This can’t be undone',
+    message:
+      'This permanently removes your email address and password, lists, alerts, saved searches, preferences, reports and notifications from our server, and signs out all your devices.',
+    signInPrompt: 'Sign in to the account that you want to delete.',
+    signedInAs: 'You’re signed in as {{email}}.',
+  },
+} as const;

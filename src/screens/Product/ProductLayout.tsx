@@ -1,0 +1,39 @@
+import type { ScrollViewProps } from 'react-native';
+
+import type { ProductResponse } from '../../api';
+import { PaneImage } from '../../components/PaneImage';
+import { ScreenContent } from '../../components/Screen';
+import { TwoPanes } from '../../components/TwoPanes';
+import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
+import { ProductActionBar } from './ProductActionBar';
+import { ProductSummary } from './ProductSummary';
+
+/** Puts the product and its actions around `children`, or beside them in a wide window. */
+export function ProductLayout({
+  product,
+  children,
+  ...props
+}: ScrollViewProps & { product: ProductResponse }) {
+  return useWindowLayout().isWide ? (
+    <TwoPanes
+      {...props}
+      leading={
+        <>
+          <PaneImage item={product} />
+          <ProductSummary product={product} />
+          <ProductActionBar product={product} />
+        </>
+      }
+    >
+      {children}
+    </TwoPanes>
+  ) : (
+    <>
+      <ScreenContent {...props}>
+        <ProductSummary product={product} />
+        {children}
+      </ScreenContent>
+      <ProductActionBar product={product} />
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// src/ and node_modules/ are outside this project's root.
+config.watchFolders = [path.dirname(__dirname)];
+
+module.exports = config;
