@@ -59,45 +59,6 @@ export const DealCard = memo(function PressableDealCard({
         onPress={() => onPress(deal)}
         style={styles.card}
       >
-        <View style={styles.picture}>
-          <ProductImage url={deal.image_url} style={styles.image} />
-          <View style={styles.badge}>
-            <DealBadge deal={deal} />
-          </View>
-        </View>
-        <View style={styles.source}>
-          <Text
-            variant="footnote"
-            color="textMuted"
-            numberOfLines={1}
-            style={styles.storeName}
-          >
-            {deal.store.name}
-          </Text>
-          <Text variant="footnote" color="textMuted" style={styles.age}>
-            {` · ${formatAge(t, deal.published_at, now)}`}
-          </Text>
-        </View>
-        <Text weight="semibold" numberOfLines={2}>
-          {deal.title}
-        </Text>
-        <View style={styles.line}>
-          <Price cents={deal.deal_price_cents} />
-          {listPriceCents !== null && <ListPrice cents={listPriceCents} />}
-        </View>
-        <View style={styles.line}>
-          {percentOff && (
-            <Text variant="footnote" weight="semibold" color="accentText">
-              {percentOff}
-            </Text>
-          )}
-          <RatingLabel rating={deal.price_rating} />
-          {condition && (
-            <Text variant="footnote" weight="semibold" color="textMuted">
-              {condition}
-            </Text>
-          )}
-        </View>
         <DealCardContent deal={deal} />
       </Touchable>
       <AddToListCardButton deal={deal} />
@@ -114,6 +75,7 @@ type CardValues = Pick<
   | 'list_price_cents'
   | 'percent_off'
   | 'hot'
+  | 'price_rating'
   | 'price_changed'
   | 'condition'
   | 'state'
@@ -161,6 +123,7 @@ export function DealCardContent({ deal }: { deal: CardValues }) {
             {t('catalog:percentOff', { percent: deal.percent_off })}
           </Text>
         )}
+        <RatingLabel rating={deal.price_rating} />
         {condition && (
           <Text variant="footnote" weight="semibold" color="textMuted">
             {condition}
