@@ -16,6 +16,7 @@ from lowtag.deals import service
 from lowtag.deals.feed import IS_STORED_LIVE
 from lowtag.deals.models import Deal, DealState
 from lowtag.deals.rules import get_deal_state
+from lowtag.reports.queue import count_reported_targets
 from lowtag.sources.models import SourceItem
 
 CURATOR_DEALS_QUERY = (
@@ -79,7 +80,8 @@ def get_summary(session: Session, curator_id: UUID, now: datetime) -> CurationSu
         "price_review_count": PriceReview.state == ReviewState.PENDING_REVIEW,
     }
     counts = (select(func.count()).where(value).label(name) for name, value in conditions.items())
-    return CurationSummary.model_validate(session.execute(select(*counts)).one())
+    row = session.execute(select(*counts)).mappings().one()
+    return CurationSummary(**row, report_count=count_reported_targets(session, now))
 
 
 def publish_deal(

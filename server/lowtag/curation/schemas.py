@@ -73,6 +73,7 @@ class CurationSummary(ResponseSchema):
     draft_count: int
     flagged_deal_count: int
     price_review_count: int
+    report_count: int = Field(description="The deals and coupons that shoppers have reported.")
 
 
 class CuratorStoreFields(RequestSchema):

@@ -123,6 +123,7 @@ def test_flagged_deals_of_every_curator_are_listed_and_counted(client, session):
         "draft_count": 0,
         "flagged_deal_count": 1,
         "price_review_count": 0,
+        "report_count": 0,
     }
 
 

@@ -35,7 +35,10 @@ export function CuratorHomeScreen({
   const { t } = useTranslation('curator');
   const summary = useSummary();
   const reviewCount =
-    summary && summary.price_review_count + summary.flagged_deal_count;
+    summary &&
+    summary.price_review_count +
+      summary.flagged_deal_count +
+      summary.report_count;
   // A link can hold any text.
   const currentSection =
     CURATOR_SECTIONS.find(section => section === route.params?.section) ??

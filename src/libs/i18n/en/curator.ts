@@ -253,6 +253,7 @@ export const curator = {
     },
   },
   review: {
+    reports: { label: 'Reports' },
     prices: {
       label: 'Held prices',
       usualPrice: 'usually {{price}}',
@@ -280,7 +281,7 @@ export const curator = {
       },
     },
     deals: {
-      label: 'Changed deals',
+      label: 'Changed',
       empty: {
         title: 'No changed deals',
         message:

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { ProductResponse } from '../../../api';
 import { DealCardContent } from '../../../components/DealCard';
+import { DraftDealCheck } from '../../../components/DealCheck/DraftDealCheck';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../libs/hooks/useDevice';
 import { createStyles, radii, sizes, spacing } from '../../../libs/theme';
@@ -22,7 +23,7 @@ function readCents(text = ''): number | null {
   return price.status === 'valid' ? price.cents : null;
 }
 
-/** The feed's card for the form's current input. */
+/** The feed's card and the deal check for the form's current input. */
 export function DealPreview({ form, product }: DealPreviewProps) {
   const styles = useStyles();
   const { t } = useTranslation('curator');
@@ -33,35 +34,49 @@ export function DealPreview({ form, product }: DealPreviewProps) {
   const listCents = readCents(values.list_price_cents);
   const percentOff = calculatePercentOff(listCents, dealCents);
   return (
-    <View style={styles.frame}>
-      <Text
-        role="heading"
-        aria-level={2}
-        variant="footnote"
-        weight="semibold"
-        color="textMuted"
-      >
-        {t('deals.preview')}
-      </Text>
-      <View style={styles.card}>
-        <DealCardContent
-          deal={{
-            title: values.title?.trim() || t('deals.untitled'),
-            store: { name: store?.name ?? t('fields.store_id') },
-            image_url: values.image_url ?? product?.image_url ?? null,
-            deal_price_cents: dealCents ?? 0,
-            list_price_cents: listCents,
-            percent_off: percentOff,
-            hot: values.featured || (percentOff ?? 0) >= HOT_PERCENT_OFF,
-            condition: values.condition ?? 'new',
-            price_changed: false,
-            state: 'live',
-            published_at: new Date(now).toISOString(),
-            expires_at: values.expires_at ?? null,
-          }}
-        />
+    <>
+      <View style={styles.frame}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="footnote"
+          weight="semibold"
+          color="textMuted"
+        >
+          {t('deals.preview')}
+        </Text>
+        <View style={styles.card}>
+          <DealCardContent
+            deal={{
+              title: values.title?.trim() || t('deals.untitled'),
+              store: { name: store?.name ?? t('fields.store_id') },
+              image_url: values.image_url ?? product?.image_url ?? null,
+              deal_price_cents: dealCents ?? 0,
+              list_price_cents: listCents,
+              percent_off: percentOff,
+              hot: values.featured || (percentOff ?? 0) >= HOT_PERCENT_OFF,
+              condition: values.condition ?? 'new',
+              price_changed: false,
+              price_rating: null,
+              state: 'live',
+              published_at: new Date(now).toISOString(),
+              expires_at: values.expires_at ?? null,
+            }}
+          />
+        </View>
       </View>
-    </View>
+      <DraftDealCheck
+        fields={{
+          product_id: values.product_id,
+          store_id: values.store_id,
+          deal_price_cents: dealCents,
+          list_price_cents: listCents || null,
+          condition: values.condition,
+          local: values.local,
+          starts_at: values.starts_at,
+        }}
+      />
+    </>
   );
 }
 

@@ -2,9 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listCuratorDeals, listPriceReviews } from '../../../api';
+import { ReportQueue } from '../../../components/Reports/ReportQueue';
+import { ScreenContent } from '../../../components/Screen';
 import { joinDetails } from '../../../libs/utils/text';
 import { DealRow } from '../Deals/DealRow';
-import { useSummary } from '../hooks';
+import { useCuratorNavigation, useSummary } from '../hooks';
 import { ListFilter } from '../lists/ListFilter';
 import { RecordList } from '../lists/RecordList';
 import { useRecordList } from '../lists/useRecordList';
@@ -13,6 +15,7 @@ import { PriceReviewRow } from './PriceReviewRow';
 const QUEUES = [
   { name: 'prices', countField: 'price_review_count', List: HeldPrices },
   { name: 'deals', countField: 'flagged_deal_count', List: FlaggedDeals },
+  { name: 'reports', countField: 'report_count', List: ShopperReports },
 ] as const;
 
 /** Everything that waits for a curator's decision, apart from drafts. */
@@ -77,5 +80,20 @@ function FlaggedDeals() {
         ...t('review.deals.empty', { returnObjects: true }),
       }}
     />
+  );
+}
+
+function ShopperReports() {
+  const navigation = useCuratorNavigation();
+  return (
+    <ScreenContent>
+      <ReportQueue
+        onOpen={({ type, id }) =>
+          type === 'deal'
+            ? navigation.navigate('DealForm', { dealId: id })
+            : navigation.navigate('CouponForm', { couponId: id })
+        }
+      />
+    </ScreenContent>
   );
 }
