@@ -5,6 +5,7 @@ import { VARIANTS } from './e2e/support/variants';
 
 export default defineConfig<Options>({
   testDir: 'e2e',
+  testIgnore: 'e2e/web/**',
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { AppProviders } from './components/AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
+import type { TopBanner } from './navigation/WindowFrame';
 import {
   createDependencies,
   hydrateStores,
@@ -9,8 +10,13 @@ import {
 } from './stores/dependencies';
 import type { Adapters } from './types/adapters';
 
-/** `adapters` is read once, on mount. */
-export function App({ adapters }: { adapters: Adapters }) {
+interface AppProps {
+  /** Read once, on mount. */
+  adapters: Adapters;
+  Banner?: TopBanner;
+}
+
+export function App({ adapters, Banner }: AppProps) {
   const [dependencies] = useState(() => createDependencies(adapters));
   const [isHydrated, setIsHydrated] = useState(false);
 
@@ -21,7 +27,7 @@ export function App({ adapters }: { adapters: Adapters }) {
 
   return (
     <AppProviders dependencies={dependencies}>
-      {isHydrated && <RootNavigator />}
+      {isHydrated && <RootNavigator Banner={Banner} />}
     </AppProviders>
   );
 }

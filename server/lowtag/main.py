@@ -30,6 +30,7 @@ from lowtag.saved_searches.router import router as saved_searches_router
 from lowtag.search.router import router as search_router
 from lowtag.sources.router import router as sources_router
 from lowtag.sync.router import router as sync_router
+from lowtag.web.router import router as web_router
 
 MAX_BODY_BYTES = 1024 * 1024
 
@@ -55,6 +56,7 @@ ROUTERS = (
     coupons_router,
     local_router,
     geography_router,
+    web_router,
 )
 
 

@@ -7,10 +7,18 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+interface ActionBarProps extends PropsWithChildren {
+  /** Draws only the row, for use inside a pane. */
+  isInline?: boolean;
+}
+
 /** A row of buttons pinned under a screen's scrolling content. */
-export function ActionBar({ children }: PropsWithChildren) {
+export function ActionBar({ isInline = false, children }: ActionBarProps) {
   const styles = useStyles();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  if (isInline) {
+    return <View style={[styles.row, styles.inline]}>{children}</View>;
+  }
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       <View style={styles.row}>{children}</View>
@@ -56,6 +64,7 @@ const useStyles = createStyles(colors => ({
     gap: spacing.md,
     paddingHorizontal: spacing.detailGutter,
   },
+  inline: { paddingHorizontal: 0 },
   item: {
     minWidth: sizes.row,
     minHeight: sizes.touchTarget,

@@ -4,7 +4,9 @@ import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useSheetMotion } from '../libs/hooks/useSheetMotion';
+import { useWindowLayout } from '../libs/hooks/useWindowLayout';
 import { createStyles, radii, sizes, spacing } from '../libs/theme';
+import { wideSizes } from '../libs/theme/layout';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -16,16 +18,17 @@ interface SheetPanelProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-/** `children` mount each time the sheet opens. */
+/** A centered dialog in a wide window. `children` mount each time the sheet opens. */
 export function BottomSheet({
   isVisible,
   ...props
 }: SheetPanelProps & { isVisible: boolean }) {
+  const { isWide } = useWindowLayout();
   return (
     <Overlay
       label={props.title}
       isVisible={isVisible}
-      position="bottom"
+      position={isWide ? 'center' : 'bottom'}
       onClose={props.onClose}
     >
       <SheetPanel {...props} />
@@ -38,15 +41,16 @@ function SheetPanel({ title, onClose, footer, children }: SheetPanelProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { translateY, dragHandlers } = useSheetMotion(onClose);
+  const { isWide } = useWindowLayout();
   const position = {
     marginTop: insets.top + spacing.xxl,
     paddingBottom: Math.max(insets.bottom, spacing.lg),
     transform: [{ translateY }],
   };
   return (
-    <Animated.View style={[styles.panel, position]}>
-      <View {...dragHandlers}>
-        <View style={styles.handle} />
+    <Animated.View style={[styles.panel, isWide ? styles.dialog : position]}>
+      <View {...(!isWide && dragHandlers)}>
+        {!isWide && <View style={styles.handle} />}
         <View style={styles.header}>
           <Text
             role="heading"
@@ -83,6 +87,13 @@ const useStyles = createStyles(colors => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
+  },
+  dialog: {
+    maxWidth: wideSizes.sheetMaxWidth,
+    maxHeight: '90%',
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xl,
+    borderRadius: radii.sheet,
   },
   handle: {
     alignSelf: 'center',

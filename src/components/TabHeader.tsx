@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useWindowLayout } from '../libs/hooks/useWindowLayout';
 import { createStyles, spacing } from '../libs/theme';
 import { AccountButton } from './AccountButton';
 import { Icon } from './Icon';
@@ -9,13 +10,16 @@ import { ScreenHeader } from './ScreenHeader';
 /** The header that every tab shares. */
 export function TabHeader({ title }: { title: string }) {
   const styles = useStyles();
+  const { isWide } = useWindowLayout();
   return (
     <ScreenHeader
       title={title}
       left={
-        <View style={styles.logo}>
-          <Icon name="tag" color="accentFill" />
-        </View>
+        !isWide && (
+          <View style={styles.logo}>
+            <Icon name="tag" color="accentFill" />
+          </View>
+        )
       }
       right={
         <>

@@ -12,6 +12,8 @@ import { useAdapters } from '../libs/hooks/useDependencies';
 import { useReducedMotion } from '../libs/hooks/useDevice';
 import { useUser } from '../libs/hooks/useSession';
 import { useTheme, type Theme } from '../libs/theme';
+import { joinDetails } from '../libs/utils/text';
+import { AccountDeletionScreen } from '../screens/Account/AccountDeletionScreen';
 import { AccountScreen } from '../screens/Account/AccountScreen';
 import { LoginScreen } from '../screens/Authentication/LoginScreen';
 import { PasswordChangeScreen } from '../screens/Authentication/PasswordChangeScreen';
@@ -23,6 +25,7 @@ import { FindItemScreen } from '../screens/List/FindItemScreen';
 import { ListScreen } from '../screens/List/ListScreen';
 import { PriceMatchScreen } from '../screens/PriceMatch/PriceMatchScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
+import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import { ProductScreen } from '../screens/Product/ProductScreen';
 import { ScannerScreen } from '../screens/Scanner/ScannerScreen';
 import { StoreBrowserScreen } from '../screens/StoreBrowser/StoreBrowserScreen';
@@ -30,6 +33,7 @@ import type { StackParameters } from '../types/routes';
 import { CuratorNavigator } from './CuratorNavigator';
 import { createLinking } from './linking';
 import { Tabs } from './Tabs';
+import { WindowFrame, type TopBanner } from './WindowFrame';
 
 const Stack = createNativeStackNavigator<StackParameters>();
 
@@ -55,7 +59,7 @@ function Home() {
   );
 }
 
-export function RootNavigator() {
+export function RootNavigator({ Banner }: { Banner?: TopBanner }) {
   const { t } = useTranslation();
   const adapters = useAdapters();
   const theme = useTheme();
@@ -67,10 +71,17 @@ export function RootNavigator() {
     <NavigationContainer
       linking={linking}
       theme={navigationTheme}
-      documentTitle={{ formatter: options => options?.title ?? t('appName') }}
+      documentTitle={{
+        formatter: options => joinDetails(options?.title, t('appName')),
+      }}
       onReady={() => adapters.splashScreen.hide()}
     >
       <Stack.Navigator
+        layout={({ state, children }) => (
+          <WindowFrame state={state} Banner={Banner}>
+            {children}
+          </WindowFrame>
+        )}
         screenOptions={{
           headerShown: false,
           animation: isMotionReduced ? 'fade' : 'default',
@@ -78,6 +89,11 @@ export function RootNavigator() {
       >
         <Stack.Screen name="Tabs" component={Home} />
         <Stack.Screen name="Account" component={AccountScreen} />
+        <Stack.Screen
+          name="AccountDeletion"
+          component={AccountDeletionScreen}
+        />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Deal" component={DealScreen} />
         <Stack.Screen name="Product" component={ProductScreen} />
         <Stack.Screen name="PriceMatch" component={PriceMatchScreen} />

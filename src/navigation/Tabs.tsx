@@ -2,11 +2,13 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, type IconName } from '../components/Icon';
+import { Icon } from '../components/Icon';
 import { useSessionExpiryNotice } from '../libs/hooks/useSessionExpiryNotice';
+import { useWindowLayout } from '../libs/hooks/useWindowLayout';
 import {
   createStyles,
   fontWeights,
@@ -21,14 +23,15 @@ import { LocalScreen } from '../screens/Local/LocalScreen';
 import { SavedScreen } from '../screens/Saved/SavedScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import type { TabParameters } from '../types/routes';
+import { TAB_ITEMS, type TabItem } from './tabItems';
 
 const Tab = createBottomTabNavigator<TabParameters>();
 
 function getTabOptions(
-  title: string,
-  icon: IconName,
-  focusedIcon: IconName,
+  t: TFunction,
+  { labelKey, icon, focusedIcon }: TabItem,
 ): BottomTabNavigationOptions {
+  const title = t(labelKey);
   return {
     title,
     tabBarAccessibilityLabel: title,
@@ -46,6 +49,7 @@ export function Tabs() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { isWide } = useWindowLayout();
   useSessionExpiryNotice();
   return (
     <Tab.Navigator
@@ -55,47 +59,42 @@ export function Tabs() {
         tabBarInactiveTintColor: colors.textMuted,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: sizes.tabBar + insets.bottom },
+        tabBarStyle: isWide
+          ? styles.hidden
+          : { height: sizes.tabBar + insets.bottom },
       }}
     >
       <Tab.Screen
         name="Feed"
         component={FeedScreen}
-        options={getTabOptions(t('tabs.deals'), 'tag-outline', 'tag')}
+        options={getTabOptions(t, TAB_ITEMS.Feed)}
       />
       <Tab.Screen
         name="Search"
         component={SearchScreen}
-        options={getTabOptions(t('tabs.search'), 'magnify', 'magnify')}
+        options={getTabOptions(t, TAB_ITEMS.Search)}
       />
       <Tab.Screen
         name="Local"
         component={LocalScreen}
-        options={getTabOptions(
-          t('tabs.local'),
-          'map-marker-outline',
-          'map-marker',
-        )}
+        options={getTabOptions(t, TAB_ITEMS.Local)}
       />
       <Tab.Screen
         name="Coupons"
         component={CouponsScreen}
-        options={getTabOptions(
-          t('tabs.coupons'),
-          'ticket-percent-outline',
-          'ticket-percent',
-        )}
+        options={getTabOptions(t, TAB_ITEMS.Coupons)}
       />
       <Tab.Screen
         name="Saved"
         component={SavedScreen}
-        options={getTabOptions(t('tabs.saved'), 'bookmark-outline', 'bookmark')}
+        options={getTabOptions(t, TAB_ITEMS.Saved)}
       />
     </Tab.Navigator>
   );
 }
 
 const useStyles = createStyles(() => ({
+  hidden: { display: 'none' },
   label: {
     ...fontWeights.semibold,
     fontSize: textVariants.caption.fontSize,

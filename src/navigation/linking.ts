@@ -1,4 +1,5 @@
 import {
+  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
 } from '@react-navigation/native';
@@ -14,6 +15,11 @@ function addPathPrefix(path: string): string {
   return /^\/?app(\/|\?|$)/.test(path)
     ? path
     : `/${PATH_PREFIX}/${path.replace(/^\//, '')}`;
+}
+
+/** The sign-in forms pass `email` to each other. It must not reach the history or a log. */
+function removeEmail(path: string): string {
+  return path.replace(/([?&])email=[^&]*&?/, '$1').replace(/[?&]$/, '');
 }
 
 export function createLinking({
@@ -35,6 +41,8 @@ export function createLinking({
     },
     getStateFromPath: (path, options) =>
       getStateFromPath(addPathPrefix(path), options),
+    getPathFromState: (state, options) =>
+      removeEmail(getPathFromState(state, options)),
     config: {
       path: PATH_PREFIX,
       // Puts the tabs under a linked screen, so that Back leads to the feed.
@@ -51,6 +59,12 @@ export function createLinking({
         },
         Account: 'account',
         Curator: curatorPaths,
+        AccountDeletion: 'delete-account',
+        Privacy: 'privacy',
+        Login: 'sign-in',
+        Registration: 'sign-up',
+        PasswordReset: 'reset-password',
+        PasswordChange: 'change-password',
         Notifications: 'notifications',
         Deal: 'deals/:dealId',
         Product: 'products/:productId',

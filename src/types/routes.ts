@@ -22,6 +22,8 @@ export type StackParameters = {
   Tabs: NavigatorScreenParams<TabParameters> | undefined;
   Account: undefined;
   Curator: NavigatorScreenParams<CuratorParameters> | undefined;
+  AccountDeletion: undefined;
+  Privacy: undefined;
   Login: LoginParameters;
   Registration: LoginParameters;
   PasswordReset: { email: string } | undefined;

@@ -10,6 +10,7 @@ from typer.testing import CliRunner
 
 from dev.demo.loader import load_demo_data
 from dev.smtp_sink import ReceivedMail
+from dev.worker_process import build_environment
 from lowtag import cli
 from lowtag.accounts.models import User
 from lowtag.core.database import Model
@@ -53,6 +54,13 @@ def run_command(command: Command) -> str:
     if result.exit_code != 0:
         raise HTTPException(400, f"{result.exception!r}\n{result.output}")
     return result.output
+
+
+@router.get("/settings")
+def get_setting_variables(settings: AppSettings) -> dict[str, str]:
+    """The environment variables that connect another server process to the same services."""
+    names = {name.upper() for name, _ in settings}
+    return {name: value for name, value in build_environment(settings).items() if name in names}
 
 
 @router.get("/mail")

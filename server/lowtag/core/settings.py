@@ -27,6 +27,8 @@ class Settings(DatabaseSettings):
     smtp_url: SecretStr
     public_url: str
     media_directory: Path
+    web_directory: Path = Path(__file__).parents[3] / "web" / "dist"
+    """The output of `npm run build:web`. Without it, the API runs and /app/ answers 404."""
     mail_sender: str | None = None
     """The From address. Defaults to `no-reply@` the host of `public_url`."""
     auth_attempts_per_ip: int = 60

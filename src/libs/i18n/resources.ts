@@ -1,5 +1,6 @@
 import { account } from './en/account';
 import { alerts } from './en/alerts';
+import { appLink } from './en/appLink';
 import { authentication } from './en/authentication';
 import { catalog } from './en/catalog';
 import { common } from './en/common';
@@ -12,6 +13,7 @@ import { introduction } from './en/introduction';
 import { lists } from './en/lists';
 import { priceCheck } from './en/priceCheck';
 import { local } from './en/local';
+import { privacy } from './en/privacy';
 import { product } from './en/product';
 import { saved } from './en/saved';
 import { scanner } from './en/scanner';
@@ -26,6 +28,7 @@ import { sources } from './en/sources';
 export const resources = {
   account,
   alerts,
+  appLink,
   authentication,
   catalog,
   common,
@@ -38,6 +41,7 @@ export const resources = {
   lists,
   priceCheck,
   local,
+  privacy,
   product,
   saved,
   scanner,

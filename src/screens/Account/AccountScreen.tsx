@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BackButton } from '../../components/BackButton';
+import { PrivacyLink } from '../../components/PrivacyLink';
 import { PushPermissionRow } from '../../components/PushPermissionRow';
 import { Screen, ScreenContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -55,6 +56,7 @@ export function AccountScreen() {
             </View>
           </Section>
         )}
+        <PrivacyLink />
         <Text variant="footnote" color="textMuted" align="center">
           {t('version', { version: APP_VERSION })}
         </Text>

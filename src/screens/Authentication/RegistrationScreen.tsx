@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { PrivacyLink } from '../../components/PrivacyLink';
 import type { StackScreenProps } from '../../types/routes';
 import { EmailField, PasswordField } from './CredentialFields';
 import { FormLayout, FormLink } from './FormLayout';
@@ -44,6 +45,7 @@ export function RegistrationScreen({
           })
         }
       />
+      <PrivacyLink />
     </FormLayout>
   );
 }

@@ -9,13 +9,15 @@ import {
 import { GoToStoreButton } from '../../components/GoToStore/GoToStoreButton';
 import { AddToListBarItem } from '../../components/Lists/AddToListActions';
 import { Text } from '../../components/Text';
+import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { createStyles } from '../../libs/theme';
 
 export function DealActionBar({ deal }: { deal: DealResponse }) {
   const styles = useStyles();
   const { t } = useTranslation('lists');
+  const { isWide } = useWindowLayout();
   return (
-    <ActionBar>
+    <ActionBar isInline={isWide}>
       {deal.product_id === null && (
         <Text variant="footnote" color="textMuted" style={styles.reason}>
           {t('add.noProduct')}

@@ -10,15 +10,18 @@ import { DealRating } from '../../components/PriceRating/DealRating';
 import { DealCodeReports } from '../../components/Reports/CodeReports';
 import { EndedReport } from '../../components/Reports/EndedReport';
 import { useNow } from '../../libs/hooks/useDevice';
+import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { isDealExpired } from '../../libs/utils/deals';
 import { AllOffersLink } from './AllOffersLink';
 import { CuratorNote } from './CuratorNote';
+import { DealActionBar } from './DealActionBar';
 import { DealSummary } from './DealSummary';
 
 export function DealDetails({ deal }: { deal: DealResponse }) {
   const { t } = useTranslation(['deal', 'catalog']);
   const isExpired = isDealExpired(deal, useNow());
   const isComparable = !isExpired && deal.product_id !== null;
+  const { isWide } = useWindowLayout();
   return (
     <>
       <DealSummary deal={deal} isExpired={isExpired} />
@@ -44,10 +47,11 @@ export function DealDetails({ deal }: { deal: DealResponse }) {
           <DealCodeReports dealId={deal.id} code={deal.coupon_code} />
         </View>
       )}
+      {isWide && <DealActionBar deal={deal} />}
       {isComparable && <PublishedDealCheck dealId={deal.id} />}
       {deal.product_id !== null && (
         <>
-          <PriceHistory productId={deal.product_id} />
+          {!isWide && <PriceHistory productId={deal.product_id} />}
           <AllOffersLink productId={deal.product_id} />
         </>
       )}

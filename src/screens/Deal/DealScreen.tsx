@@ -7,11 +7,14 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ShareButton } from '../../components/ShareButton';
 import { useDeal } from '../../libs/hooks/useDeal';
 import { useOpenedNotification } from '../../libs/hooks/useNotifications';
+import { useScreenTitle } from '../../libs/hooks/useScreenTitle';
+import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import type { StackScreenProps } from '../../types/routes';
 import { DealActionBar } from './DealActionBar';
 import { DealDetails } from './DealDetails';
 import { DealLayout } from './DealLayout';
 import { DealSkeleton } from './DealSkeleton';
+import { WideDealLayout } from './WideDealLayout';
 
 export function DealScreen({ route }: StackScreenProps<'Deal'>) {
   const { t } = useTranslation('deal');
@@ -22,6 +25,8 @@ export function DealScreen({ route }: StackScreenProps<'Deal'>) {
     refetch,
   } = useDeal(route.params.dealId);
   useOpenedNotification(route.params.notificationId, refetch);
+  useScreenTitle(deal?.title);
+  const { isWide } = useWindowLayout();
 
   if (!deal && error) {
     return (
@@ -35,6 +40,9 @@ export function DealScreen({ route }: StackScreenProps<'Deal'>) {
         />
       </Screen>
     );
+  }
+  if (isWide) {
+    return <WideDealLayout deal={deal} hasRefreshFailed={isRefetchError} />;
   }
   return (
     <Screen isFullBleed>

@@ -6,6 +6,7 @@ import { OutdatedBanner } from '../../components/OutdatedBanner';
 import { Screen } from '../../components/Screen';
 import { SearchFieldButton } from '../../components/SearchField';
 import { TabHeader } from '../../components/TabHeader';
+import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { FeedChips } from './FeedChips';
 import { FeedContent } from './FeedContent';
 import { useFeed } from './useFeed';
@@ -14,6 +15,7 @@ export function FeedScreen() {
   const { t } = useTranslation(['common', 'catalog']);
   const navigation = useNavigation();
   const feed = useFeed();
+  const { isWide } = useWindowLayout();
   const openSearch = () =>
     navigation.navigate('Tabs', {
       screen: 'Search',
@@ -21,7 +23,7 @@ export function FeedScreen() {
     });
   return (
     <Screen>
-      <TabHeader title={t('appName')} />
+      <TabHeader title={t(isWide ? 'tabs.deals' : 'appName')} />
       {feed.list.status === 'ready' && (
         <OutdatedBanner hasRefreshFailed={feed.hasRefreshFailed} />
       )}

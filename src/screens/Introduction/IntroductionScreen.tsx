@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { ContentColumn, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useReducedMotion } from '../../libs/hooks/useDevice';
+import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { createStyles, radii, sizes, spacing } from '../../libs/theme';
 import {
   CompareIllustration,
@@ -27,11 +28,12 @@ export function IntroductionScreen({ onFinish }: { onFinish: () => void }) {
   const styles = useStyles();
   const { t } = useTranslation('introduction');
   const isMotionReduced = useReducedMotion();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const { contentWidth } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const pagerRef = useRef<ScrollView>(null);
   const [slideIndex, setSlideIndex] = useState(0);
-  const slideWidth = width - insets.left - insets.right;
+  const slideWidth = contentWidth - insets.left - insets.right;
   const isLastSlide = slideIndex >= SLIDES.length - 1;
 
   const showNextSlide = () =>

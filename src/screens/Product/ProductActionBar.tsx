@@ -5,10 +5,12 @@ import {
   AlertsUnsupportedNote,
 } from '../../components/Alerts/AlertActions';
 import { AddToListButton } from '../../components/Lists/AddToListActions';
+import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 
 export function ProductActionBar({ product }: { product: ProductResponse }) {
+  const { isWide } = useWindowLayout();
   return (
-    <ActionBar>
+    <ActionBar isInline={isWide}>
       <AlertsUnsupportedNote
         stores={product.offers.map(offer => offer.store)}
       />

@@ -5,18 +5,18 @@ import { DetailError } from '../../components/DetailError';
 import { OutdatedBanner } from '../../components/OutdatedBanner';
 import { PriceHistory } from '../../components/PriceHistory/PriceHistory';
 import { RefreshControl } from '../../components/RefreshControl';
-import { Screen, ScreenContent } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ShareButton } from '../../components/ShareButton';
 import { useProduct } from '../../libs/hooks/useCatalog';
 import { useOpenedNotification } from '../../libs/hooks/useNotifications';
 import { usePullToRefresh } from '../../libs/hooks/usePullToRefresh';
+import { useScreenTitle } from '../../libs/hooks/useScreenTitle';
 import type { StackScreenProps } from '../../types/routes';
 import { NotifiedPrice } from './NotifiedPrice';
 import { OfferList } from './OfferList';
-import { ProductActionBar } from './ProductActionBar';
+import { ProductLayout } from './ProductLayout';
 import { ProductSkeleton } from './ProductSkeleton';
-import { ProductSummary } from './ProductSummary';
 import { RelatedCoupons } from './RelatedCoupons';
 import { ShelfPriceCheck } from './ShelfPriceCheck';
 
@@ -32,6 +32,7 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
   } = useProduct(route.params.productId);
   const pullToRefresh = usePullToRefresh(refetch);
   useOpenedNotification(route.params.notificationId, refetch);
+  useScreenTitle(product?.title);
   return (
     <Screen>
       <ScreenHeader
@@ -51,8 +52,10 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
       {product && (
         <>
           <OutdatedBanner hasRefreshFailed={isRefetchError} />
-          <ScreenContent refreshControl={<RefreshControl {...pullToRefresh} />}>
-            <ProductSummary product={product} />
+          <ProductLayout
+            product={product}
+            refreshControl={<RefreshControl {...pullToRefresh} />}
+          >
             <NotifiedPrice
               product={product}
               notifiedPriceCents={route.params.notifiedPriceCents}
@@ -63,8 +66,7 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
             <OfferList product={product} />
             <RelatedCoupons productId={product.id} />
             <PriceHistory productId={product.id} />
-          </ScreenContent>
-          <ProductActionBar product={product} />
+          </ProductLayout>
         </>
       )}
     </Screen>

@@ -1,13 +1,27 @@
 import { View } from 'react-native';
 
+import { PaneImage } from '../../components/PaneImage';
 import { ScreenContent } from '../../components/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { TwoPanes } from '../../components/TwoPanes';
+import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { createStyles, sizes, spacing } from '../../libs/theme';
 
 const ROW_COUNT = 4;
 
 export function ProductSkeleton() {
   const styles = useStyles();
+  const { isWide } = useWindowLayout();
+  const offerRows = Array.from({ length: ROW_COUNT }, (_, index) => (
+    <SkeletonBlock key={index} height={sizes.row} />
+  ));
+  if (isWide) {
+    return (
+      <TwoPanes leading={<PaneImage />}>
+        <Skeleton style={styles.column}>{offerRows}</Skeleton>
+      </TwoPanes>
+    );
+  }
   return (
     <ScreenContent>
       <Skeleton style={styles.column}>
@@ -23,9 +37,7 @@ export function ProductSkeleton() {
           </View>
         </View>
         <SkeletonBlock width="25%" height={spacing.lg} />
-        {Array.from({ length: ROW_COUNT }, (_, index) => (
-          <SkeletonBlock key={index} height={sizes.row} />
-        ))}
+        {offerRows}
       </Skeleton>
     </ScreenContent>
   );

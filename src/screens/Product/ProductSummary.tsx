@@ -4,14 +4,18 @@ import type { ProductResponse } from '../../api';
 import { ProductRating } from '../../components/PriceRating/ProductRating';
 import { ProductImage } from '../../components/ProductImage';
 import { Text } from '../../components/Text';
+import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { createStyles, sizes, spacing } from '../../libs/theme';
 import { joinDetails } from '../../libs/utils/text';
 
 export function ProductSummary({ product }: { product: ProductResponse }) {
   const styles = useStyles();
+  const { isWide } = useWindowLayout();
   return (
     <View style={styles.summary}>
-      <ProductImage url={product.image_url} size={sizes.thumbnailLarge} />
+      {!isWide && (
+        <ProductImage url={product.image_url} size={sizes.thumbnailLarge} />
+      )}
       <View style={styles.text}>
         <Text variant="footnote" color="textMuted" selectable>
           {joinDetails(product.brand, product.part_number)}
@@ -19,7 +23,7 @@ export function ProductSummary({ product }: { product: ProductResponse }) {
         <Text
           role="heading"
           aria-level={2}
-          variant="headline"
+          variant={isWide ? 'title' : 'headline'}
           weight="bold"
           selectable
         >

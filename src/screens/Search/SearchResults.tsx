@@ -16,6 +16,8 @@ import { ListFooter } from '../../components/ListFooter';
 import { OutdatedBanner } from '../../components/OutdatedBanner';
 import { ProductRow, ProductRowSkeleton } from '../../components/ProductRow';
 import { useStores } from '../../libs/hooks/useDependencies';
+import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
+import { wideSizes } from '../../libs/theme/layout';
 import { hasFilters, NO_FILTERS } from '../../libs/utils/searchCriteria';
 import { ResultsHeader } from './ResultsHeader';
 import type { Search } from './useSearch';
@@ -28,6 +30,11 @@ export function SearchResults({ search }: { search: Search }) {
     state => state.addQuery,
   );
   const { list, criteria } = search;
+  const { contentWidth } = useWindowLayout();
+  const columnCount = Math.max(
+    1,
+    Math.floor(contentWidth / wideSizes.rowMinWidth),
+  );
 
   const listRef = useRef<FlashListRef<SearchResult>>(null);
   useEffect(() => {
@@ -71,6 +78,7 @@ export function SearchResults({ search }: { search: Search }) {
             data={list.items}
             keyExtractor={product => product.id}
             renderItem={renderRow}
+            numColumns={columnCount}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}
