@@ -34,4 +34,6 @@ export function GoToStoreButton({
   );
 }
 
-const useStyles = createStyles(() => ({ button: { flexGrow: 1 } }));
+const useStyles = createStyles(() => ({
+  button: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -46,7 +46,12 @@ export function OfferProof({ product, offer, now }: OfferProofProps) {
             {offer.store.name}
           </Text>
         </View>
-        <Text variant="poster" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant="poster"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          allowFontScaling={false}
+        >
           {formatPrice(offer.total_cents)}
         </Text>
         <Badge

@@ -40,6 +40,8 @@ export function ModeSwitch({ mode, onChange }: ModeSwitchProps) {
               weight="bold"
               align="center"
               color={option === mode ? 'textInverse' : 'text'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={fixedHeightFontScale}
             >
               {t(`modes.${option}`)}
