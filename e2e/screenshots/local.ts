@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getDemoProduct, goOffline, LONG_TITLE } from '../support/catalog';
+import { goOffline, LONG_TITLE } from '../support/catalog';
 import { defineScreenshots } from '../support/screenshots';
 
 const press = (page: Page, name: string | RegExp) =>
@@ -102,10 +102,13 @@ defineScreenshots('local', {
     await waitForText(page, 'offers');
   },
   product: async ({ page, api }) => {
-    await page.goto(`/app/products/${(await getDemoProduct(api)).id}`);
+    const { items } = await api.getJson(
+      '/products/search?q=laptop&local=true&zip=10001',
+    );
+    await page.goto(`/app/products/${items[0].id}`);
     await press(page, 'Show distances');
     await press(page, 'Use my location');
     await waitForText(page, /Local · /);
-    await page.getByText('DESK25').scrollIntoViewIfNeeded();
+    await page.getByText('Copy').first().scrollIntoViewIfNeeded();
   },
 });

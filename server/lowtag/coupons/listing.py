@@ -15,12 +15,13 @@ from lowtag.coupons.schemas import CouponFilters, CouponResponse, CouponState
 from lowtag.coupons.service import build_coupon_not_found_error
 from lowtag.local.areas import Area, bundle_location, select_nearest_location
 from lowtag.local.paging import load_page
+from lowtag.reports.queries import COUPON_STATUS_COLUMNS
 
 MAX_RELATED_COUPON_COUNT = 10
 NO_EXPIRY = datetime(9999, 1, 1, tzinfo=UTC)
 APOSTROPHES = "'\N{RIGHT SINGLE QUOTATION MARK}"
 
-COUPONS_QUERY = select(*Coupon.__table__.columns, STORE_BUNDLE).join_from(
+COUPONS_QUERY = select(*Coupon.__table__.columns, *COUPON_STATUS_COLUMNS, STORE_BUNDLE).join_from(
     Coupon, Store, Store.id == Coupon.store_id
 )
 EXPIRY = func.coalesce(Coupon.expires_at, NO_EXPIRY)

@@ -8,6 +8,7 @@ from lowtag.catalog.schemas import StoreResponse
 from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText
 from lowtag.deals.schemas import TrimmedText
 from lowtag.local.schemas import AreaQuery, NearbyLocation
+from lowtag.reports.schemas import CodeStatus
 
 MAX_CODE_LENGTH = 40
 """A longer code's barcode would be too dense to scan at the width of a page."""
@@ -64,7 +65,7 @@ class Barcode(ResponseSchema):
     path: str = Field(description="The bars, as SVG path data.")
 
 
-class CouponResponse(ResponseSchema):
+class CouponResponse(CodeStatus):
     id: UUID
     store_id: UUID
     store: StoreResponse

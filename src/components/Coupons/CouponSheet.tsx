@@ -5,6 +5,7 @@ import { useDirections } from '../../libs/hooks/useDirections';
 import { createStyles } from '../../libs/theme';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
+import { GoToStoreButton } from '../GoToStore/GoToStoreButton';
 import { CouponTicket } from './CouponTicket';
 import { usePrintCoupon } from './usePrintCoupon';
 
@@ -41,6 +42,17 @@ export function CouponSheet({ coupon, onClose }: CouponSheetProps) {
               isLoading={isPrinting}
               onPress={printCoupon}
               style={styles.button}
+            />
+          )}
+          {!coupon.local && (
+            <GoToStoreButton
+              destination={{
+                store,
+                url: store.website_url,
+                coupon_code: coupon.code,
+              }}
+              variant={coupon.printable ? 'secondary' : 'primary'}
+              onLeave={onClose}
             />
           )}
         </>

@@ -8,7 +8,7 @@ export const coupons = {
   end: 'That’s every coupon we have',
   empty: {
     title: 'No coupons right now',
-    message: 'New codes arrive often. Until then, today’s deals need none.',
+    message: 'New codes arrive often. Until then, see today’s deals.',
   },
   noResults: {
     title: 'No matching coupons',

@@ -9,7 +9,7 @@ export const local = {
   introduction: {
     title: 'Find deals near you',
     message:
-      'Lowtag uses your location to find nearby stores and show how far away they are. It’s never saved.',
+      'Lowtag uses your location to find nearby stores and their distance. It’s never saved.',
   },
   zipPrompt: {
     title: 'Enter your ZIP code',
