@@ -130,7 +130,9 @@ test('a product shows its distance, and no position reaches a URL or the storage
     offers: [{ store: 'Near', price_cents: 9900 }],
   });
   const urls: string[] = [];
-  const apiUrl = await startProxy(url => void urls.push(url));
+  const apiUrl = await startProxy(url => {
+    urls.push(url);
+  });
   const device = createLocatedDevice({ apiUrl });
   const readStorage = async () => {
     const keys = await device.storage.getAllKeys();
