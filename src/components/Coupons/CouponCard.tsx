@@ -104,7 +104,7 @@ const useStyles = createStyles(colors => ({
   // A long code or large text wraps the stub to a line of its own.
   details: {
     flexGrow: 1,
-    flexBasis: '55%',
+    flexBasis: '58%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -112,7 +112,8 @@ const useStyles = createStyles(colors => ({
   },
   text: { flex: 1, gap: spacing.xxs },
   stub: {
-    minWidth: '38%',
+    flexGrow: 1,
+    minWidth: '36%',
     maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',

@@ -72,7 +72,7 @@ export function CouponTicket({ coupon }: { coupon: CouponResponse }) {
             <Icon name="content-copy" size="sm" />
           </Touchable>
         )}
-        {coupon.local && barcode && (
+        {coupon.local && code !== null && barcode && (
           <ThemeProvider scheme="light">
             <CouponBarcode
               barcode={barcode}
