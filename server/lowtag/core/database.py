@@ -5,10 +5,17 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime
 
+from pydantic import SecretStr
 from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 from lowtag.core.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+MAX_REQUEST_TRANSACTIONS = 10
+"""For each API process. Further requests wait without a thread or a connection."""
+SPARE_CONNECTION_COUNT = 4
+"""For the token check and the rate limiter, which commit before they release their thread."""
 
 SessionFactory = sessionmaker[Session]
 
@@ -37,11 +44,34 @@ class Model(DeclarativeBase):
 
 
 def create_database_engine(settings: DatabaseSettings) -> Engine:
+    """For the worker, migrations and commands, whose statements have no timeout."""
+    return _create_engine(settings.database_url, statement_timeout_ms=0, pool_size=5, overflow=10)
+
+
+def create_request_engine(database_url: SecretStr, statement_timeout_seconds: float) -> Engine:
+    return _create_engine(
+        database_url,
+        statement_timeout_ms=round(statement_timeout_seconds * 1000),
+        pool_size=MAX_REQUEST_TRANSACTIONS + SPARE_CONNECTION_COUNT,
+        overflow=0,
+    )
+
+
+def _create_engine(
+    database_url: SecretStr, *, statement_timeout_ms: int, pool_size: int, overflow: int
+) -> Engine:
     return create_engine(
-        settings.database_url.get_secret_value(),
+        database_url.get_secret_value(),
         hide_parameters=True,
-        # JIT compilation takes longer than any of this server's queries.
-        connect_args={"options": "-c timezone=UTC -c jit=off"},
+        pool_size=pool_size,
+        max_overflow=overflow,
+        # Replaces the pooled connections that a restart of PostgreSQL has closed.
+        pool_pre_ping=True,
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # JIT compilation takes longer than any of this server's queries.
+            "options": f"-c timezone=UTC -c jit=off -c statement_timeout={statement_timeout_ms}",
+        },
     )
 
 

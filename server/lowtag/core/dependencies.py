@@ -1,6 +1,6 @@
 """FastAPI dependencies that routers share. `create_app` stores their sources in `app.state`."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Iterator
 from datetime import datetime
 from typing import Annotated
 
@@ -8,12 +8,31 @@ from fastapi import Depends, Request
 from sqlalchemy.orm import Session
 
 from lowtag.core.clock import Clock
-from lowtag.core.database import SessionFactory
+from lowtag.core.database import MAX_REQUEST_TRANSACTIONS, SessionFactory
 from lowtag.core.settings import Settings
 
 
-def get_session(request: Request) -> Iterator[Session]:
+async def acquire_transaction_permit() -> AsyncIterator[None]:
+    yield
+
+
+# A request keeps its connection while it waits for a thread to serialize its response. Without
+# this limit, every thread could be waiting for one of those connections: a deadlock.
+TransactionPermit = Annotated[
+    None,
+    Depends(acquire_transaction_permit, scope="function", max_concurrency=MAX_REQUEST_TRANSACTIONS),
+]
+
+
+def get_session(request: Request, _: TransactionPermit) -> Iterator[Session]:
     session_factory: SessionFactory = request.app.state.session_factory
+    with session_factory.begin() as session:
+        yield session
+
+
+def get_replica_session(request: Request, _: TransactionPermit) -> Iterator[Session]:
+    state = request.app.state
+    session_factory: SessionFactory = state.replica_session_factory or state.session_factory
     with session_factory.begin() as session:
         yield session
 
@@ -30,5 +49,7 @@ async def get_request_time(request: Request) -> datetime:
 
 # scope="function" commits before the response is sent, so a failed commit answers 500.
 DatabaseSession = Annotated[Session, Depends(get_session, scope="function")]
+# For routes that only read and can lag. It is the primary's session if no replica is configured.
+ReplicaSession = Annotated[Session, Depends(get_replica_session, scope="function")]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 RequestTime = Annotated[datetime, Depends(get_request_time)]

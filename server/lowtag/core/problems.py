@@ -3,15 +3,21 @@
 from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from lowtag.core.errors import LowtagError
 from lowtag.core.schemas import ResponseSchema
 
 PROBLEM_MEDIA_TYPE = "application/problem+json"
+DATABASE_RETRY_SECONDS = 2
+
+logger = structlog.get_logger()
 
 
 class FieldError(ResponseSchema):
@@ -71,6 +77,17 @@ def add_problem_handlers(app: FastAPI) -> None:
         status = HTTPStatus(error.status_code)
         return build_problem_response(
             status, status.name.lower(), error.detail, headers=error.headers
+        )
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_failure(_: Request, error: Exception) -> JSONResponse:
+        logger.error("database_unavailable", exc_info=error)
+        return build_problem_response(
+            HTTPStatus.SERVICE_UNAVAILABLE,
+            "database_unavailable",
+            "The database is unreachable or did not answer in time",
+            headers={"Retry-After": str(DATABASE_RETRY_SECONDS)},
         )
 
     @app.exception_handler(Exception)

@@ -1,6 +1,7 @@
 """Settings, read from the environment or a `.env` file."""
 
 from pathlib import Path
+from typing import Literal
 
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -14,7 +15,9 @@ FINGERPRINT_LIST = rf"^{FINGERPRINT}(?:,{FINGERPRINT})*$"
 class DatabaseSettings(BaseSettings):
     """The settings of migrations and CLI commands, which use only the database."""
 
-    model_config = SettingsConfigDict(env_file=".env", extra="ignore", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_file=".env", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+    )
 
     database_url: SecretStr
 
@@ -38,6 +41,13 @@ class Settings(DatabaseSettings):
     apple_team_id: str | None = Field(default=None, pattern=r"^[0-9A-Z]{10}$")
     android_certificate_fingerprints: str | None = Field(default=None, pattern=FINGERPRINT_LIST)
     """The SHA-256 fingerprints of the app's signing certificates, separated by commas."""
+    database_replica_url: SecretStr | None = None
+    """A streaming replica that answers searches, the feed and product pages."""
+    statement_timeout_seconds: float = Field(default=8, ge=0.001)
+    """For a request's statements. The default is below the app's request timeout of 10 s."""
+    metrics_token: SecretStr | None = Field(default=None, min_length=MIN_SECRET_KEY_LENGTH)
+    """The bearer token of `/metrics`, which answers 404 without this setting."""
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
     @field_validator("secret_key")
     @classmethod
