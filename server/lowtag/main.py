@@ -1,15 +1,18 @@
 """The API's entry point: `uvicorn lowtag.main:create_app --factory`."""
 
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import structlog
 from fastapi import FastAPI
 
 from lowtag.accounts.router import router as accounts_router
 from lowtag.alerts.router import router as alerts_router
+from lowtag.application import Application
 from lowtag.catalog.router import router as catalog_router
 from lowtag.core.clock import Clock, get_system_time
-from lowtag.core.database import create_database_engine, create_session_factory
+from lowtag.core.database import create_request_engine, create_session_factory
 from lowtag.core.problems import Problem, add_problem_handlers
 from lowtag.core.settings import Settings
 from lowtag.coupons.router import router as coupons_router
@@ -24,6 +27,8 @@ from lowtag.lists.router import router as lists_router
 from lowtag.local.router import router as local_router
 from lowtag.media.router import router as media_router
 from lowtag.notifications.router import router as notifications_router
+from lowtag.observability.logs import configure_logging
+from lowtag.observability.router import router as metrics_router
 from lowtag.preferences.router import router as preferences_router
 from lowtag.reports.router import router as reports_router
 from lowtag.saved_searches.router import router as saved_searches_router
@@ -34,8 +39,11 @@ from lowtag.web.router import router as web_router
 
 MAX_BODY_BYTES = 1024 * 1024
 
+logger = structlog.wrap_logger(logging.getLogger(__name__))
+
 ROUTERS = (
     health_router,
+    metrics_router,
     deals_router,
     # /products/search must precede the catalog's /products/{product_id}.
     search_router,
@@ -63,18 +71,30 @@ ROUTERS = (
 def create_app(
     settings: Settings | None = None, clock: Clock = get_system_time, fetcher: Fetcher | None = None
 ) -> FastAPI:
-    settings = settings or Settings()
-    engine = create_database_engine(settings)
+    """Development and tests pass `settings`, and keep logs that show exception messages."""
+    if settings is None:
+        settings = Settings()
+        configure_logging(settings.log_level)
+    engine = create_request_engine(settings.database_url, settings.statement_timeout_seconds)
+    replica_engine = (
+        create_request_engine(settings.database_replica_url, settings.statement_timeout_seconds)
+        if settings.database_replica_url
+        else None
+    )
 
     @asynccontextmanager
-    async def dispose_engine_on_shutdown(_: FastAPI) -> AsyncIterator[None]:
+    async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
+        logger.info("api_started")
         yield
         engine.dispose()
+        if replica_engine:
+            replica_engine.dispose()
+        logger.info("api_stopped")
 
-    app = FastAPI(
+    app = Application(
         title="Lowtag",
         docs=None,
-        lifespan=dispose_engine_on_shutdown,
+        lifespan=run_lifespan,
         max_body_size=MAX_BODY_BYTES,
         responses={"default": {"model": Problem, "description": "A problem document"}},
         generate_unique_id_function=lambda route: route.name,
@@ -83,6 +103,7 @@ def create_app(
     app.state.clock = clock
     app.state.fetcher = fetcher or Fetcher()
     app.state.session_factory = create_session_factory(engine)
+    app.state.replica_session_factory = replica_engine and create_session_factory(replica_engine)
     add_problem_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from lowtag.core.dependencies import DatabaseSession, RequestTime
+from lowtag.core.dependencies import DatabaseSession, ReplicaSession, RequestTime
 from lowtag.core.schemas import Page
 from lowtag.deals import feed
 from lowtag.deals.schemas import DealResponse, FeedQuery, NewDealCount, NewDealsQuery
@@ -17,7 +17,7 @@ router = APIRouter(tags=["deals"])
 def list_deals(
     query: Annotated[FeedQuery, Query()],
     position: ShopperPosition,
-    session: DatabaseSession,
+    session: ReplicaSession,
     now: RequestTime,
 ) -> Page[DealResponse]:
     """Live deals, newest first. With an area: only its local deals, nearest first."""
@@ -28,7 +28,7 @@ def list_deals(
 
 @router.get("/deals/new-count")
 def count_new_deals(
-    query: Annotated[NewDealsQuery, Query()], session: DatabaseSession, now: RequestTime
+    query: Annotated[NewDealsQuery, Query()], session: ReplicaSession, now: RequestTime
 ) -> NewDealCount:
     """The number of live deals published after `since`."""
     return NewDealCount(count=feed.count_new_deals(session, query, now))

@@ -26,6 +26,7 @@ from lowtag.notifications.service import prune_notifications
 from lowtag.rate_limits.service import prune_rate_limit_counters
 from lowtag.sources.tasks import SOURCES_QUEUE, register_source_tasks
 from lowtag.sync.changes import prune_tombstones
+from lowtag.uploads.pruning import prune_unused_uploads
 
 ALERTS_QUEUE = "alerts"
 SMTP_CONNECTION_COUNT = 4
@@ -78,6 +79,11 @@ def list_jobs(
         Job("notify_saved_searches", 3, chain_steps(notify_saved_searches)),
         Job("sweep_deals", 5, chain_steps(run_sweep_of_deals)),
         Job("sweep_alerts", 60, chain_steps(enqueue_daily_slice)),
+        Job(
+            "prune_uploads",
+            6 * 3600,
+            chain_steps(partial(prune_unused_uploads, settings.media_directory)),
+        ),
         Job(
             "expire_records",
             900,

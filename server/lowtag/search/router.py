@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from lowtag.core.dependencies import DatabaseSession, RequestTime
+from lowtag.core.dependencies import ReplicaSession, RequestTime
 from lowtag.local.dependencies import ShopperPosition
 from lowtag.search import service
 from lowtag.search.schemas import SearchPage, SearchRequest
@@ -12,7 +12,7 @@ router = APIRouter(tags=["search"])
 
 @router.get("/products/search")
 def search_products(
-    session: DatabaseSession,
+    session: ReplicaSession,
     request: Annotated[SearchRequest, Query()],
     position: ShopperPosition,
     now: RequestTime,

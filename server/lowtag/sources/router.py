@@ -26,11 +26,17 @@ from lowtag.sources.schemas import (
     SourceResponse,
     StoreRecheckResponse,
 )
+from lowtag.uploads.route import CuratorUploadRoute
 
 MAX_UPLOAD_BYTES = 100 * MEGABYTE
 MAX_FILE_NAME_LENGTH = 200
 
-router = APIRouter(prefix="/curator", tags=["sources"], dependencies=[Depends(get_current_curator)])
+router = APIRouter(
+    prefix="/curator",
+    tags=["sources"],
+    dependencies=[Depends(get_current_curator)],
+    route_class=CuratorUploadRoute,
+)
 
 
 @router.get("/sources")
