@@ -14,6 +14,7 @@ import {
   fontWeights,
   letterSpacings,
   sizes,
+  spacing,
   textVariants,
   useTheme,
 } from '../libs/theme';
@@ -100,5 +101,8 @@ const useStyles = createStyles(() => ({
     fontSize: textVariants.caption.fontSize,
     letterSpacing: letterSpacings.label,
     textTransform: 'uppercase',
+    // On a 320-wide phone the longest label needs its tab's padding.
+    maxWidth: '120%',
+    marginHorizontal: -spacing.xs,
   },
 }));

@@ -34,9 +34,9 @@ test('offers are ranked by total, with out-of-stock offers last', async () => {
   const offers = await screen.findAllByTestId('offer');
 
   expect(offers.map(offer => offer.props.accessibilityLabel)).toEqual([
-    'Office Hub, $99.00, Lowest, Free shipping, Checked just now',
-    'Voltmart, $105.00, +$6.00, $90.00 + $15.00 shipping, Checked just now',
-    'ByteBarn, $50.00, Out of stock, Checked just now',
+    'Office Hub, $99.00, Lowest, Online, Free shipping, Checked just now',
+    'Voltmart, $105.00, +$6.00, Online, $90.00 + $15.00 shipping, Checked just now',
+    'ByteBarn, $50.00, Out of stock, Online, Checked just now',
   ]);
 });
 
