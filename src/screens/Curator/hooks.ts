@@ -6,8 +6,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { getCurationSummary, listStores, type StoreResponse } from '../../api';
+import { getCurationSummary, type StoreResponse } from '../../api';
 import type { Client } from '../../api/client';
+import { useStoreList } from '../../libs/hooks/useStoreList';
 import { useApiClient } from '../../libs/hooks/useDependencies';
 import type { CuratorParameters } from '../../types/curatorRoutes';
 
@@ -44,15 +45,6 @@ export function useSummary() {
     getCurationSummary,
     () => POLL_INTERVAL_MS,
   ).data;
-}
-
-export function useStoreList(): UseQueryResult<StoreResponse[]> {
-  const client = useApiClient();
-  return useQuery({
-    queryKey: ['stores'],
-    queryFn: async ({ signal }) =>
-      (await listStores({ client, signal })).data.items,
-  });
 }
 
 export function useStoreById(

@@ -6,7 +6,7 @@ import { Banner } from '../../../components/Banner';
 import { FormTextField } from '../../../components/FormTextField';
 import type { CuratorScreenProps } from '../../../types/curatorRoutes';
 import { ConflictSheet } from '../forms/ConflictSheet';
-import { DateField } from '../forms/DateField';
+import { ExpiryField } from '../forms/DateField';
 import { EditorLayout } from '../forms/EditorLayout';
 import { StoreField, SwitchField, UrlField } from '../forms/fields';
 import { useCuratorQuery } from '../hooks';
@@ -72,14 +72,7 @@ function CouponEditor({ initialCoupon }: { initialCoupon?: CouponResponse }) {
         label={t('fields.printable_url')}
         hint={t('coupons.printableHint')}
       />
-      <DateField
-        control={control}
-        name="expires_at"
-        edge="end"
-        label={t('fields.expires_at')}
-        hint={t('form.expiryHint')}
-        emptyLabel={t('form.noExpiry')}
-      />
+      <ExpiryField control={control} name="expires_at" />
       <View>
         <SwitchField
           control={control}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { listStoreLocations } from '../../../api';
 import { FormTextField } from '../../../components/FormTextField';
 import { Section } from '../../../components/Section';
-import { DateField } from '../forms/DateField';
+import { DateField, ExpiryField } from '../forms/DateField';
 import { FieldPair } from '../forms/EditorLayout';
 import {
   CategoryField,
@@ -123,14 +123,7 @@ export function ScheduleFields({ form }: FieldGroupProps) {
         label={t('fields.starts_at')}
         emptyLabel={t('form.now')}
       />
-      <DateField
-        control={control}
-        name="expires_at"
-        edge="end"
-        label={t('fields.expires_at')}
-        hint={t('form.expiryHint')}
-        emptyLabel={t('form.noExpiry')}
-      />
+      <ExpiryField control={control} name="expires_at" />
       {store && store.kind !== 'online' && (
         <LocationField form={form} storeId={store.id} />
       )}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../../../libs/hooks/useDependencies';
 import { useNow } from '../../../libs/hooks/useDevice';
@@ -60,5 +61,20 @@ export function DateField<Values extends FieldValues, Output>({
         />
       )}
     </>
+  );
+}
+
+export function ExpiryField<Values extends FieldValues, Output>(
+  props: Pick<DateFieldProps<Values, Output>, 'control' | 'name'>,
+) {
+  const { t } = useTranslation('curator');
+  return (
+    <DateField
+      {...props}
+      edge="end"
+      label={t('fields.expires_at')}
+      hint={t('form.expiryHint')}
+      emptyLabel={t('form.noExpiry')}
+    />
   );
 }

@@ -13,8 +13,9 @@ import {
 } from '../../../components/FormTextField';
 import { SwitchRow } from '../../../components/ListRow';
 import { StoreAvatar } from '../../../components/StoreAvatar';
+import { useStoreList } from '../../../libs/hooks/useStoreList';
 import { CATEGORIES } from '../../../libs/utils/categories';
-import { useCuratorNavigation, useStoreList } from '../hooks';
+import { useCuratorNavigation } from '../hooks';
 import { OptionField, type OptionFieldProps } from './OptionField';
 
 const CONDITIONS = [
