@@ -5,14 +5,14 @@ from tests.accounts.factories import create_user, sign_in
 
 
 def list_curator_operations(app):
-    """Every route under /curator, and every route that changes a deal or a coupon."""
+    """Every route under /curator, and every route that edits a deal or a coupon."""
     return [
         (method, re.sub(r"{\w+}", str(uuid4()), path))
         for path, operations in app.openapi()["paths"].items()
         for method, operation in operations.items()
         if path.startswith("/curator")
         or "curation" in operation["tags"]
-        or (path.startswith("/coupons") and method != "get")
+        or ("coupons" in operation["tags"] and method != "get")
     ]
 
 
