@@ -1,0 +1,60 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { fillField, pressButton } from '../../../__tests__/support/accounts';
+import {
+  arrangeShopper,
+  createAlerts,
+  expectServerAlerts,
+  listServerAlerts,
+} from '../../../__tests__/support/alerts';
+import { launchApp } from '../../../__tests__/support/app';
+import { createList } from '../../../__tests__/support/lists';
+import { DAY_MS } from '../../libs/utils/time';
+
+async function checkOffItems({ hasAlert = false, otherItems = [] as {}[] }) {
+  const { product, account, device } = await arrangeShopper();
+  if (hasAlert) {
+    await createAlerts(account, { product_id: product.id });
+  }
+  const items = [product, ...otherItems];
+  const { path } = await createList({ items, session: account, device });
+  launchApp({ device, path });
+  const checkboxes = await screen.findAllByRole('checkbox');
+  checkboxes.forEach(checkbox => fireEvent.press(checkbox));
+  return account;
+}
+
+test('a watch records the price paid and ends in 30 days', async () => {
+  const account = await checkOffItems({});
+
+  await pressButton('Watch');
+  await fillField('Price you paid', '310');
+  await pressButton('Watch the price');
+
+  await expectServerAlerts(account, [
+    { paid_price_cents: 31_000, target_price_cents: null },
+  ]);
+  const [{ ends_at }] = await listServerAlerts(account);
+  expect((Date.parse(ends_at!) - Date.now()) / DAY_MS).toBeCloseTo(30, 1);
+});
+
+test('checking off several items makes one offer and opens nothing', async () => {
+  await checkOffItems({ otherItems: [{ title: 'Cable' }, { title: 'Case' }] });
+
+  await screen.findByText('Bought 3 items? Watch their prices');
+
+  expect(screen.queryByText('Watch after buying')).toBeNull();
+});
+
+test.each([
+  ['Replace it', { target_price_cents: null, paid_price_cents: 32_000 }],
+  ['Keep my alert', { target_price_cents: 30_000, paid_price_cents: null }],
+])('"%s" decides what happens to an existing alert', async (name, expected) => {
+  const account = await checkOffItems({ hasAlert: true });
+  await pressButton('Watch');
+  await pressButton('Watch the price');
+
+  await pressButton(name);
+
+  await expectServerAlerts(account, [expected]);
+});
