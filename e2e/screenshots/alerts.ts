@@ -1,14 +1,9 @@
 import type { Page } from '@playwright/test';
 import { DAY_MS, HOUR_MS } from '../../src/libs/utils/time';
-import { startSignedIn } from '../support/accounts';
+import { pressButton, startSignedIn } from '../support/accounts';
 import { getDemoProduct, goOffline, LONG_TITLE } from '../support/catalog';
 import type { Api } from '../support/fixtures';
-import {
-  addFeedDeals,
-  openList,
-  pressButton,
-  waitForText,
-} from '../support/lists';
+import { addFeedDeals, openList, waitForText } from '../support/lists';
 import { defineScreenshots } from '../support/screenshots';
 
 interface Fixtures {
@@ -110,8 +105,8 @@ defineScreenshots('alert-sheet', {
   target: openSheet,
   suggestion: async fixtures => {
     await openSheet(fixtures);
-    await pressButton(fixtures.page, '20% off');
-    await waitForText(fixtures.page, 'eached');
+    await pressButton(fixtures.page, 'Lowest ever');
+    await waitForText(fixtures.page, 'Last on');
   },
   'at-target': async fixtures => {
     await openSheet(fixtures);
@@ -160,7 +155,7 @@ defineScreenshots('alerts', {
         values,
       );
     await editResponses(page, '/sync', ({ changes }) =>
-      editRecord(changes.alerts, sent, {
+      editRecord(changes?.alerts ?? [], sent, {
         state: 'triggered',
         last_notified_at: getTimeFromNow(-2.5 * HOUR_MS),
       }),

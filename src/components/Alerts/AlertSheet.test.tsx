@@ -63,7 +63,7 @@ test('"Any drop" with "New only" saves an alert without a target', async () => {
 test.each([
   ['320', 'The price is already at your target'],
   ['300', /^Reached once since /],
-  ['200', /^Not reached since /],
+  ['200', 'Not reached so far'],
 ])('a target of %s is described from the history', async (text, expected) => {
   const shopper = await arrangeShopper();
   const offers = [33_000, 29_000, 32_000].map((price_cents, index) => ({

@@ -16,7 +16,7 @@ import { TargetHistory } from './TargetHistory';
 import type { AlertForm } from './useAlertForm';
 
 const MODES = ['target', 'drop'] as const;
-const SUGGESTED_PERCENTS = [10, 20];
+const SUGGESTED_PERCENTS = [5, 10];
 
 interface FieldsProps {
   form: AlertForm;

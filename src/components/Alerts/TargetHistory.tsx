@@ -56,6 +56,7 @@ export function TargetHistory({ preview }: { preview: AlertPreviewResult }) {
   }
   const date = formatDate(data.history_started_at, now);
   const lowest = t('history.lowest', {
+    date,
     price: formatPrice(data.lowest_price_cents),
   });
   if (!data.hasTarget) {
@@ -64,7 +65,7 @@ export function TargetHistory({ preview }: { preview: AlertPreviewResult }) {
   return data.last_reached_at === null ? (
     <Banner
       icon="history"
-      title={t('history.neverReached', { date })}
+      title={t('history.neverReached')}
       message={lowest}
     />
   ) : (

@@ -7,7 +7,7 @@ import { formatPriceInput } from '../../libs/utils/money';
 import { createPriceFieldSchema } from '../../libs/utils/priceField';
 import type { AlertSettings } from '../../stores/alerts.actions';
 
-const DEFAULT_DISCOUNT_PERCENT = 10;
+const DEFAULT_DISCOUNT_PERCENT = 5;
 
 export interface AlertValues {
   mode: 'target' | 'drop' | 'paid';

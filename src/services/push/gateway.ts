@@ -33,6 +33,10 @@ export function createPushGateway(
   let registration: Registration | null = null;
 
   async function deliverMessage(message: PushMessage) {
+    // The background task can outlive the app's subscription, and must not skip the message then.
+    if (handlers.size === 0) {
+      throw new Error(`No handler is subscribed for message ${message.id}.`);
+    }
     await Promise.all([...handlers].map(handler => handler(message)));
   }
 

@@ -47,8 +47,8 @@ export const alerts = {
     reached_one: 'Reached once since {{date}}',
     reached_other: 'Reached {{count}} times since {{date}}',
     lastReached: 'Last on {{date}}.',
-    neverReached: 'Not reached since {{date}}',
-    lowest: 'The lowest we’ve seen is {{price}}.',
+    neverReached: 'Not reached so far',
+    lowest: 'The lowest price since {{date}} is {{price}}.',
     none: 'Not enough history yet',
     noneNote: 'We’ll start watching as soon as you save.',
     failed: 'Price history isn’t available right now',
@@ -96,7 +96,7 @@ export const alerts = {
   quiet: {
     no_covered_offer: 'Quiet: no offer matches this alert yet',
     out_of_stock: 'Quiet until it’s back in stock',
-    recently_notified: 'Sent {{age}}, so quiet for the rest of 24 hours',
+    recently_notified: 'Sent {{age}}. Quiet for 24 hours',
     email_disabled: 'Quiet: email alerts are off in Account',
   },
   permission: {
