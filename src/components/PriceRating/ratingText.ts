@@ -5,6 +5,8 @@ import type { Tone } from '../../libs/theme';
 import { formatCompactPrice } from '../../libs/utils/money';
 import type { IconName } from '../Icon';
 
+const PERIOD_DAY_COUNT = 90;
+
 export const LEVEL_STYLES: Record<RatingLevel, { icon: IconName; tone: Tone }> =
   {
     lowest: { icon: 'trending-down', tone: 'success' },
@@ -13,12 +15,15 @@ export const LEVEL_STYLES: Record<RatingLevel, { icon: IconName; tone: Tone }> =
     high: { icon: 'trending-up', tone: 'danger' },
   };
 
-/** "Lowest price in 90 days". */
+/** "Lowest price in 90 days". A shorter history can have gaps, so its title says "tracked". */
 export function formatRatingTitle(
   t: TFunction<'insights'>,
   rating: PriceRating,
 ): string {
-  return t(`rating.titles.${rating.level}`, { days: rating.history_day_count });
+  const { level, history_day_count: days } = rating;
+  return level === 'lowest' && days < PERIOD_DAY_COUNT
+    ? t('rating.lowestTracked', { days })
+    : t(`rating.titles.${level}`, { days });
 }
 
 /** "$60 below its usual $179". */

@@ -11,6 +11,7 @@ export const insights = {
       usual: 'Usual price',
       high: 'Higher than usual',
     },
+    lowestTracked: 'Lowest price in {{days}} tracked days',
     below: '{{difference}} below its usual {{usual}}',
     above: '{{difference}} above its usual {{usual}}',
     equal: 'This is what it usually costs',
