@@ -41,14 +41,14 @@ function scrollToText(page: Page, text: string) {
 async function openPlan(page: Page, name: string) {
   await addFeedDeals(page, LIST_NAME, 4);
   await openList(page, LIST_NAME);
-  await pressButton(page, 'Pick up');
+  await pressButton(page, /^Pick up/);
   await page.getByRole('radio', { name }).click();
 }
 
 defineScreenshots('insights', {
   'rating-sheet': async fixtures => {
     await openDeal(fixtures);
-    await pressButton(fixtures.page, 'below its usual');
+    await pressButton(fixtures.page, /below its usual/);
     await waitForText(fixtures.page, 'Days with a price');
   },
   'rating-high': fixtures => openDeal(fixtures, { price_rating: HIGH_RATING }),

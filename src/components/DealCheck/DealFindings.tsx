@@ -35,11 +35,7 @@ export function DealFindings({ query }: { query: UseQueryResult<DealCheck> }) {
   } = query.data;
   return (
     <>
-      {cheaperOffer ? (
-        <CheaperOfferLink {...cheaperOffer} />
-      ) : (
-        <Banner tone="neutral" icon="check" title={t('check.passed')} />
-      )}
+      {cheaperOffer && <CheaperOfferLink {...cheaperOffer} />}
       {listPrice && (
         <Banner
           icon="tag-off-outline"
@@ -60,6 +56,14 @@ export function DealFindings({ query }: { query: UseQueryResult<DealCheck> }) {
             price: formatPrice(increase.price_cents),
             date: formatDate(increase.raised_at, now),
           })}
+        />
+      )}
+      {!cheaperOffer && (
+        <Banner
+          tone="neutral"
+          icon="check"
+          title={t('check.passed')}
+          message={t('check.passedMessage')}
         />
       )}
     </>

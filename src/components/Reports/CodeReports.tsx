@@ -79,6 +79,7 @@ function CodeReports({ target, code, status }: CodeReportsProps) {
   const now = useNow();
   const { ownKind, sendReport } = useReport(target, code);
   const ownAnswer = ANSWERS.find(({ kind }) => kind === ownKind);
+  const hasReports = Boolean(status?.worked_at || status?.failure_count);
   return (
     <View style={styles.row}>
       <View style={styles.text}>
@@ -94,11 +95,13 @@ function CodeReports({ target, code, status }: CodeReportsProps) {
             {t('reports.failures', { count: status.failure_count })}
           </Text>
         )}
-        <Text variant="footnote" color="textMuted">
-          {ownAnswer
-            ? t(`reports.ownAnswers.${ownAnswer.kind}`)
-            : t('reports.question')}
-        </Text>
+        {(ownAnswer || !hasReports) && (
+          <Text variant="footnote" color="textMuted">
+            {ownAnswer
+              ? t(`reports.ownAnswers.${ownAnswer.kind}`)
+              : t('reports.question')}
+          </Text>
+        )}
       </View>
       {!ownAnswer &&
         ANSWERS.map(({ kind, icon }) => (
