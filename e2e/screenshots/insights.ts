@@ -39,7 +39,7 @@ function scrollToText(page: Page, text: string) {
 }
 
 async function openPlan(page: Page, name: string) {
-  await addFeedDeals(page, LIST_NAME, 4);
+  await addFeedDeals(page, LIST_NAME, 3);
   await openList(page, LIST_NAME);
   await pressButton(page, /^Pick up/);
   await page.getByRole('radio', { name }).click();
@@ -125,9 +125,10 @@ defineScreenshots('insights', {
   'plan-pickup': async ({ page }) => {
     await openPlan(page, 'Pickup');
     await pressButton(page, 'Choose your area');
-    await page.getByLabel('ZIP code').fill('10001');
-    await page.getByLabel('ZIP code').press('Enter');
-    await waitForText(page, 'Not in stock nearby');
+    await page.getByRole('textbox', { name: 'ZIP code' }).fill('10001');
+    await page.getByRole('textbox', { name: 'ZIP code' }).press('Enter');
+    await waitForText(page, 'Change area');
+    await page.getByRole('progressbar').waitFor({ state: 'hidden' });
   },
   'plan-unavailable': async ({ page, api }) => {
     await api.failRequests('/products/purchase-offers');
