@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 
 import { createEventStream } from '../src/adapters/event-stream.adapter';
 import { App } from '../src/App';
@@ -26,4 +27,6 @@ function Preview() {
   return <App adapters={adapters} />;
 }
 
+// Off by default in browsers, where an inactive tab's controls then keep taking the keyboard focus.
+enableScreens();
 registerRootComponent(Preview);

@@ -49,6 +49,6 @@ body {
   :is(button, a, [role='button'], [role='tab'], [role='radio']):hover:not(
       [aria-disabled='true']
     ) {
-    opacity: 0.82;
+    filter: brightness(0.93);
   }
 }

@@ -55,7 +55,7 @@ export function SideNavigation({ state }: { state: NavigationState }) {
             key={item.name}
             item={item}
             isRail={isRail}
-            isSelected={item.name === selectedName}
+            isSelected={state.index === 0 && item.name === selectedName}
           />
         ))}
       </ScrollView>

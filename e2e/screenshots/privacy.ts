@@ -1,0 +1,18 @@
+import { startSignedIn } from '../support/accounts';
+import { defineScreenshots } from '../support/screenshots';
+
+defineScreenshots('privacy', {
+  policy: async ({ page }) => {
+    await page.goto('/app/privacy');
+    await page.getByText('No ads, no trackers').waitFor();
+  },
+  'deletion-guest': async ({ page }) => {
+    await page.goto('/app/delete-account');
+    await page.getByText('Sign in to the account').waitFor();
+  },
+  'deletion-signed-in': async ({ page, api }) => {
+    await startSignedIn(page, api);
+    await page.goto('/app/delete-account');
+    await page.getByText('You’re signed in as').waitFor();
+  },
+});
