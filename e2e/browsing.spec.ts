@@ -40,20 +40,24 @@ test('scrolling loads pages until the end of the feed', async ({ page }) => {
 
 for (const [width, columnCount] of [
   [320, 2],
-  [820, 4],
+  [820, 3],
+  [1280, 5],
 ] as const) {
   test(`the feed has ${columnCount} columns at a width of ${width}`, async ({
     page,
   }) => {
     await page.setViewportSize({ width, height: 900 });
     await page.goto('/app/');
-    const cards = page.getByTestId('deal-list').getByRole('button');
+    const addButtons = page
+      .getByTestId('deal-list')
+      .getByRole('button', { name: /^Add .* to a list$/ });
 
     await expect
       .poll(() =>
-        cards.evaluateAll(
+        addButtons.evaluateAll(
           elements =>
-            new Set(elements.map(card => card.getBoundingClientRect().x)).size,
+            new Set(elements.map(button => button.getBoundingClientRect().x))
+              .size,
         ),
       )
       .toBe(columnCount);

@@ -48,7 +48,9 @@ async function captureStableFrame(page: Page): Promise<Buffer> {
   return frame;
 }
 
-async function findAccessibilityViolations(page: Page): Promise<string[]> {
+export async function findAccessibilityViolations(
+  page: Page,
+): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .withTags(WCAG_TAGS)
     .analyze();

@@ -52,6 +52,9 @@ export function SegmentTabs({
 const useStyles = createStyles(colors => ({
   tabs: {
     flexDirection: 'row',
+    width: '100%',
+    maxWidth: sizes.contentMaxWidth,
+    alignSelf: 'center',
     borderBottomWidth: sizes.border,
     borderBottomColor: colors.border,
   },

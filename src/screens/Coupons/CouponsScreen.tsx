@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ContentWidth } from '../../components/ContentWidth';
 import { CouponList } from '../../components/Coupons/CouponList';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -37,12 +38,14 @@ export function CouponsScreen() {
   return (
     <Screen>
       <TabHeader title={t('title')} />
-      <SearchField
-        placeholder={t('searchPlaceholder')}
-        maxLength={MAX_SEARCH_LENGTH}
-        value={text}
-        onChangeText={setText}
-      />
+      <ContentWidth>
+        <SearchField
+          placeholder={t('searchPlaceholder')}
+          maxLength={MAX_SEARCH_LENGTH}
+          value={text}
+          onChangeText={setText}
+        />
+      </ContentWidth>
       <CouponList
         searchText={searchText}
         emptyState={emptyState}

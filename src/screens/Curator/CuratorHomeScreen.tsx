@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackButton } from '../../components/BackButton';
 import { Chip, ChipRow } from '../../components/Chip';
+import { ContentWidth } from '../../components/ContentWidth';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { joinDetails } from '../../libs/utils/text';
@@ -47,20 +48,22 @@ export function CuratorHomeScreen({
   return (
     <Screen>
       <ScreenHeader title={t('title')} left={<BackButton />} />
-      <ChipRow>
-        {CURATOR_SECTIONS.map(section => (
-          <Chip
-            key={section}
-            role="radio"
-            label={joinDetails(
-              t(`sections.${section}`),
-              section === 'review' && !!reviewCount && String(reviewCount),
-            )}
-            isSelected={section === currentSection}
-            onPress={() => navigation.setParams({ section })}
-          />
-        ))}
-      </ChipRow>
+      <ContentWidth>
+        <ChipRow>
+          {CURATOR_SECTIONS.map(section => (
+            <Chip
+              key={section}
+              role="radio"
+              label={joinDetails(
+                t(`sections.${section}`),
+                section === 'review' && !!reviewCount && String(reviewCount),
+              )}
+              isSelected={section === currentSection}
+              onPress={() => navigation.setParams({ section })}
+            />
+          ))}
+        </ChipRow>
+      </ContentWidth>
       <CurrentSection />
     </Screen>
   );

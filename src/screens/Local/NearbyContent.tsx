@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AreaChip } from '../../components/Area/AreaChip';
 import { RadiusControl } from '../../components/Area/RadiusControl';
+import { ContentWidth } from '../../components/ContentWidth';
 import { CouponList } from '../../components/Coupons/CouponList';
 import { SegmentTabs } from '../../components/SegmentTabs';
 import { createStyles, spacing } from '../../libs/theme';
@@ -26,10 +27,12 @@ export function NearbyContent({ area }: { area: Area }) {
         selectedName={kind}
         onSelect={name => setKind(name === 'coupons' ? name : 'deals')}
       />
-      <View style={styles.areaBar}>
-        <AreaChip area={area} />
-        <RadiusControl />
-      </View>
+      <ContentWidth>
+        <View style={styles.areaBar}>
+          <AreaChip area={area} />
+          <RadiusControl />
+        </View>
+      </ContentWidth>
       <List
         area={area}
         emptyState={

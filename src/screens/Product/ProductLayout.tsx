@@ -2,13 +2,14 @@ import type { ScrollViewProps } from 'react-native';
 
 import type { ProductResponse } from '../../api';
 import { PaneImage } from '../../components/PaneImage';
+import { PriceHistory } from '../../components/PriceHistory/PriceHistory';
 import { ScreenContent } from '../../components/Screen';
 import { TwoPanes } from '../../components/TwoPanes';
 import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { ProductActionBar } from './ProductActionBar';
 import { ProductSummary } from './ProductSummary';
 
-/** Puts the product and its actions around `children`, or beside them in a wide window. */
+/** Puts the product, its history and its actions around `children`, or beside them in a wide window. */
 export function ProductLayout({
   product,
   children,
@@ -22,6 +23,7 @@ export function ProductLayout({
           <PaneImage item={product} />
           <ProductSummary product={product} />
           <ProductActionBar product={product} />
+          <PriceHistory productId={product.id} />
         </>
       }
     >
@@ -32,6 +34,7 @@ export function ProductLayout({
       <ScreenContent {...props}>
         <ProductSummary product={product} />
         {children}
+        <PriceHistory productId={product.id} />
       </ScreenContent>
       <ProductActionBar product={product} />
     </>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { BackButton } from '../../components/BackButton';
 import { DetailError } from '../../components/DetailError';
 import { OutdatedBanner } from '../../components/OutdatedBanner';
-import { PriceHistory } from '../../components/PriceHistory/PriceHistory';
 import { RefreshControl } from '../../components/RefreshControl';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -65,7 +64,6 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
             )}
             <OfferList product={product} />
             <RelatedCoupons productId={product.id} />
-            <PriceHistory productId={product.id} />
           </ProductLayout>
         </>
       )}
