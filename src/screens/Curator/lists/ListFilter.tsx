@@ -1,22 +1,27 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { createStyles, sizes, spacing } from '../../../libs/theme';
 
-/** Chooses which list a section shows. */
+/** Chooses which list a section shows. It scrolls when large text does not fit. */
 export function ListFilter<Value extends string>({
   trailing,
   ...props
 }: ComponentProps<typeof SegmentedControl<Value>> & { trailing?: ReactNode }) {
   const styles = useStyles();
   return (
-    <View style={styles.bar}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.content}
+    >
       <View style={styles.control}>
         <SegmentedControl {...props} />
       </View>
       {trailing}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -25,10 +30,14 @@ const useStyles = createStyles(() => ({
     width: '100%',
     maxWidth: sizes.contentMaxWidth,
     alignSelf: 'center',
-    flexDirection: 'row',
+    flexGrow: 0,
+    flexShrink: 0,
+  },
+  content: {
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.listGutter,
   },
-  control: { flex: 1 },
+  control: { flexGrow: 1 },
 }));
