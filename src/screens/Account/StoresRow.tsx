@@ -1,17 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { listStores } from '../../api';
 import { ErrorState } from '../../components/ErrorState';
 import { Icon } from '../../components/Icon';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StoreAvatar } from '../../components/StoreAvatar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useApiClient } from '../../libs/hooks/useDependencies';
 import { usePreference } from '../../libs/hooks/usePreference';
 import { useSavePreference } from '../../libs/hooks/useSavePreference';
+import { useStoreList } from '../../libs/hooks/useStoreList';
 import { avatarSizes, createStyles, sizes, spacing } from '../../libs/theme';
 import { SelectionRow } from './SelectionRow';
 import { useSelection } from './useSelection';
@@ -35,12 +33,7 @@ export function StoresRow() {
 function StoreOptions() {
   const styles = useStyles();
   const { t } = useTranslation('account');
-  const client = useApiClient();
-  const stores = useQuery({
-    queryKey: ['stores'],
-    queryFn: async ({ signal }) =>
-      (await listStores({ client, signal })).data.items,
-  });
+  const stores = useStoreList();
   const savePreference = useSavePreference();
   const { isSelected, toggleValue } = useSelection(
     usePreference('preferred_stores'),

@@ -32,7 +32,7 @@ export function DealDetails({ deal }: { deal: DealResponse }) {
           message={t('expiredMessage')}
         />
       )}
-      {isComparable && <DealRating deal={deal} />}
+      {isComparable && !deal.price_changed && <DealRating deal={deal} />}
       {!isExpired && deal.price_changed && (
         <Banner
           tone="danger"
