@@ -12,6 +12,7 @@ from lowtag.core.errors import NotFoundError
 from lowtag.core.schemas import ResponseSchema
 from lowtag.media.images import ImageSize, encode_image_sizes
 from lowtag.media.storage import get_image_path, save_image
+from lowtag.uploads.route import CuratorUploadRoute
 
 MAX_IMAGE_BYTES = 15 * 1024 * 1024
 IMAGE_URL = "/media/images/{image_id}/{size}.webp"
@@ -20,7 +21,7 @@ IMAGE_HEADERS = {
     "X-Content-Type-Options": "nosniff",
 }
 
-router = APIRouter(tags=["media"])
+router = APIRouter(tags=["media"], route_class=CuratorUploadRoute)
 
 
 class UploadedImage(ResponseSchema):

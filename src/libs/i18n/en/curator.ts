@@ -307,6 +307,7 @@ export const curator = {
     review_not_found: 'This price was already reviewed or replaced.',
     unreadable_image:
       'That file isn’t an image we can read. Try a JPEG or PNG.',
+    body_too_large: 'That file is too large. Try a smaller one.',
     image_too_large: 'That image is over 50 megapixels. Try a smaller one.',
     image_file_too_large: 'That image is over 15 MB. Try a smaller one.',
   },
