@@ -33,7 +33,7 @@ async function openFullList() {
     });
   }
   launchApp({ device: stores.adapters, path: `/app/lists/${listId}` });
-  await findTotal('$500.00');
+  await screen.findByText(/^500 items have no price/);
 }
 
 /** The plan's store rows can repeat the total, which comes first. */
@@ -164,7 +164,7 @@ test('checking one of 500 items re-renders one of the few mounted rows', async (
   const previousProps = getRowProps();
 
   fireEvent.press(screen.getAllByRole('checkbox')[0]);
-  await findTotal('$499.00');
+  await screen.findByText(/^499 items have no price/);
 
   const renderedRows = getRowProps()
     .slice(0, previousProps.length)
