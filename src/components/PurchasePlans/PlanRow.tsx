@@ -41,7 +41,11 @@ export function PlanRow({
       {store && <StoreAvatar store={store} size="sm" />}
       <View style={styles.content}>
         <View style={styles.text}>
-          <Text variant={variant} color={color} numberOfLines={2}>
+          <Text
+            variant={variant}
+            color={color}
+            numberOfLines={isMuted ? undefined : 2}
+          >
             {title}
           </Text>
           {!!detail && (
