@@ -73,12 +73,12 @@ export function getPriceAt(series: PriceSeries, time: number): number | null {
 }
 
 function getTicks(lowCents: number, highCents: number): ChartScales['ticks'] {
-  // A flat series still gets a span, of a tenth of its price.
+  // At least a tenth of the price, so that a change of cents does not look like a sale.
   const span = Math.max(highCents - lowCents, highCents / 10, 100);
   const magnitude = 10 ** Math.floor(Math.log10(span / 2));
   const first = Math.floor(lowCents / magnitude) * magnitude;
   const multiplier = TICK_MULTIPLIERS.find(
-    candidate => first + 2 * candidate * magnitude >= highCents,
+    candidate => 2 * candidate * magnitude >= Math.max(highCents - first, span),
   );
   const interval = (multiplier ?? 1) * magnitude;
   return [first, first + interval, first + 2 * interval];
