@@ -1,5 +1,6 @@
 """The entry point of the `lowtag` command."""
 
+import gc
 import sys
 
 import typer
@@ -28,6 +29,8 @@ app.add_typer(account_commands)
 
 def main() -> None:
     """Run a command, reporting an expected failure as a message instead of a traceback."""
+    # Keeps the collector from rescanning the imported modules during a long import.
+    gc.freeze()
     try:
         app()
     except LowtagError as error:

@@ -28,6 +28,12 @@ class RunState(enum.StrEnum):
     FAILED = "failed"
 
 
+class PriceProblem(enum.StrEnum):
+    NO_PRICE = "no_price"
+    SEVERAL_PRICES = "several_prices"
+    OTHER_CURRENCY = "other_currency"
+
+
 class Source(Model):
     __tablename__ = "sources"
 

@@ -1,6 +1,5 @@
 """Reads a product page's schema.org and OpenGraph data. An ambiguous page has no price."""
 
-import enum
 import io
 from collections.abc import Callable, Iterator
 from contextlib import suppress
@@ -17,6 +16,7 @@ from lowtag.imports.errors import InvalidValueError
 from lowtag.imports.files import detect_encoding
 from lowtag.imports.values import clean_text, parse_condition, parse_in_stock
 from lowtag.sources.candidates import get_only_value, parse_https_url
+from lowtag.sources.models import PriceProblem
 from lowtag.sources.titles import parse_amount
 
 Node = dict[str, Any]
@@ -33,12 +33,6 @@ CONDITIONAL_PRICE_PROPERTIES = {
     *("validForMemberTier", "eligibleQuantity", "referenceQuantity"),
     *("billingDuration", "billingIncrement", "priceComponentType"),
 }
-
-
-class PriceProblem(enum.StrEnum):
-    NO_PRICE = "no_price"
-    SEVERAL_PRICES = "several_prices"
-    OTHER_CURRENCY = "other_currency"
 
 
 @dataclass(frozen=True)

@@ -17,10 +17,9 @@ from lowtag.fetching.client import FetchRequest, FetchResult
 from lowtag.fetching.crawler import Crawler
 from lowtag.fetching.errors import HostBusyError
 from lowtag.sources.candidates import get_only_value
-from lowtag.sources.models import PageCheck
+from lowtag.sources.models import PageCheck, PriceProblem
 from lowtag.sources.product_pages import (
     MAX_PAGE_BYTES,
-    PriceProblem,
     ProductPage,
     read_product_page,
 )

@@ -7,8 +7,7 @@ from lowtag.catalog.models import Category, Condition
 from lowtag.catalog.schemas import StoreResponse
 from lowtag.core.schemas import RequestSchema, ResponseSchema
 from lowtag.deals.schemas import TrimmedText
-from lowtag.sources.models import DEFAULT_INTERVAL_MINUTES, RunState, SourceKind
-from lowtag.sources.product_pages import PriceProblem
+from lowtag.sources.models import DEFAULT_INTERVAL_MINUTES, PriceProblem, RunState, SourceKind
 
 MAX_INTERVAL_MINUTES = 7 * 24 * 60
 
