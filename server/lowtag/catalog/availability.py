@@ -1,11 +1,12 @@
 """Takes offers out of stock when a full snapshot omits them or nothing confirms them."""
 
-from collections.abc import Collection
+from collections import Counter
+from collections.abc import Collection, Container, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, union, update
+from sqlalchemy import ColumnElement, func, select, union, update
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.bulk import is_any_of
@@ -29,8 +30,8 @@ class SnapshotResult:
 
 def mark_offers_listed(
     session: Session, store_id: UUID, rows: Collection[OfferInput], now: datetime
-) -> None:
-    """Count the offers of rejected `rows` as present in a snapshot, without changing them."""
+) -> Sequence[UUID]:
+    """Count the offers of rejected `rows` as present in a snapshot, and return their ids."""
     lock_catalog(session)
     listing_keys = [key for key in map(build_listing_key, rows) if "\x00" not in key]
     gtins = [row.gtin for row in rows if row.gtin]
@@ -40,12 +41,34 @@ def mark_offers_listed(
         ),
         select(Product.id).where(is_any_of(Product.gtin, gtins)),
     )
-    session.execute(
+    return session.scalars(
         update(Offer)
         .where(Offer.store_id == store_id, Offer.product_id.in_(product_ids))
         .values(listed_at=func.greatest(Offer.listed_at, now))
+        .returning(Offer.id)
         .execution_options(synchronize_session=False)
-    )
+    ).all()
+
+
+def is_in_snapshot(store_id: UUID, started_at: datetime) -> ColumnElement[bool]:
+    """The offers that the import creates are left out: they would make any loss look small."""
+    is_imported = (Offer.store_id == store_id) & (Offer.origin == OfferOrigin.IMPORT)
+    return is_imported & Offer.in_stock & (Offer.created_at < started_at)
+
+
+def evaluate_snapshot(in_stock_count: int, missing_count: int, force: bool) -> SnapshotResult:
+    applied = force or missing_count * 100 <= in_stock_count * MAX_MISSING_PERCENT
+    return SnapshotResult(in_stock_count, missing_count, applied)
+
+
+def preview_snapshot(
+    session: Session, store_id: UUID, started_at: datetime, listed_ids: Container[UUID], force: bool
+) -> SnapshotResult:
+    """Return what `finish_snapshot` would, had the offers `listed_ids` been written."""
+    statement = select(Offer.id).where(is_in_snapshot(store_id, started_at))
+    offer_ids = session.scalars(statement.execution_options(yield_per=BATCH_SIZE))
+    counts = Counter(offer_id in listed_ids for offer_id in offer_ids)
+    return evaluate_snapshot(counts.total(), counts[False], force)
 
 
 def finish_snapshot(
@@ -53,15 +76,15 @@ def finish_snapshot(
 ) -> SnapshotResult:
     """Withdraw the store's imported offers that no write has listed since `started_at`."""
     lock_catalog(session)
-    is_imported = (Offer.store_id == store_id) & (Offer.origin == OfferOrigin.IMPORT)
+    is_included = is_in_snapshot(store_id, started_at)
     is_missing = Offer.listed_at < started_at
     in_stock_count, missing_count = session.execute(
-        select(func.count(), func.count().filter(is_missing)).where(is_imported, Offer.in_stock)
+        select(func.count(), func.count().filter(is_missing)).where(is_included)
     ).one()
-    applied = force or missing_count * 100 <= in_stock_count * MAX_MISSING_PERCENT
-    if applied and missing_count:
-        withdraw_offers(session, is_imported & is_missing, now)
-    return SnapshotResult(in_stock_count, missing_count, applied)
+    result = evaluate_snapshot(in_stock_count, missing_count, force)
+    if result.applied and missing_count:
+        withdraw_offers(session, is_included & is_missing, now)
+    return result
 
 
 def withdraw_unconfirmed_offers(session: Session, now: datetime) -> int:

@@ -48,6 +48,13 @@ class OfferInput:
     deal_id: UUID | None = None
     ends_at: datetime | None = None
 
+    next_price_at: datetime | None = None
+    """When `next_price_cents` replaces the price: the start or the end of a sale."""
+    next_price_cents: int | None = None
+    """None takes the offer out of stock at `next_price_at`."""
+    next_price_ends_at: datetime | None = None
+    """When `price_cents` applies again."""
+
 
 class WriteStatus(enum.StrEnum):
     CREATED = "created"

@@ -27,9 +27,9 @@ def build_listing_key(row: OfferInput) -> str:
 
 
 class ProductMatcher:
-    """Loads every product that `rows` can match, matches in memory and saves the changes."""
+    """Loads the candidates of a batch's rows, matches in memory and saves the changes."""
 
-    def __init__(self, session: Session, rows: Sequence[OfferInput]) -> None:
+    def __init__(self, session: Session) -> None:
         self.session = session
         self.products: dict[UUID, ProductRecord] = {}
         self.products_by_gtin: dict[str, ProductRecord] = {}
@@ -42,6 +42,10 @@ class ProductMatcher:
         self.changed_listings: dict[tuple[UUID, str], ListingRecord] = {}
         self.former_listings: list[ListingRecord] = []
 
+    def load_candidates(self, rows: Sequence[OfferInput]) -> None:
+        """Add to `products` every product that `rows` can match. Call it before `match_row`."""
+        if not rows:
+            return
         self.load_by_identifier(rows)
         self.load_by_part_key([row for row in rows if self.find_by_identifier(row) is None])
 

@@ -161,6 +161,12 @@ class Offer(OfferColumns, Model):
             text("hash_offer_url(url)"),
             postgresql_where=text("url IS NOT NULL"),
         ),
+        Index("offers_row_hash_idx", "row_hash", postgresql_where=text("row_hash IS NOT NULL")),
+        Index(
+            "offers_next_price_at_idx",
+            "next_price_at",
+            postgresql_where=text("next_price_at IS NOT NULL"),
+        ),
     )
 
     local: Mapped[bool]
@@ -171,6 +177,13 @@ class Offer(OfferColumns, Model):
     deal_id: Mapped[UUID | None]
     ends_at: Mapped[datetime | None]
     """When the deal ends. From then on the offer is in no comparison."""
+    row_hash: Mapped[int | None] = mapped_column(BigInteger)
+    """The hash of the undated imported row that the offer equals. Any other write clears it."""
+
+    # The schedule of a sale, as in `OfferInput`. `apply_scheduled_prices` carries it out.
+    next_price_at: Mapped[datetime | None]
+    next_price_cents: Mapped[int | None]
+    next_price_ends_at: Mapped[datetime | None]
 
 
 class PriceReview(OfferColumns, Model):

@@ -6,14 +6,13 @@ from datetime import datetime
 from operator import attrgetter
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from lowtag.catalog import plausibility
 from lowtag.catalog.bulk import is_any_of, load_records, save_records, update_rows
-from lowtag.catalog.history import build_first_steps, load_recent_steps
+from lowtag.catalog.history import MAX_UNCONFIRMED_DURATION, build_first_steps, load_recent_steps
 from lowtag.catalog.inputs import WriteStatus
-from lowtag.catalog.models import Offer, OfferOrigin, PriceChange, Store, StoreKind
+from lowtag.catalog.models import Offer, OfferOrigin, PriceChange
 from lowtag.catalog.records import ChangeRecord, Observation, OfferKey, OfferRecord, PriceState
 from lowtag.catalog.timelines import Timeline, save_timelines
 from lowtag.insights.rating import RecentStep
@@ -42,9 +41,6 @@ class OfferBatch:
         self.offers = self.load_offers(product_ids, store_ids)
         self.reviews = plausibility.ReviewBatch(session, product_ids)
         self.median_prices = self.load_median_prices()
-        self.local_store_ids = set(
-            session.scalars(select(Store.id).where(Store.kind == StoreKind.LOCAL))
-        )
 
         self.listed_offers: dict[UUID, OfferRecord] = {}
         self.changed_offers: dict[UUID, OfferRecord] = {}
@@ -102,6 +98,7 @@ class OfferBatch:
         if offer is not None:
             observation.result.offer_id = offer.id
             offer.listed_at = max(offer.listed_at, self.now)
+            offer.row_hash = None
             self.listed_offers[offer.id] = offer
         state = get_observed_state(observation, offer)
         if state is None:
@@ -111,17 +108,19 @@ class OfferBatch:
         is_implausible = is_new_low(observation, offer) and plausibility.is_implausible(
             state.price_cents, median_cents
         )
-        if offer is not None and observation.seen_at < offer.seen_at:
-            if is_implausible:
-                observation.result.status = WriteStatus.REJECTED
-                observation.result.cause = plausibility.describe_implausible_price(
-                    state.price_cents, median_cents
-                )
-            else:
-                self.record_state(offer, observation, state)
-                self.backfills.append((offer, observation))
+        is_backfill = offer is not None and observation.seen_at < offer.seen_at
+        # Accepting a price makes it current, so an outdated one is not offered for review.
+        is_outdated = is_backfill or observation.seen_at <= self.now - MAX_UNCONFIRMED_DURATION
+        if is_implausible and is_outdated:
+            observation.result.status = WriteStatus.REJECTED
+            observation.result.cause = plausibility.describe_implausible_price(
+                state.price_cents, median_cents
+            )
         elif is_implausible:
             self.reviews.hold_price(observation, state.price_cents, median_cents, self.origin)
+        elif offer is not None and is_backfill:
+            self.record_state(offer, observation, state)
+            self.backfills.append((offer, observation))
         else:
             self.reviews.discard_superseded_review(observation)
             if offer is None:
@@ -139,11 +138,13 @@ class OfferBatch:
             url=row.url,
             origin=self.origin,
             seen_at=observation.seen_at,
-            local=self.is_local(observation),
+            local=row.local,
             created_at=self.now,
             listed_at=self.now,
             ends_at=row.ends_at,
+            row_hash=observation.row_hash,
         )
+        offer.set_schedule(row)
         self.offers[observation.key].append(offer)
         self.changed_offers[offer.id] = offer
         self.states_before_change[offer.id] = None
@@ -156,26 +157,24 @@ class OfferBatch:
         previous_state = offer.get_price_state()
         if observation.is_dated or state != previous_state:
             self.record_state(offer, observation, state)
-        details = (
-            row.store_sku or offer.store_sku,
-            row.url or offer.url,
-            # An offer that a file has listed stays subject to that store's snapshots.
-            OfferOrigin.IMPORT if self.origin is OfferOrigin.IMPORT else offer.origin,
-            self.is_local(observation),
-            row.ends_at,
-        )
-        previous_details = (offer.store_sku, offer.url, offer.origin, offer.local, offer.ends_at)
+        previous_details = offer.get_details()
+        # A file states the whole schedule. Another source ends it only by changing the price.
+        if self.origin is OfferOrigin.IMPORT or state.price_cents != offer.price_cents:
+            offer.set_schedule(row)
+        # An offer that a file has listed stays subject to that store's snapshots.
+        if self.origin is OfferOrigin.IMPORT:
+            offer.origin = OfferOrigin.IMPORT
+        offer.price_cents, offer.shipping_cents, offer.in_stock = state
+        offer.store_sku = row.store_sku or offer.store_sku
+        offer.url = row.url or offer.url
+        offer.local = row.local
+        offer.ends_at = row.ends_at
         offer.seen_at = observation.seen_at
-        if state != previous_state or details != previous_details:
-            offer.price_cents, offer.shipping_cents, offer.in_stock = state
-            offer.store_sku, offer.url, offer.origin, offer.local, offer.ends_at = details
+        offer.row_hash = observation.row_hash
+        if state != previous_state or offer.get_details() != previous_details:
             self.changed_offers[offer.id] = offer
             self.states_before_change.setdefault(offer.id, previous_state)
             mark_updated(observation)
-
-    def is_local(self, observation: Observation) -> bool:
-        row = observation.row
-        return row.local or row.location_id is not None or row.store_id in self.local_store_ids
 
     def record_state(self, offer: OfferRecord, observation: Observation, state: PriceState) -> None:
         timeline = self.timelines.setdefault(offer.id, Timeline(offer))
@@ -192,7 +191,7 @@ class OfferBatch:
             self.session,
             Offer,
             [
-                {"id": offer.id, "seen_at": offer.seen_at, "listed_at": offer.listed_at}
+                {name: getattr(offer, name) for name in ("id", "seen_at", "listed_at", "row_hash")}
                 for offer in self.listed_offers.values()
                 if offer.id not in self.changed_offers
             ],

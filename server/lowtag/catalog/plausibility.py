@@ -10,7 +10,7 @@ from sqlalchemy import func, select, union
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.bulk import delete_records, is_any_of, load_records, save_records
-from lowtag.catalog.inputs import WriteStatus
+from lowtag.catalog.inputs import WriteResult, WriteStatus
 from lowtag.catalog.models import Offer, OfferOrigin, PricePoint, PriceReview, ReviewState
 from lowtag.catalog.records import Observation, OfferKey, ReviewRecord
 
@@ -67,6 +67,7 @@ class ReviewBatch:
             ): review
             for review in self.stored_reviews
         }
+        self.held_results: list[tuple[ReviewRecord, WriteResult]] = []
 
     def hold_price(
         self, observation: Observation, price_cents: int, median_cents: float, origin: OfferOrigin
@@ -98,6 +99,7 @@ class ReviewBatch:
             median_price_cents=round(median_cents),
             state=ReviewState.PENDING_REVIEW,
         )
+        self.held_results.append((self.reviews[key, row.store_sku], result))
         result.status = WriteStatus.PENDING_REVIEW
         result.cause = describe_implausible_price(price_cents, median_cents)
 
@@ -108,6 +110,9 @@ class ReviewBatch:
 
     def save_changes(self) -> None:
         kept_ids = {review.id for review in self.reviews.values()}
+        for review, result in self.held_results:
+            if review.id not in kept_ids:  # A later row of the batch superseded it.
+                result.status = WriteStatus.REJECTED
         discarded = [review for review in self.stored_reviews if review.id not in kept_ids]
         delete_records(self.session, PriceReview, discarded)
         save_records(self.session, PriceReview, self.reviews.values())

@@ -35,6 +35,7 @@ class Observation:
     key: OfferKey
     seen_at: datetime
     is_dated: bool
+    row_hash: int | None
     result: WriteResult
 
 
@@ -84,6 +85,20 @@ class OfferRecord(PriceRecord):
     listed_at: datetime
     deal_id: UUID | None
     ends_at: datetime | None
+    row_hash: int | None
+    next_price_at: datetime | None = None
+    next_price_cents: int | None = None
+    next_price_ends_at: datetime | None = None
+
+    def get_details(self) -> tuple[object, ...]:
+        """Return what a row can change besides the price state."""
+        schedule = (self.next_price_at, self.next_price_cents, self.next_price_ends_at)
+        return (self.store_sku, self.url, self.origin, self.local, self.ends_at, *schedule)
+
+    def set_schedule(self, row: OfferInput) -> None:
+        self.next_price_at = row.next_price_at
+        self.next_price_cents = row.next_price_cents
+        self.next_price_ends_at = row.next_price_ends_at
 
 
 @dataclass(slots=True)

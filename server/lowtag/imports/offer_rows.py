@@ -67,7 +67,7 @@ class OfferRowParser:
         row.location_id = parse_field(values, "store_code", self._find_location_id)
         row.condition = parse_field(values, "condition", parse_condition) or Condition.NEW
         row.seen_at = parse_field(values, "seen_at", self._parse_seen_at)
-        row.price_cents = _select_price_cents(values, row.seen_at or self.now)
+        _add_prices(row, values, row.seen_at or self.now)
         row.shipping_cents = parse_field(values, "shipping", parse_shipping_cents)
         stock_field = "availability" if "availability" in values else "quantity"
         row.in_stock = parse_field(values, stock_field, parse_in_stock) is not False
@@ -108,26 +108,30 @@ class OfferRowParser:
         return seen_at
 
 
-def _select_price_cents(values: Mapping[str, str], observed_at: datetime) -> int | None:
-    """Return the sale price if it is lower and in effect at `observed_at`, else the price."""
+def _add_prices(row: OfferInput, values: Mapping[str, str], observed_at: datetime) -> None:
+    """Set the price in effect at `observed_at`, and schedule a lower sale price's start and end."""
     if (currency := values.get("currency", "USD")).upper() not in USD_NAMES:
         raise InvalidValueError(f"currency {quote_value(currency)} is not USD")
-    price_cents = parse_field(values, "price", parse_cents)
+    row.price_cents = regular_cents = parse_field(values, "price", parse_cents) or None
     if "sale_price" not in values or values["sale_price"].lower() in PLACEHOLDERS:
-        return price_cents
-    sale_price_cents = parse_field(values, "sale_price", parse_cents)
-    if not sale_price_cents or not _is_sale_in_effect(values, observed_at):
-        return price_cents
-    return min(sale_price_cents, price_cents or sale_price_cents)
-
-
-def _is_sale_in_effect(values: Mapping[str, str], observed_at: datetime) -> bool:
+        return
+    sale_cents = parse_field(values, "sale_price", parse_cents)
+    if not sale_cents or (regular_cents and sale_cents >= regular_cents):
+        return
     starts_at, ends_at = parse_field(values, "sale_period", parse_period) or (
         parse_field(values, "sale_start", parse_timestamp),
         parse_field(values, "sale_end", parse_period_end),
     )
-    has_started = starts_at is None or starts_at <= observed_at
-    return has_started and (ends_at is None or observed_at < ends_at)
+    starts_at = max(starts_at or observed_at, observed_at)
+    if ends_at is not None and ends_at <= starts_at:
+        return
+    if starts_at > observed_at:
+        row.next_price_at, row.next_price_cents = starts_at, sale_cents
+        row.next_price_ends_at = ends_at
+    else:
+        row.price_cents = sale_cents
+        if ends_at is not None:
+            row.next_price_at, row.next_price_cents = ends_at, regular_cents
 
 
 def _parse_gtin(text: str) -> str | None:

@@ -4,7 +4,6 @@ from collections.abc import Callable, Iterator
 from contextlib import closing
 from dataclasses import dataclass
 from datetime import datetime
-from itertools import islice
 from typing import BinaryIO
 from uuid import UUID
 
@@ -12,7 +11,12 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from lowtag.catalog.availability import finish_snapshot, mark_offers_listed
+from lowtag.catalog.availability import (
+    SnapshotResult,
+    finish_snapshot,
+    mark_offers_listed,
+    preview_snapshot,
+)
 from lowtag.catalog.inputs import WriteStatus
 from lowtag.catalog.models import Store, StoreLocation
 from lowtag.catalog.writing import BATCH_SIZE, write_offers
@@ -36,7 +40,7 @@ class ImportOptions:
     force: bool = False
     """Apply `full_snapshot` however many offers it affects."""
     dry_run: bool = False
-    """Roll back at the end. Other catalog writers wait until then."""
+    """Roll back each batch, so that each is judged against the catalog as it is."""
 
 
 def import_offers(
@@ -55,17 +59,26 @@ def import_offers(
     `on_progress` receives the number of bytes read from `file`.
     """
     report = ImportReport()
+    store_id = store.id
     records = _read_store_records(file, store, report)
-    parser = OfferRowParser(store.id, _get_location_ids(session, store), now, report)
-    end_transaction = session.flush if options.dry_run else session.commit
+    parser = OfferRowParser(store_id, _get_location_ids(session, store), now, report)
+    end_transaction = session.rollback if options.dry_run else session.commit
+    previewed_offer_ids: set[UUID] = set()
     try:
-        while batch := list(islice(records, BATCH_SIZE)):
-            _import_batch(session, batch, parser, options)
+        for batch in _split_into_batches(records):
+            listed_offer_ids = _import_batch(session, batch, parser, options)
             end_transaction()
+            if options.full_snapshot and options.dry_run:
+                previewed_offer_ids.update(listed_offer_ids)
             if on_progress:
                 on_progress(file.tell())
         if options.full_snapshot:
-            _apply_snapshot(session, parser, options)
+            snapshot = (
+                preview_snapshot(session, store_id, now, previewed_offer_ids, options.force)
+                if options.dry_run
+                else finish_snapshot(session, store_id, now, now, options.force)
+            )
+            _report_snapshot(report, snapshot)
             end_transaction()
     except UnreadableFileError as error:
         if options.dry_run or report.accepted_count == 0:
@@ -91,6 +104,24 @@ def _read_store_records(file: BinaryIO, store: Store, report: ImportReport) -> I
             report.skipped_count += 1
 
 
+def _split_into_batches(records: Iterator[Record]) -> Iterator[list[Record]]:
+    """Keep adjacent rows of one item together, so that only the last of two prices is written."""
+    batch: list[Record] = []
+    for record in records:
+        if len(batch) >= 2 * BATCH_SIZE or (
+            len(batch) >= BATCH_SIZE and _get_identity(record) != _get_identity(batch[-1])
+        ):
+            yield batch
+            batch = []
+        batch.append(record)
+    if batch:
+        yield batch
+
+
+def _get_identity(record: Record) -> list[str | None]:
+    return [record.values.get(field) for field in ("id", "gtin", "part_number", "title")]
+
+
 def _get_location_ids(session: Session, store: Store) -> dict[str, UUID]:
     query = select(StoreLocation.store_code, StoreLocation.id)
     return dict(session.execute(query.where(StoreLocation.store_id == store.id)).all())
@@ -98,7 +129,8 @@ def _get_location_ids(session: Session, store: Store) -> dict[str, UUID]:
 
 def _import_batch(
     session: Session, records: list[Record], parser: OfferRowParser, options: ImportOptions
-) -> None:
+) -> list[UUID]:
+    """Write `records`, and return the ids of the offers that they name."""
     lines, rows, rejected_rows = [], [], []
     for record in records:
         row = parser.parse_identity(record)
@@ -110,20 +142,22 @@ def _import_batch(
         else:
             lines.append(record.line)
             rows.append(row)
-    for line, row, result in zip(lines, rows, write_offers(session, rows, parser.now), strict=True):
+    results = write_offers(session, rows, parser.now)
+    for line, row, result in zip(lines, rows, results, strict=True):
         parser.report.add_result(line, result)
         if result.status is WriteStatus.REJECTED:
             rejected_rows.append(row)
+    offer_ids = [result.offer_id for result in results if result.offer_id]
     if options.full_snapshot and rejected_rows:
-        mark_offers_listed(session, parser.store_id, rejected_rows, parser.now)
+        offer_ids += mark_offers_listed(session, parser.store_id, rejected_rows, parser.now)
+    return offer_ids
 
 
-def _apply_snapshot(session: Session, parser: OfferRowParser, options: ImportOptions) -> None:
-    result = finish_snapshot(session, parser.store_id, parser.now, parser.now, force=options.force)
+def _report_snapshot(report: ImportReport, result: SnapshotResult) -> None:
     if result.applied:
-        parser.report.marked_out_of_stock_count = result.missing_count
+        report.marked_out_of_stock_count = result.missing_count
     else:
-        parser.report.snapshot_error = (
+        report.snapshot_error = (
             f"the file omits {result.missing_count:,} of {result.in_stock_count:,} offers in "
             "stock, so none was marked out of stock; if it is complete, repeat with --force"
         )

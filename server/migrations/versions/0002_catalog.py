@@ -110,6 +110,10 @@ def upgrade() -> None:
         sa.Column("listed_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("deal_id", sa.Uuid(), nullable=True),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("row_hash", sa.BigInteger(), nullable=True),
+        sa.Column("next_price_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_price_cents", sa.Integer(), nullable=True),
+        sa.Column("next_price_ends_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
@@ -127,9 +131,13 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"]),
         sa.PrimaryKeyConstraint("id"),
     )
-    op.create_index(
-        "offers_deal_id_idx", "offers", ["deal_id"], postgresql_where=sa.text("deal_id IS NOT NULL")
-    )
+    for column in ("deal_id", "row_hash", "next_price_at"):
+        op.create_index(
+            f"offers_{column}_idx",
+            "offers",
+            [column],
+            postgresql_where=sa.text(f"{column} IS NOT NULL"),
+        )
     op.create_index("offers_product_id_idx", "offers", ["product_id"])
     op.execute(HASH_OFFER_URL_FUNCTION)
     op.create_index(

@@ -3,8 +3,10 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import select
 
+from lowtag.catalog.inputs import OfferInput
 from lowtag.catalog.models import Offer, PriceChange, PriceReview
 from lowtag.catalog.reviews import accept_price, reject_price
+from lowtag.catalog.writing import write_offers
 from lowtag.core.errors import NotFoundError
 from tests.catalog.assertions import count_rows, list_point_prices
 from tests.catalog.factories import NOW, create_offer, write_offer
@@ -52,6 +54,26 @@ def test_implausible_older_price_stays_out_of_history(session, import_price):
 
     assert result.status == "rejected"
     assert list_point_prices(session) == [79_900]
+
+
+def test_implausible_price_of_last_year_is_not_held(session, product, other_store, import_price):
+    seen_at = NOW - timedelta(days=365)
+
+    result = write_offer(
+        session, other_store, product_id=product.id, price_cents=1, seen_at=seen_at
+    )
+
+    assert (result.status, count_rows(session, PriceReview)) == ("rejected", 0)
+
+
+@pytest.mark.usefixtures("import_price")
+def test_price_superseded_within_its_batch_is_not_reported_as_held(session, store, product):
+    rows = [
+        OfferInput(store_id=store.id, product_id=product.id, price_cents=cents, seen_at=seen_at)
+        for cents, seen_at in [(1, NOW - timedelta(hours=1)), (79_900, NOW)]
+    ]
+
+    assert write_offers(session, rows, NOW)[0].status == "rejected"
 
 
 def test_repeated_price_keeps_its_review(session, import_price, review_id):

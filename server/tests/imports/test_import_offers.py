@@ -1,13 +1,13 @@
 from datetime import UTC, datetime
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from lowtag.catalog.models import Offer, PricePoint, Product, StoreLocation
 from lowtag.imports import service
 from lowtag.imports.errors import UnreadableFileError
 from lowtag.imports.report import MAX_LISTED_ROWS, RowProblem
-from tests.imports.support import build_rss, build_workbook
+from tests.imports.support import build_rss, build_workbook, open_content
 
 HEADER = "id,title,price\n"
 HISTORY = """gtin,merchant,price,seen_at
@@ -163,6 +163,16 @@ def test_second_import_adds_nothing(session, import_offers):
     assert (report.unchanged_count, get_row_counts(session)) == (3, [3, 3, 3])
 
 
+def test_second_import_of_two_prices_at_a_batch_boundary_updates_nothing(
+    import_offers, monkeypatch
+):
+    monkeypatch.setattr(service, "BATCH_SIZE", 2)
+    content = HEADER + "A,Kettle,20\nB,Toaster,30\nB,Toaster,35\n"
+    import_offers(content)
+
+    assert import_offers(content).updated_count == 0
+
+
 def test_dated_rows_backfill_the_history_of_this_merchant(session, import_offers):
     import_offers("gtin,title,price,seen_at\n012345678905,Kettle,450.00,2027-02-01\n")
 
@@ -215,6 +225,43 @@ def test_dry_run_reports_and_saves_nothing(session, import_offers, monkeypatch):
     report = import_offers(build_catalog(3), dry_run=True)
 
     assert (report.created_count, get_row_counts(session)) == (3, [0, 0, 0])
+
+
+def test_dry_run_releases_the_catalog_lock_after_each_batch(session, store, clock, monkeypatch):
+    monkeypatch.setattr(service, "BATCH_SIZE", 2)
+    held_locks = text(
+        "SELECT count(*) FROM pg_locks WHERE pid = pg_backend_pid() AND locktype = 'advisory'"
+    )
+    lock_counts = []
+
+    service.import_offers(
+        session,
+        open_content(build_catalog(3)),
+        store,
+        now=clock(),
+        options=service.ImportOptions(dry_run=True),
+        on_progress=lambda _: lock_counts.append(session.scalar(held_locks)),
+    )
+
+    assert lock_counts == [0, 0]
+
+
+def test_dry_run_counts_the_offers_that_a_snapshot_omits(session, import_offers, monkeypatch):
+    monkeypatch.setattr(service, "BATCH_SIZE", 4)
+    import_offers(build_catalog(10))
+    content = build_catalog(8) + "A8,Kettle 8,call us\n"
+
+    report = import_offers(content, full_snapshot=True, dry_run=True)
+
+    assert (report.marked_out_of_stock_count, list_out_of_stock_skus(session)) == (1, [])
+
+
+def test_snapshot_of_many_other_products_marks_nothing(session, import_offers):
+    import_offers(HEADER + "B,Toaster,30\n")
+
+    import_offers(build_catalog(10), full_snapshot=True)
+
+    assert list_out_of_stock_skus(session) == []
 
 
 def test_interrupted_import_is_completed_by_a_second_run(session, import_offers, monkeypatch):
