@@ -4,16 +4,14 @@ from collections import Counter
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from hashlib import blake2b
-from typing import cast
 from uuid import UUID
 
-import psycopg
 from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
-from lowtag.catalog.bulk import build_row_source, is_any_of
+from lowtag.catalog.bulk import build_row_source, get_driver_connection, is_any_of
 from lowtag.catalog.models import Product
-from lowtag.search.buckets import NO_PRICE_CENTS, get_price_bucket, get_rank_bucket
+from lowtag.search.buckets import NO_PRICE_CENTS, calculate_rank, get_price_bucket
 from lowtag.search.models import SearchDocument
 from lowtag.search.terms import ProductText, extract_terms
 from lowtag.search.vocabulary import add_word_counts
@@ -35,8 +33,8 @@ SELECT_PRODUCTS = select(
 # COPY lets PostgreSQL index one row while Python derives the terms of the next.
 COPY_DOCUMENTS = """
     COPY search_documents (
-        product_id, rank_bucket, price_cents, price_bucket,
-        text_hash, title_length, words, codes, ranking_terms
+        product_id, rank_bucket, rank_key, price_cents, price_bucket,
+        text_hash, words, codes, ranking_terms
     ) FROM STDIN
 """
 
@@ -45,6 +43,7 @@ COPY_DOCUMENTS = """
 class SortKeys:
     product_id: UUID
     rank_bucket: int
+    rank_key: int
     price_cents: int
     price_bucket: int
 
@@ -72,13 +71,15 @@ def refresh_search_documents(
         product = ProductText(row.title, row.category, row.brand, row.part_number, row.gtin)
         text_hash = hash_product_text(product)
         price_cents = row.lowest_total_cents or NO_PRICE_CENTS
-        rank_bucket = get_rank_bucket(product, row.offer_count, text_hash)
-        sort_keys = SortKeys(row.id, rank_bucket, price_cents, get_price_bucket(price_cents))
+        rank = calculate_rank(product, row.offer_count, price_cents, text_hash)
+        sort_keys = SortKeys(
+            row.id, rank.bucket, rank.key, price_cents, get_price_bucket(price_cents)
+        )
         if force or text_hash != row.text_hash:
             new_documents.append(NewDocument(product, text_hash, sort_keys))
             if row.text_hash is not None:
                 outdated_product_ids.append(row.id)
-        elif (rank_bucket, price_cents) != (row.rank_bucket, row.price_cents):
+        elif (rank.bucket, price_cents) != (row.rank_bucket, row.price_cents):
             changed_sort_keys.append(sort_keys)
 
     if new_documents:
@@ -110,15 +111,14 @@ def delete_documents(session: Session, product_ids: Collection[UUID]) -> Counter
 def insert_documents(session: Session, documents: Sequence[NewDocument]) -> Counter[str]:
     """Return how many of `documents` have each word."""
     word_counts: Counter[str] = Counter()
-    connection = cast(psycopg.Connection, session.connection().connection.driver_connection)
-    with connection.cursor() as cursor, cursor.copy(COPY_DOCUMENTS) as copy:
+    with get_driver_connection(session).cursor() as cursor, cursor.copy(COPY_DOCUMENTS) as copy:
         for document in documents:
             keys, terms = document.sort_keys, extract_terms(document.product)
             word_counts.update(terms.words)
             copy.write_row(
                 (
-                    *(keys.product_id, keys.rank_bucket, keys.price_cents, keys.price_bucket),
-                    *(document.text_hash, len(document.product.title)),
+                    *(keys.product_id, keys.rank_bucket, keys.rank_key),
+                    *(keys.price_cents, keys.price_bucket, document.text_hash),
                     *map(" ".join, (terms.words, terms.codes, terms.ranking_terms)),
                 )
             )
@@ -132,6 +132,7 @@ def update_sort_keys(session: Session, sort_keys: Sequence[SortKeys]) -> None:
         .where(SearchDocument.product_id == source.c.product_id)
         .values(
             rank_bucket=source.c.rank_bucket,
+            rank_key=source.c.rank_key,
             price_cents=source.c.price_cents,
             price_bucket=source.c.price_bucket,
         )

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import (
     BigInteger,
+    Computed,
     ForeignKey,
     Index,
     SmallInteger,
@@ -13,6 +14,8 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lowtag.core.database import Model
+from lowtag.search.buckets import BUCKETS_PER_PRICE_RANGE
+from lowtag.search.terms import PRICE_PREFIX
 
 
 class SearchDocument(Model):
@@ -22,7 +25,9 @@ class SearchDocument(Model):
     __table_args__ = (
         Index(
             "search_documents_rank_idx",
-            text("prefix_terms(rank_bucket, VARIADIC ARRAY[words, codes, ranking_terms])"),
+            text(
+                "prefix_terms(rank_bucket, VARIADIC ARRAY[words, codes, ranking_terms, price_term])"
+            ),
             postgresql_using="gin",
             postgresql_with={"fastupdate": "off"},
         ),
@@ -43,8 +48,12 @@ class SearchDocument(Model):
     words: Mapped[str]
     codes: Mapped[str]
     ranking_terms: Mapped[str]
-    title_length: Mapped[int]
+    price_term: Mapped[str] = mapped_column(
+        Computed(f"'{PRICE_PREFIX}' || (price_bucket / {BUCKETS_PER_PRICE_RANGE})::text", True)
+    )
+    """Lets the rank index skip most products outside a price filter."""
     rank_bucket: Mapped[int] = mapped_column(SmallInteger)
+    rank_key: Mapped[int]
     price_cents: Mapped[int] = mapped_column(BigInteger)
     """The product's lowest price, or `NO_PRICE_CENTS` when nothing is in stock."""
     price_bucket: Mapped[int] = mapped_column(SmallInteger)

@@ -6,11 +6,13 @@ from dataclasses import dataclass, replace
 
 from lowtag.catalog.codes import list_gtin_candidates
 from lowtag.catalog.models import Category
+from lowtag.search.buckets import BUCKETS_PER_PRICE_RANGE, get_price_bucket
 from lowtag.search.terms import (
     BRAND_PREFIX,
     CATEGORY_BY_NOUN,
     CATEGORY_PREFIX,
     CODE_PREFIX,
+    PRICE_PREFIX,
     SUBJECT_PREFIX,
     TYPE_PREFIX,
     extract_subject,
@@ -35,6 +37,9 @@ MIN_COMPLETED_LENGTH = 3
 COMPLETION_RATIO = 20
 # A word that this many products have is searched as a word, even if it is also a part number.
 COMMON_WORD_COUNT = 10
+# A query with up to about this many matches is sorted whole. Each further word keeps about a tenth.
+MAX_UNSAMPLED_MATCH_COUNT = 1000
+MATCHED_SHARE_PER_WORD = 0.1
 
 
 @dataclass(frozen=True)
@@ -102,6 +107,19 @@ def complete_last_word(query: ParsedQuery, word_counts: Counter[str]) -> ParsedQ
     )
 
 
+def has_many_matches(query: ParsedQuery, word_counts: Counter[str]) -> bool:
+    """Estimate whether sorting a whole rank class would be slow."""
+    # The count of a short last word says nothing about the words that start with it.
+    stems = [
+        stem for stem in query.stems if stem != query.prefix or len(stem) >= MIN_COMPLETED_LENGTH
+    ]
+    counts = [word_counts[stem] for stem in stems if word_counts[stem]]
+    if not counts:
+        return not is_code(query.code)
+    matched_share = MATCHED_SHARE_PER_WORD ** (len(query.keywords) - 1)
+    return min(counts) * matched_share > MAX_UNSAMPLED_MATCH_COUNT
+
+
 def find_named_category(query: ParsedQuery) -> Category | None:
     return next((CATEGORY_BY_NOUN[stem] for stem in query.stems if stem in CATEGORY_BY_NOUN), None)
 
@@ -126,6 +144,14 @@ def match_category(category: Category) -> str:
     return match_term(CATEGORY_PREFIX + category)
 
 
+def match_price_range(min_cents: int, max_cents: int) -> str:
+    """Match every price in the range, and some that are up to a factor of 2 outside it."""
+    first, last = (
+        get_price_bucket(cents) // BUCKETS_PER_PRICE_RANGE for cents in (min_cents, max_cents)
+    )
+    return match_any(match_term(f"{PRICE_PREFIX}{index}") for index in range(first, last + 1))
+
+
 def match_keyword(keyword: Keyword, term_prefix: str = "") -> str:
     stems = match_all(match_term(term_prefix + stem) for stem in keyword.stems)
     if len(keyword.stems) == 1:
@@ -141,16 +167,20 @@ def match_words(query: ParsedQuery, term_prefix: str = "") -> str:
     return match_all(match_keyword(keyword, term_prefix) for keyword in query.keywords)
 
 
-def match_type(query: ParsedQuery) -> str:
-    """Match products that are what the query names, rather than those that mention it."""
-    has_any_type = match_any(match_term(TYPE_PREFIX + stem) for stem in query.stems)
-    alternatives = [match_all([match_words(query, SUBJECT_PREFIX), has_any_type])]
-    if query.noun is not None:
-        is_noun = match_any(
-            match_term(prefix + query.noun) for prefix in (TYPE_PREFIX, BRAND_PREFIX)
-        )
-        alternatives.append(match_all([match_words(query), is_noun]))
-    return match_any(alternatives)
+def list_type_passes(query: ParsedQuery) -> list[str]:
+    """Match products that are what the query names, rather than those that mention it.
+
+    For `apple watch`, an Apple Watch is in the first pass, a watch for Apple phones in the second.
+    """
+    is_named = [match_term(TYPE_PREFIX + stem) for stem in query.stems]
+    if query.noun is None:
+        return [match_all([match_words(query, SUBJECT_PREFIX), match_any(is_named)])]
+    is_brand = match_term(BRAND_PREFIX + query.noun)
+    passes = [match_all([match_words(query, SUBJECT_PREFIX), match_any([*is_named, is_brand])])]
+    if len(query.keywords) > 1:
+        is_noun = match_any([match_term(TYPE_PREFIX + query.noun), is_brand])
+        passes.append(match_all([match_words(query), is_noun]))
+    return passes
 
 
 def match_loosely(query: ParsedQuery, *, is_last_word_complete: bool) -> str:
@@ -178,7 +208,7 @@ def build_ranked_passes(query: ParsedQuery, word_counts: Counter[str]) -> list[s
     )
     passes = [] if is_common_phrase else [match_exact_code(query)]
     if has_only_known_words:
-        passes += [match_type(query), match_words(query, SUBJECT_PREFIX)]
+        passes += [*list_type_passes(query), match_words(query, SUBJECT_PREFIX)]
     passes.append(match_any([match_words(query), match_term(query.code)]))
     passes.append(match_loosely(query, is_last_word_complete=False))
     return exclude_earlier_passes(passes)

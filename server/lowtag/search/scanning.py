@@ -1,6 +1,6 @@
 """Reads the index one bucket at a time, in result order, until it has enough rows.
 
-A scan has one step for each pass and bucket. Only one step's matches are ever sorted, so a common
+A scan has a step for each pass and bucket. Only one step's matches are ever sorted, so a common
 word costs about as much as a rare one, and the order is exact without a cap on candidates.
 """
 
@@ -9,6 +9,7 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     BigInteger,
     ColumnElement,
     Integer,
@@ -28,9 +29,16 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from lowtag.catalog.models import Offer, Product
 from lowtag.local.areas import Area, is_available_in_area
-from lowtag.search.buckets import NO_PRICE_CENTS, RANK_BUCKET_COUNT, get_price_bucket
+from lowtag.search.buckets import (
+    NO_PRICE_CENTS,
+    PRICE_BUCKET_COUNT,
+    RANK_BUCKET_COUNT,
+    SAMPLE_COUNT,
+    get_price_bucket,
+    list_rank_classes,
+)
 from lowtag.search.models import SearchDocument
-from lowtag.search.query import BUCKET_PLACEHOLDER, match_all, match_category
+from lowtag.search.query import BUCKET_PLACEHOLDER, match_all, match_category, match_price_range
 from lowtag.search.schemas import ScanFilters, SearchFilters, SearchResult
 
 
@@ -54,27 +62,34 @@ def build_scan(
     *conditions: ColumnElement[bool],
 ) -> Select[*tuple[Any, ...]]:
     """Build the scan of the index on `indexed_terms`, sorting each bucket by `sort_key`."""
-    first_step = bindparam("step", type_=Integer)
     bucket_count = bindparam("bucket_count", type_=Integer)
     limit = bindparam("limit", type_=Integer)
     steps = (
-        func.generate_series(first_step, bindparam("last_step", type_=Integer))
+        func.unnest(bindparam("steps", type_=ARRAY(Integer)))
         .table_valued(column("step", Integer), with_ordinality="ordinal")
         .render_derived("steps")
     )
-    expression = func.replace(
-        func.split_part(bindparam("passes", type_=Text), " ", steps.c.step // bucket_count + 1),
-        BUCKET_PLACEHOLDER,
-        func.concat(steps.c.step % bucket_count, "/"),
+    pass_expression = func.split_part(
+        bindparam("passes", type_=Text), " ", steps.c.step // bucket_count + 1
+    )
+    offset = func.generate_series(
+        0, bindparam("buckets_per_step", type_=Integer) - 1
+    ).column_valued()
+    bucket_prefix = func.concat(steps.c.step % bucket_count + offset, "/")
+    bucket_expression = func.replace(pass_expression, BUCKET_PLACEHOLDER, bucket_prefix)
+    expression = (
+        select(cast(func.string_agg(bucket_expression, "|"), TSQUERY))
+        .correlate(steps)
+        .scalar_subquery()
     )
     step_matches = (
         select(sort_key.label("sort_key"), SearchDocument.product_id)
         .where(
-            indexed_terms.bool_op("@@")(cast(expression, TSQUERY)),
+            indexed_terms.bool_op("@@")(expression),
             SearchDocument.price_cents.between(bindparam("min_cents"), bindparam("max_cents")),
             tuple_(steps.c.step, sort_key, SearchDocument.product_id)
             > tuple_(
-                first_step,
+                bindparam("step", type_=Integer),
                 bindparam("sort_key", type_=BigInteger),
                 bindparam("product_id", type_=Uuid),
             ),
@@ -114,9 +129,10 @@ def build_scan(
 
 
 MATCHING_TERMS = (SearchDocument.words, SearchDocument.codes)
+RANKING_TERMS = (SearchDocument.ranking_terms, SearchDocument.price_term)
 RANK_INDEX = (
-    func.prefix_terms(SearchDocument.rank_bucket, *MATCHING_TERMS, SearchDocument.ranking_terms),
-    SearchDocument.title_length,
+    func.prefix_terms(SearchDocument.rank_bucket, *MATCHING_TERMS, *RANKING_TERMS),
+    SearchDocument.rank_key,
 )
 PRICE_INDEX = (
     func.prefix_terms(SearchDocument.price_bucket, *MATCHING_TERMS),
@@ -141,13 +157,30 @@ def scan_by_rank(
     filters: ScanFilters,
     limit: int,
     after: ScanPosition = START_POSITION,
+    *,
+    is_sampled: bool = True,
 ) -> list[Match]:
-    """Return the matches of each expression of `passes` in turn, best ranked first."""
+    """Return the matches of each expression of `passes` in turn, best ranked first.
+
+    Unless `is_sampled`, a step reads all samples of a rank class, which orders the class exactly.
+    """
+    has_price_filter = filters.min is not None or filters.max is not None
+    if has_price_filter:
+        price_expression = match_price_range(*get_price_range(filters))
+        passes = [match_all([expression, price_expression]) for expression in passes]
+    buckets_per_step = 1 if is_sampled else SAMPLE_COUNT
+    steps = [
+        pass_index * RANK_BUCKET_COUNT + rank_class * SAMPLE_COUNT + sample
+        for pass_index in range(len(passes))
+        for rank_class in list_rank_classes(filters.category, has_price_filter)
+        for sample in range(0, SAMPLE_COUNT, buckets_per_step)
+    ]
     parameters = {
         **build_filter_parameters(passes, filters),
         **after._asdict(),
         "bucket_count": RANK_BUCKET_COUNT,
-        "last_step": len(passes) * RANK_BUCKET_COUNT - 1,
+        "buckets_per_step": buckets_per_step,
+        "steps": [step for step in steps if step >= after.step],
         "limit": limit,
     }
     scan = build_scan(*RANK_INDEX, has_local_offer(filters.area)) if filters.local else RANK_SCAN
@@ -159,13 +192,13 @@ def scan_by_price(
 ) -> list[Match]:
     """Return the matches of `expression`, cheapest first and those without a price last."""
     min_cents, max_cents = get_price_range(filters)
-    last_bucket = get_price_bucket(max_cents)
-    first_position = START_POSITION._replace(step=get_price_bucket(min_cents))
+    first_step = max(after.step, get_price_bucket(min_cents))
     parameters = {
         **build_filter_parameters([expression], filters),
-        **max(after, first_position)._asdict(),
-        "bucket_count": last_bucket + 1,
-        "last_step": last_bucket,
+        **after._asdict(),
+        "bucket_count": PRICE_BUCKET_COUNT,
+        "buckets_per_step": 1,
+        "steps": list(range(first_step, get_price_bucket(max_cents) + 1)),
         "limit": limit,
     }
     scan = build_scan(*PRICE_INDEX, has_local_offer(filters.area)) if filters.local else PRICE_SCAN

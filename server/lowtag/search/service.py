@@ -21,9 +21,10 @@ from lowtag.search.query import (
     build_ranked_passes,
     complete_last_word,
     find_named_category,
+    has_many_matches,
+    list_type_passes,
     match_category,
     match_loosely,
-    match_type,
     parse_query,
 )
 from lowtag.search.scanning import START_POSITION, Match, ScanPosition, scan_by_price, scan_by_rank
@@ -47,6 +48,7 @@ class Interpretation(BaseModel):
     corrected_query: SafeText | None = None
     is_partial_match: bool = False
     inferred_category: Category | None = None
+    is_sampled: bool = True
 
 
 class SearchCursor(BaseModel):
@@ -94,7 +96,9 @@ def search_products(
         item.price_rating = rate_price(
             item.lowest_price_cents, item.lowest_condition, item.recent_steps, now
         )
-    return SearchPage(items=items, next_cursor=next_cursor, **interpretation.model_dump())
+    return SearchPage(
+        items=items, next_cursor=next_cursor, **interpretation.model_dump(exclude={"is_sampled"})
+    )
 
 
 def analyze_query(session: Session, text: str) -> AnalyzedQuery:
@@ -126,6 +130,7 @@ def try_query(
     interpretation = Interpretation(
         corrected_query=corrected_query,
         inferred_category=infer_category(session, query.parsed, request),
+        is_sampled=has_many_matches(query.parsed, query.word_counts),
     )
     matches = find_matches(session, query, request, interpretation)
     if matches or not query.parsed.keywords:
@@ -144,7 +149,9 @@ def infer_category(
     category = find_named_category(query)
     if request.sort is not SearchSort.LOWEST_PRICE or request.category or category is None:
         return None
-    has_match = scan_by_rank(session, [match_type(query)], ScanFilters(category=category), limit=1)
+    has_match = scan_by_rank(
+        session, list_type_passes(query), ScanFilters(category=category), limit=1
+    )
     return category if has_match else None
 
 
@@ -177,4 +184,6 @@ def find_matches(
 
     if request.sort is SearchSort.LOWEST_PRICE:
         return scan_by_price(session, expression, filters, request.limit + 1, after)
-    return scan_by_rank(session, passes, filters, request.limit + 1, after)
+    return scan_by_rank(
+        session, passes, filters, request.limit + 1, after, is_sampled=interpretation.is_sampled
+    )

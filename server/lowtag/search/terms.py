@@ -24,6 +24,7 @@ TYPE_PREFIX = "_type."
 BRAND_PREFIX = "_brand."
 SUBJECT_PREFIX = "_subject."
 CATEGORY_PREFIX = "_category."
+PRICE_PREFIX = "_price."
 
 MIN_CODE_LENGTH = 4
 MAX_TITLE_LENGTH = 400
@@ -61,12 +62,20 @@ ABBREVIATIONS = {
     "solid-state": "ssd",
     "hard drive": "hdd",
     "gb memory": "ram",
+    "laptop memory": "ram",
+    "desktop memory": "ram",
+    "dimm memory": "ram",
 }
-COLORS = frozenset(
+TYPE_SYNONYMS = BROADER_WORDS | {"memory": "ram"}
+# Words that end a name without saying what the product is.
+QUALIFIERS = frozenset(
     {"black", "white", "gray", "silver", "gold", "red", "blue", "green", "pink", "purple"}
+    | {"bundle", "kit", "pack"}
 )
 
 SUBJECT_END_PATTERN = re.compile(r"\s(?:-|\||for|with|w/|compatible|fits)\s|[,(]\s?(?!\d{3}\b)")
+# A "Watch Sport 42mm Silver Aluminum Case" is a watch, so that noun moves to the end.
+WATCH_CASE_PATTERN = re.compile(r"watch\b(.*\d\dmm.*)(?:aluminum|steel|ceramic|titanium) case\b.*")
 CODE_SEGMENT_PATTERN = re.compile(r"\d+|[^\W\d_]+")
 
 
@@ -135,7 +144,8 @@ def extract_chunk_words(chunk: str) -> tuple[str, ...]:
 def extract_subject(title: str, brand: str) -> str:
     """Return the part of `title` that names the product, without features or compatible devices."""
     name = title.removeprefix(brand).removeprefix(" - ")
-    return SUBJECT_END_PATTERN.split(name, maxsplit=1)[0]
+    subject = SUBJECT_END_PATTERN.split(name, maxsplit=1)[0]
+    return WATCH_CASE_PATTERN.sub(r"\1 watch", subject)
 
 
 def extract_type_words(subject: str, category: Category) -> set[str]:
@@ -148,11 +158,12 @@ def extract_type_words(subject: str, category: Category) -> set[str]:
     noun = find_last_noun(stems)
     if noun is None or noun in CATEGORY_BY_NOUN:
         return set()
-    return {noun, BROADER_WORDS.get(noun, noun)}
+    return {noun, TYPE_SYNONYMS.get(noun, noun)}
 
 
 def find_last_noun(stems: Sequence[str]) -> str | None:
-    return next((stem for stem in reversed(stems) if stem.isalpha() and stem not in COLORS), None)
+    nouns = [stem for stem in stems if stem.isalpha() and stem not in QUALIFIERS]
+    return nouns[-1] if nouns else None
 
 
 def extract_code_suffixes(code: str) -> set[str]:
@@ -171,6 +182,7 @@ def extract_title_codes(title: str) -> set[str]:
     return set(filter(is_code, codes))
 
 
+@lru_cache(maxsize=CACHED_CHUNK_COUNT)
 def looks_like_code_chunk(chunk: str) -> bool:
     is_upper_case = chunk != "-" and chunk == chunk.upper()
     return is_upper_case and '"' not in chunk and not MEASUREMENT_PATTERN.fullmatch(chunk.lower())

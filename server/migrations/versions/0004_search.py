@@ -34,15 +34,21 @@ def upgrade() -> None:
         sa.Column("words", sa.Text, nullable=False),
         sa.Column("codes", sa.Text, nullable=False),
         sa.Column("ranking_terms", sa.Text, nullable=False),
-        sa.Column("title_length", sa.Integer, nullable=False),
+        sa.Column(
+            "price_term",
+            sa.Text,
+            sa.Computed("'_price.' || (price_bucket / 7)::text", persisted=True),
+            nullable=False,
+        ),
         sa.Column("rank_bucket", sa.SmallInteger, nullable=False),
+        sa.Column("rank_key", sa.Integer, nullable=False),
         sa.Column("price_cents", sa.BigInteger, nullable=False),
         sa.Column("price_bucket", sa.SmallInteger, nullable=False),
     )
     # Free space in each page lets a price change within a bucket skip both indexes.
     op.execute("ALTER TABLE search_documents SET (fillfactor = 85)")
     for name, expression in [
-        ("search_documents_rank_idx", "prefix_terms(rank_bucket, words, codes, ranking_terms)"),
+        ("search_documents_rank_idx", "prefix_terms(rank_bucket, words, codes, ranking_terms, price_term)"),
         ("search_documents_price_idx", "prefix_terms(price_bucket, words, codes)"),
     ]:
         # With fastupdate, every index lookup would scan the entries of the latest import.
