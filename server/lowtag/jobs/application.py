@@ -15,6 +15,7 @@ from lowtag.alerts.evaluation import evaluate_due_alerts
 from lowtag.alerts.queue import consume_price_changes, enqueue_daily_slice
 from lowtag.alerts.searches import notify_saved_searches, prune_matched_deals
 from lowtag.catalog.availability import withdraw_unconfirmed_offers
+from lowtag.catalog.schedules import apply_scheduled_prices
 from lowtag.core.clock import Clock, get_system_time
 from lowtag.core.database import SessionFactory, create_database_engine, create_session_factory
 from lowtag.core.settings import Settings
@@ -78,6 +79,7 @@ def list_jobs(
         ),
         Job("notify_saved_searches", 3, chain_steps(notify_saved_searches)),
         Job("sweep_deals", 5, chain_steps(run_sweep_of_deals)),
+        Job("apply_scheduled_prices", 5, chain_steps(apply_scheduled_prices)),
         Job("sweep_alerts", 60, chain_steps(enqueue_daily_slice)),
         Job(
             "prune_uploads",
