@@ -47,7 +47,12 @@ def add_exceptions(_: WrappedLogger, __: str, event: EventDict) -> EventDict:
 def remove_quoted_values(_: WrappedLogger, __: str, event: EventDict) -> EventDict:
     """Libraries quote an exception in the arguments or the later lines of their message."""
     record: logging.LogRecord = event["_record"]
-    message = str(record.msg) if record.exc_info else record.getMessage()
+    message = str(record.msg)
+    arguments = event.pop("positional_args", None)
+    if arguments and isinstance(arguments, tuple) and not record.exc_info:
+        message %= tuple(
+            type(item).__name__ if isinstance(item, BaseException) else item for item in arguments
+        )
     event["event"] = message.strip().partition("\n")[0]
     return event
 
@@ -63,7 +68,7 @@ def create_formatter() -> logging.Formatter:
         structlog.processors.JSONRenderer(),
     ]
     return structlog.stdlib.ProcessorFormatter(
-        foreign_pre_chain=[remove_quoted_values], processors=processors
+        foreign_pre_chain=[remove_quoted_values], processors=processors, pass_foreign_args=True
     )
 
 

@@ -6,7 +6,7 @@ from prometheus_client import CONTENT_TYPE_LATEST, generate_latest
 from lowtag.accounts.dependencies import BearerCredentials
 from lowtag.core.dependencies import AppSettings, DatabaseSession, RequestTime
 from lowtag.core.errors import NotFoundError, UnauthenticatedError
-from lowtag.observability import backlog
+from lowtag.observability.backlog import BacklogCollector
 from lowtag.observability.metrics import create_request_registry
 
 
@@ -24,7 +24,5 @@ router = APIRouter(include_in_schema=False, dependencies=[Depends(require_metric
 @router.get("/metrics")
 def get_metrics(session: DatabaseSession, now: RequestTime) -> Response:
     registry = create_request_registry()
-    backlog.add_outbox_metrics(registry, session, now)
-    backlog.add_price_change_metrics(registry, session, now)
-    backlog.add_source_metrics(registry, session)
+    registry.register(BacklogCollector(session, now))
     return Response(generate_latest(registry), media_type=CONTENT_TYPE_LATEST)
