@@ -1,13 +1,19 @@
 """Base classes and field types of request and response schemas."""
 
+from datetime import UTC, datetime
 from typing import Annotated, Generic, TypeVar
 
-from pydantic import BaseModel, ConfigDict, StringConstraints
+from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, StringConstraints
 
 ItemT = TypeVar("ItemT")
 
 SafeText = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 """A string that PostgreSQL accepts: it rejects the NUL character. Use it for all text input."""
+
+SafeTime = Annotated[
+    AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC))
+]
+"""For a time that is stored. Near the years 1 and 9999, its UTC value can exceed `datetime`."""
 
 
 class RequestSchema(BaseModel):

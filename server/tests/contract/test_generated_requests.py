@@ -59,6 +59,9 @@ def replace_ids(value, ids):
 
 
 def send_case(client, case):
+    if case.media_type == "multipart/form-data":
+        # The client cannot encode the additional properties that Schemathesis invents.
+        case.body = {"file": case.body["file"]}
     arguments = case.as_transport_kwargs(base_url=str(client.base_url))
     del arguments["cookies"]
     if isinstance(arguments.get("data"), bytes | str):
