@@ -86,6 +86,10 @@ def authenticate_token(
     )
 
 
+def is_session_revoked(session: Session, session_id: uuid.UUID) -> bool:
+    return session.scalar(select(UserSession.id).where(UserSession.id == session_id)) is None
+
+
 def revoke_session(session: Session, session_id: uuid.UUID) -> None:
     session.execute(delete(UserSession).where(UserSession.id == session_id))
 

@@ -1,18 +1,20 @@
 import asyncio
-import uuid
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
 from fastapi import APIRouter, FastAPI, Query, Request, Response
+from fastapi.concurrency import run_in_threadpool
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
 from lowtag.accounts.dependencies import CurrentUser
+from lowtag.accounts.sessions import AuthenticatedUser, is_session_revoked
+from lowtag.core.database import SessionFactory
 from lowtag.core.dependencies import DatabaseSession, RequestTime
 from lowtag.sync import changes
 from lowtag.sync.events import EventBroker
 
-# The token is checked only on connection, so this bounds how long a revoked one receives events.
+# Bounds how long an idle stream of a revoked session holds a connection.
 STREAM_LIFETIME_SECONDS = 600
 PING_INTERVAL_SECONDS = 15
 
@@ -45,10 +47,16 @@ def get_changes(
 
 
 async def generate_events(
-    broker: EventBroker, user_id: uuid.UUID
+    broker: EventBroker, session_factory: SessionFactory, user: AuthenticatedUser
 ) -> AsyncIterator[ServerSentEvent]:
+    """Events hold the text of notifications, so none is sent after the session is revoked."""
+
+    def is_revoked() -> bool:
+        with session_factory() as session:
+            return is_session_revoked(session, user.session_id)
+
     deadline = asyncio.get_running_loop().time() + STREAM_LIFETIME_SECONDS
-    with broker.subscribe(user_id) as queue:
+    with broker.subscribe(user.id) as queue:
         yield ServerSentEvent(comment="subscribed")
         while True:
             try:
@@ -56,11 +64,14 @@ async def generate_events(
                     event = await queue.get()
             except TimeoutError:
                 return
+            if await run_in_threadpool(is_revoked):
+                return
             yield ServerSentEvent(event.data, event=event.type)
 
 
 @router.get("/events", response_class=EventSourceResponse, status_code=200)
 async def stream_events(request: Request, user: CurrentUser) -> EventSourceResponse:
     """Server-sent events. A `sync` event's data is the user's new revision."""
-    events = generate_events(request.app.state.event_broker, user.id)
+    state = request.app.state
+    events = generate_events(state.event_broker, state.session_factory, user)
     return EventSourceResponse(events, ping=PING_INTERVAL_SECONDS)

@@ -1,13 +1,17 @@
 import asyncio
+from types import SimpleNamespace
 
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import event, select
 from sqlalchemy.exc import OperationalError
 
+from lowtag.accounts.models import UserSession
+from lowtag.accounts.sessions import revoke_session
 from lowtag.lists.models import ShoppingList
 from lowtag.sync.changes import prune_tombstones
 from lowtag.sync.events import Event, EventBroker
+from lowtag.sync.router import generate_events
 from lowtag.sync.service import advance_revision
 from tests.accounts.factories import create_user, sign_in
 from tests.sync.factories import build_edit, build_item, build_list, build_tombstone, put_records
@@ -96,6 +100,33 @@ def test_a_commit_on_another_connection_reaches_only_its_users_streams(
         return received_event, other_queue.qsize()
 
     assert asyncio.run(asyncio.wait_for(receive_events(), 30)) == (Event("sync", "1"), 0)
+
+
+@pytest.mark.parametrize(("is_revoked", "expected_data"), [(False, "1"), (True, None)])
+def test_a_stream_delivers_events_only_until_its_session_is_revoked(
+    committing_session_factory, database_url, clock, is_revoked, expected_data
+):
+    with committing_session_factory() as session:
+        user_session = UserSession(user_id=create_user(session).id, expires_at=clock())
+        session.add(user_session)
+        session.commit()
+        user = SimpleNamespace(id=user_session.user_id, session_id=user_session.id)
+
+    async def receive_data():
+        broker = EventBroker()
+        listener = asyncio.create_task(broker.listen(database_url))
+        await broker.is_listening.wait()
+        events = generate_events(broker, committing_session_factory, user)
+        await anext(events)
+        with committing_session_factory.begin() as session:
+            if is_revoked:
+                revoke_session(session, user.session_id)
+            advance_revision(session, user.id)
+        received_event = await anext(events, None)
+        listener.cancel()
+        return received_event and received_event.data
+
+    assert asyncio.run(asyncio.wait_for(receive_data(), 30)) == expected_data
 
 
 def test_a_rejected_commit_answers_500(app, client, session_factory):
