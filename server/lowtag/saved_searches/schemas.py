@@ -5,9 +5,12 @@ from typing import Annotated
 from pydantic import Field, FiniteFloat, StringConstraints
 
 from lowtag.core.schemas import RequestSchema, SafeText
+from lowtag.search.schemas import MAX_QUERY_LENGTH
 from lowtag.sync.schemas import MAX_RECORDS_PER_REQUEST, DeviceTime, RecordInput, RecordResponse
 
-SearchText = Annotated[SafeText, StringConstraints(strip_whitespace=True, max_length=200)]
+SearchText = Annotated[
+    SafeText, StringConstraints(strip_whitespace=True, max_length=MAX_QUERY_LENGTH)
+]
 
 
 class SavedSearchInput(RecordInput):

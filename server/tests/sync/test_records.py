@@ -9,6 +9,7 @@ from sqlalchemy import func, select
 from lowtag.catalog.models import Category, Product
 from lowtag.core.database import Model
 from lowtag.main import create_app
+from lowtag.search.schemas import MAX_QUERY_LENGTH
 from tests.accounts.factories import create_user, sign_in
 from tests.sync.factories import (
     build_edit,
@@ -146,6 +147,14 @@ def test_a_saved_search_keeps_its_filters(client):
     put_records(client, "/saved-searches", build_search(filters=filters))
 
     assert get_records(client, "/saved-searches")[0]["filters"] == filters
+
+
+def test_the_longest_search_query_can_be_saved(client):
+    query = "x" * MAX_QUERY_LENGTH
+
+    put_records(client, "/saved-searches", build_search(query=query))
+
+    assert get_records(client, "/saved-searches")[0]["query"] == query
 
 
 @pytest.mark.parametrize(
