@@ -11,11 +11,6 @@ import {
 import { createProduct } from '../support/catalog';
 import { apiUrl, server } from '../support/server';
 
-export const CREDENTIALS = {
-  email: 'ada@shopper.example',
-  password: 'correct horse battery',
-};
-
 type RequestConfig = Parameters<AxiosAdapter>[0];
 
 /** Stands between the app and the real server, which `send` reaches. */
@@ -81,10 +76,8 @@ export async function launchDevice(
 
 export type Device = Awaited<ReturnType<typeof launchDevice>>;
 
-export async function createAccount(
-  email = CREDENTIALS.email,
-): Promise<SessionResponse> {
-  return (await server.post('/auth/signup', { ...CREDENTIALS, email })).data;
+export function getListNames(device: Device): string[] {
+  return device.getLists().map(list => list.name);
 }
 
 export async function launchSignedInDevice(

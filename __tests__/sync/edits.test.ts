@@ -1,20 +1,20 @@
 import { waitFor } from '@testing-library/react-native';
 
 import type { ProductSummary, SessionResponse } from '../../src/api';
+import { DAY_MS, HOUR_MS } from '../../src/libs/utils/time';
 import { startDependencies } from '../../src/stores/dependencies';
+import { createAccount } from '../support/accounts';
 import { apiUrl } from '../support/server';
 import {
-  createAccount,
   createProductSummaries,
   createRefusingNetwork,
+  getListNames,
   launchDevice,
   launchSignedInDevice,
   timingOutNetwork,
   workingNetwork,
   type Device,
 } from './device';
-
-const DAY_MS = 86_400_000;
 
 let session: SessionResponse;
 let products: ProductSummary[];
@@ -23,8 +23,6 @@ let tablet: Device;
 let listId: string;
 
 const getFirstItem = (device: Device) => device.getItems(listId)[0]!;
-const getListNames = (device: Device) =>
-  device.getLists().map(list => list.name);
 
 async function reconnectPhone() {
   await phone.setNetwork(workingNetwork);
@@ -116,6 +114,25 @@ test('a fast clock does not make an earlier offline edit win', async () => {
   expect(getListNames(phone)).toEqual(['Later']);
 });
 
+test('a response that waited for a suspended app does not backdate the next edit', async () => {
+  await phone.setNetwork(async (config, send) => {
+    phone.network = timingOutNetwork;
+    const response = await send(config);
+    await tablet.setPreference('home_zip', '10001');
+    await tablet.synchronize();
+    await tablet.renameList(listId, 'Earlier');
+    await tablet.synchronize();
+    phone.adapters.clock.offsetMs = 5 * HOUR_MS;
+    return response;
+  });
+  await phone.synchronize();
+  await phone.renameList(listId, 'Later');
+
+  await reconnectPhone();
+
+  expect(getListNames(tablet)).toEqual(['Later']);
+});
+
 test('a launch drains the queue without user action', async () => {
   await phone.setNetwork(timingOutNetwork);
   await phone.renameList(listId, 'Office');
@@ -151,6 +168,36 @@ test('a refused edit is dropped with a notice, and the next one is sent', async 
     { label: 'home_zip', code: 'zip_without_coordinates' },
   ]);
   expect(getListNames(tablet)).toEqual(['Office']);
+});
+
+describe('the notice of a dropped edit', () => {
+  beforeEach(async () => {
+    await phone.setPreference('home_zip', '09001');
+    await phone.synchronize();
+  });
+
+  test('survives a restart', async () => {
+    const restarted = await launchDevice(phone.adapters);
+
+    expect(restarted.getStatus().notices).toMatchObject([
+      { label: 'home_zip' },
+    ]);
+  });
+
+  test('stays dismissed after a restart', async () => {
+    const { syncService } = phone.dependencies.stores;
+    await syncService.dismissNotice(phone.getStatus().notices[0].id);
+
+    const restarted = await launchDevice(phone.adapters);
+
+    expect(restarted.getStatus().notices).toEqual([]);
+  });
+
+  test('is hidden after sign-out', async () => {
+    await phone.getSession().signOut();
+
+    expect(phone.getStatus().notices).toEqual([]);
+  });
 });
 
 test('an edit that cannot be stored is rejected and does not show', async () => {

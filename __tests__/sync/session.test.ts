@@ -1,8 +1,9 @@
+import { startDependencies } from '../../src/stores/dependencies';
+import { createAccount, EMAIL, PASSWORD } from '../support/accounts';
 import { server } from '../support/server';
 import {
-  createAccount,
   createProductSummaries,
-  CREDENTIALS,
+  getListNames,
   launchDevice,
   launchSignedInDevice,
   timingOutNetwork,
@@ -10,8 +11,7 @@ import {
   type Device,
 } from './device';
 
-const getListNames = (device: Device) =>
-  device.getLists().map(list => list.name);
+const CREDENTIALS = { email: EMAIL, password: PASSWORD };
 
 async function listStoredEditKeys(device: Device) {
   const keys = await device.adapters.storage.getAllKeys();
@@ -22,8 +22,7 @@ async function listStoredEditKeys(device: Device) {
 async function launchExpiredDevice() {
   const session = await createAccount();
   const device = await launchSignedInDevice(session);
-  const headers = { Authorization: `Bearer ${session.token}` };
-  await server.post('/auth/logout', null, { headers });
+  await server.post('/auth/logout', null, { headers: session.headers });
   await device.createList('Pending');
   await device.synchronize();
   return device;
@@ -150,6 +149,35 @@ test('signing out offline hides the account’s lists, also after a restart', as
   const restarted = await launchDevice(device.adapters, workingNetwork);
   expect(restarted.getSession().user).toBeNull();
   expect(getListNames(restarted)).toEqual([]);
+});
+
+test.each([
+  [['curator', 'list', 'drafts'], undefined],
+  [['products', 'listOffers', 'list'], undefined],
+  [['products', 'product'], 'data'],
+])('after sign-out the query %j holds %p', async (queryKey, expectedData) => {
+  const device = await launchSignedInDevice(await createAccount());
+  const { queryClient } = device.dependencies;
+  const stop = startDependencies(device.dependencies);
+  queryClient.setQueryData(queryKey, 'data');
+
+  await device.getSession().signOut();
+
+  const data = queryClient.getQueryData(queryKey);
+  stop();
+  expect(data).toBe(expectedData);
+});
+
+test('with an unreadable keychain, the app starts as a guest who can edit', async () => {
+  const { adapters } = await launchSignedInDevice(await createAccount());
+  jest
+    .spyOn(adapters.tokenStorage, 'getToken')
+    .mockRejectedValue(new Error('The keystore is locked'));
+  const restarted = await launchDevice(adapters);
+
+  await restarted.createList('Desk');
+
+  expect(getListNames(restarted)).toEqual(['Desk']);
 });
 
 test('deleting the account removes its data from the device', async () => {

@@ -7,9 +7,9 @@ import {
   getRecordPath,
   selectRecords,
 } from '../../src/services/sync/partitions';
+import { createAccount } from '../support/accounts';
 import { apiUrl, server } from '../support/server';
 import {
-  createAccount,
   createProductSummaries,
   createRefusingNetwork,
   launchDevice,

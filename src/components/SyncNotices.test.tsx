@@ -25,6 +25,18 @@ test('a dropped edit is named on the feed until it is dismissed', async () => {
   expect(screen.queryByText(/wasn’t saved/)).toBeNull();
 });
 
+test('a dropped preference is named by its title', async () => {
+  const stores = await launchSignedInDevice(await createAccount());
+  await stores.setPreference('home_zip', '09001');
+  await stores.synchronize();
+
+  launchApp({ device: stores.adapters });
+
+  expect(
+    await screen.findByText('Your change to “Home ZIP code” wasn’t saved'),
+  ).toBeOnTheScreen();
+});
+
 test('a guest list that does not fit the account is reported', async () => {
   const session = await createAccount();
   const stores = await launchSignedInDevice(session);

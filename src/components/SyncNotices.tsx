@@ -3,20 +3,39 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useStores } from '../libs/hooks/useDependencies';
 import { useErrorMessage } from '../libs/hooks/useErrorMessage';
 import { useSyncState } from '../libs/hooks/useSync';
 import { createStyles, radii, shadows, sizes, spacing } from '../libs/theme';
 import { joinLabel } from '../libs/utils/text';
 import { ValidationError } from '../services/http.service';
+import type { SyncNotice } from '../services/sync/notices';
+import type { Preferences } from '../stores/preferences.actions';
 import { Banner } from './Banner';
 import { IconButton } from './IconButton';
+
+const PREFERENCE_TITLE_KEYS = {
+  home_zip: 'zip.title',
+  preferred_categories: 'categories.title',
+  preferred_stores: 'stores.title',
+  email_alerts: 'email.title',
+} as const satisfies Record<keyof Preferences, string>;
+
+/** The label of a preference's edit is its key, which users never see. */
+function useNoticeLabel(notice: SyncNotice | undefined): string | undefined {
+  const { t } = useTranslation('account');
+  return notice?.kind === 'preferences'
+    ? t(PREFERENCE_TITLE_KEYS[notice.label as keyof Preferences])
+    : notice?.label;
+}
 
 /** Reports dropped edits and unmerged guest lists above any screen, one at a time. */
 export function SyncNotices() {
   const { t } = useTranslation('lists');
   const getErrorMessage = useErrorMessage();
   const notice = useSyncState(state => state.notices.at(0));
-  const dismissNotice = useSyncState(state => state.dismissNotice);
+  const label = useNoticeLabel(notice);
+  const { dismissNotice } = useStores().syncService;
   const unmergedCount = useSyncState(state => state.unmergedListCount);
   const [isUnmergedDismissed, setIsUnmergedDismissed] = useState(false);
   if (unmergedCount === 0 && isUnmergedDismissed) {
@@ -24,14 +43,16 @@ export function SyncNotices() {
   }
 
   if (notice) {
-    const { id, label, code } = notice;
+    const { id, code } = notice;
     return (
       <Notice
         key={id}
         title={
           label ? t('notices.dropped', { label }) : t('notices.droppedUnnamed')
         }
-        message={getErrorMessage(new ValidationError(code, label))}
+        message={getErrorMessage(
+          new ValidationError(code, `Edit ${id} was dropped`),
+        )}
         onDismiss={() => dismissNotice(id)}
       />
     );

@@ -25,6 +25,8 @@ const MAX_AGE_MS = 14 * DAY_MS;
 
 const FEED_KEY = ['deals', 'feed'];
 const CACHED_KEY_PREFIXES = [FEED_KEY, ['deals', 'detail'], ['products']];
+/** Stored for offline use like the catalog, but it reveals what a user's list holds. */
+const LIST_OFFERS_KEY = ['products', 'listOffers'];
 const UNFILTERED_FEED_HASH = hashKey([...FEED_KEY, {}]);
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
@@ -34,6 +36,8 @@ export interface CatalogCache {
   restoreQueries(): Promise<void>;
   /** Stores each response, at most once a second, until the returned function is called. */
   startSaving(): Unsubscribe;
+  /** Discards all data but the public catalog's, in memory and in storage. */
+  resetUserQueries(): void;
 }
 
 /** A query keeps its data when a refresh fails, so its status is not a criterion. */
@@ -41,6 +45,13 @@ function isCachedQuery({ queryKey, state }: Query): boolean {
   return (
     state.data !== undefined &&
     CACHED_KEY_PREFIXES.some(prefix => partialMatchKey(queryKey, prefix))
+  );
+}
+
+function isUserQuery({ queryKey }: Query): boolean {
+  return (
+    partialMatchKey(queryKey, LIST_OFFERS_KEY) ||
+    !CACHED_KEY_PREFIXES.some(prefix => partialMatchKey(queryKey, prefix))
   );
 }
 
@@ -111,7 +122,18 @@ export function createCatalogCache(
     }),
   };
 
+  function saveQueries() {
+    void persistQueryClientSave({
+      ...options,
+      dehydrateOptions: { shouldDehydrateQuery: isCachedQuery },
+    });
+  }
+
   return {
+    resetUserQueries() {
+      void queryClient.resetQueries({ predicate: isUserQuery });
+      saveQueries();
+    },
     restoreQueries: () =>
       persistQueryClientRestore({ ...options, maxAge: MAX_AGE_MS }).catch(
         () => undefined,
@@ -121,10 +143,7 @@ export function createCatalogCache(
         const isResponse =
           event.type === 'updated' && event.action.type === 'success';
         if (isResponse && isCachedQuery(event.query)) {
-          void persistQueryClientSave({
-            ...options,
-            dehydrateOptions: { shouldDehydrateQuery: isCachedQuery },
-          });
+          saveQueries();
         }
       }),
   };

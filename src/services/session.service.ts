@@ -27,7 +27,8 @@ export function createSessionStorage({
     async loadSession() {
       // The iOS keychain outlives an uninstall, so a token alone is not a session.
       const user = await users.readValue(USER_NAME);
-      const token = user && (await tokenStorage.getToken());
+      // An unreadable keychain means guest mode. The queue waits for this user's next sign-in.
+      const token = user && (await tokenStorage.getToken().catch(() => null));
       return user && token ? { token, user } : null;
     },
     async saveSession({ token, user }) {

@@ -1,10 +1,11 @@
-import type { StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 
 import type { Client } from '../api/client';
 import { createSessionStorage } from '../services/session.service';
 import { selectRecords, type Partitions } from '../services/sync/partitions';
 import {
   createSyncService,
+  INITIAL_SYNC_STATUS,
   type SyncService,
 } from '../services/sync/sync.service';
 import type { Adapters, Unsubscribe } from '../types/adapters';
@@ -15,16 +16,13 @@ import { createListProductsStore } from './lists.products.store';
 import { createPreferenceActions } from './preferences.actions';
 import { createSavedSearchActions } from './savedSearches.actions';
 import { createSessionStore } from './session.store';
-import { createSyncStore } from './sync.store';
 
 /** Creates the stores and actions of everything that the shopper owns. */
 export function createSyncedStores(adapters: Adapters, client: Client) {
   const { idGenerator, storage } = adapters;
-  const sync = createSyncStore();
+  const sync = createStore(() => INITIAL_SYNC_STATUS);
   const syncService: SyncService = createSyncService(adapters, client, {
     onStatusChange: status => sync.setState(status),
-    onNotice: notice =>
-      sync.setState(({ notices }) => ({ notices: [...notices, notice] })),
     onUserReceived: user => session.getState().updateUser(user),
   });
   const session = createSessionStore(
@@ -32,11 +30,6 @@ export function createSyncedStores(adapters: Adapters, client: Client) {
     createSessionStorage(adapters),
     syncService,
   );
-  session.subscribe(({ user }, previous) => {
-    if (user?.id !== previous.user?.id) {
-      sync.setState({ notices: [] });
-    }
-  });
   const listProducts = createListProductsStore(client, storage);
   return {
     session,

@@ -1,11 +1,11 @@
 import { useStore } from 'zustand';
 
-import type { SyncState } from '../../stores/sync.store';
+import type { SyncStatus } from '../../services/sync/sync.service';
 import { useStores } from './useDependencies';
 
 /** `selector` must return a primitive or an object that the state holds. */
 export function useSyncState<Value>(
-  selector: (state: SyncState) => Value,
+  selector: (state: SyncStatus) => Value,
 ): Value {
   return useStore(useStores().sync, selector);
 }

@@ -5,7 +5,7 @@ import { filterEditsByList, sendGuestLists } from './guestMerge';
 import { getKind, type RequestOptions } from './kinds';
 import type { RunExclusive } from './mutex';
 import { selectRecords } from './partitions';
-import type { Edit, Replica } from './replica';
+import type { Replica } from './replica';
 
 /** These statuses say nothing about the edit itself, so it stays queued. */
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
@@ -18,7 +18,6 @@ interface CycleOptions {
   /** Runs a task that changes a replica. */
   runUpdate: RunExclusive;
   onUserReceived(user: UserResponse): Promise<void>;
-  onEditDropped(edit: Edit, code: string): void;
   onListsUnmerged(listCount: number): void;
 }
 
@@ -37,7 +36,6 @@ export function createCycle({
   requestOptions,
   runUpdate,
   onUserReceived,
-  onEditDropped,
   onListsUnmerged,
 }: CycleOptions): () => Promise<void> {
   /** Accepted edits stay queued until a pull includes them, so that the screen never reverts. */
@@ -46,21 +44,22 @@ export function createCycle({
   let listCountAfterMerge = Infinity;
 
   async function pullChanges() {
+    const sentAtMs = clock.now();
     const { data } = await getChanges({
       ...requestOptions,
       query: { since: account.getRevision() ?? 0 },
     });
-    const receivedAtMs = clock.now();
-    const obsoleteEdits = await runUpdate(async () => {
-      const dropped = await account.receiveResponse(data, receivedAtMs);
+    const roundTrip = { sentAtMs, receivedAtMs: clock.now() };
+    await runUpdate(async () => {
+      for (const edit of await account.receiveResponse(data, roundTrip)) {
+        if (!edit.record.deleted_at && !acceptedIds.has(edit.id)) {
+          await account.addNotice(edit, 'record_deleted');
+        }
+      }
       await account.removeEdits(
         account.getEdits().filter(edit => acceptedIds.has(edit.id)),
       );
-      return dropped;
     });
-    obsoleteEdits
-      .filter(edit => !edit.record.deleted_at && !acceptedIds.has(edit.id))
-      .forEach(edit => onEditDropped(edit, 'record_deleted'));
     acceptedIds.clear();
     await onUserReceived(data.user);
   }
@@ -74,8 +73,11 @@ export function createCycle({
         if (!isRefusal(error)) {
           throw error;
         }
-        await runUpdate(() => account.removeEdits([edit]));
-        onEditDropped(edit, getErrorCode(error));
+        await runUpdate(async () => {
+          // In this order, an interruption never drops an edit without its notice.
+          await account.addNotice(edit, getErrorCode(error));
+          await account.removeEdits([edit]);
+        });
       }
     }
     await pullChanges();

@@ -1,6 +1,7 @@
 import type { SyncResponse } from '../../api';
 import type { Adapters } from '../../types/adapters';
 import type { Change } from './kinds';
+import { openNotices } from './notices';
 import {
   applyChanges,
   getRecordPath,
@@ -12,6 +13,7 @@ import {
 import {
   applyResponse,
   createServerStateCache,
+  type RoundTrip,
   type ServerState,
 } from './serverState';
 import { createVersionedStorage, type Format } from './versionedStorage';
@@ -49,8 +51,8 @@ function getEditTime(edit: Edit): number {
 }
 
 /**
- * One owner's data on this device: the server's state and the queue of edits. A guest has only
- * the queue. Each edit has a storage key of its own, so tabs never overwrite each other's edits.
+ * One owner's data on this device: the server's state, the queue of edits and the notices. A guest
+ * has only the queue. Each edit has its own storage key, so tabs never overwrite each other's.
  * The caller must not run two of the asynchronous methods at once.
  */
 export async function openReplica(
@@ -129,6 +131,7 @@ export async function openReplica(
   );
 
   return {
+    ...(await openNotices(storage, ownerId)),
     removeEdits,
     clearCache: cache.clearState,
     getEdits: () => edits,
@@ -166,9 +169,9 @@ export async function openReplica(
     /** Returns the edits that were dropped because a snapshot no longer holds their record. */
     async receiveResponse(
       response: SyncResponse,
-      receivedAtMs: number,
+      roundTrip: RoundTrip,
     ): Promise<Edit[]> {
-      const next = applyResponse(server, response, receivedAtMs);
+      const next = applyResponse(server, response, roundTrip);
       // Their tombstones may be pruned, so sending them could restore deleted records.
       const obsoleteEdits = response.is_snapshot
         ? findEditsOfMissingRecords(edits, server.partitions, next.partitions)

@@ -13,6 +13,7 @@ import { createVersionedStorage } from './versionedStorage';
 /** Raise the version when a record changes shape or a kind is added; a snapshot replaces the cache. */
 const CACHE_FORMAT = { version: 2 };
 const MANIFEST_NAME = 'manifest';
+const MAX_CLOCK_SAMPLE_DURATION_MS = 10_000;
 
 /** What the server last reported. */
 export interface ServerState {
@@ -32,19 +33,30 @@ export const EMPTY_SERVER_STATE: ServerState = {
   latestTimeMs: 0,
 };
 
+/** The device's clock before and after a request. */
+export interface RoundTrip {
+  sentAtMs: number;
+  receivedAtMs: number;
+}
+
 export function applyResponse(
   state: ServerState,
   response: SyncResponse,
-  receivedAtMs: number,
+  { sentAtMs, receivedAtMs }: RoundTrip,
 ): ServerState {
   const serverTimeMs = Date.parse(response.server_time);
   const changes = response.changes ? listChanges(response.changes) : [];
   const base = response.is_snapshot ? NO_PARTITIONS : state.partitions;
+  // A response can wait hours for a suspended app. Its time would backdate the next edits, which
+  // would then lose to earlier edits from other devices.
+  const isTimeStale = receivedAtMs - sentAtMs > MAX_CLOCK_SAMPLE_DURATION_MS;
   return {
     partitions: preserveIdentity(state.partitions, applyChanges(base, changes)),
     revision: response.revision,
     // Ignoring the latency errs toward the past, so the server does not clamp corrected times.
-    clockOffsetMs: serverTimeMs - receivedAtMs,
+    clockOffsetMs: isTimeStale
+      ? state.clockOffsetMs
+      : serverTimeMs - receivedAtMs,
     latestTimeMs: changes.reduce(
       (latest, { record }) => Math.max(latest, Date.parse(record.updated_at)),
       Math.max(state.latestTimeMs, serverTimeMs),

@@ -3,8 +3,8 @@ import type { Client } from '../../api/client';
 import { createEmitter } from '../../libs/utils/emitter';
 import type { ServerEvent, Unsubscribe } from '../../types/adapters';
 import { createCycle } from './cycle';
-import type { KindName } from './kinds';
 import { createMutex, type RunExclusive } from './mutex';
+import type { SyncNotice } from './notices';
 import { NO_PARTITIONS, type Partitions } from './partitions';
 import {
   openReplica,
@@ -31,6 +31,8 @@ export interface SyncStatus {
   hasFailed: boolean;
   /** Guest lists that the account could not take. They stay on the device. */
   unmergedListCount: number;
+  /** The account's dropped edits, oldest first. Each stays until it is dismissed. */
+  notices: readonly SyncNotice[];
 }
 
 export const INITIAL_SYNC_STATUS: SyncStatus = {
@@ -39,20 +41,11 @@ export const INITIAL_SYNC_STATUS: SyncStatus = {
   hasLoaded: false,
   hasFailed: false,
   unmergedListCount: 0,
+  notices: [],
 };
-
-/** Reports an edit that was dropped. */
-export interface SyncNotice {
-  id: string;
-  kind: KindName;
-  label: string;
-  /** The problem document's code, or `record_deleted`. */
-  code: string;
-}
 
 interface SyncListener {
   onStatusChange(status: Partial<SyncStatus>): void;
-  onNotice(notice: SyncNotice): void;
   onUserReceived(user: UserResponse): Promise<void>;
 }
 
@@ -64,10 +57,12 @@ export interface Credentials {
 export interface SyncService {
   /** Switches to an account's records, or to the guest's for null. Call it before any edit. */
   setAccount(credentials: Credentials | null): Promise<void>;
-  /** Removes a former account's cached records, and its queue if `shouldDropEdits` is set. */
+  /** Removes a former account's data. Its queue stays unless `shouldDropEdits` is set. */
   forgetAccount(userId: string, shouldDropEdits: boolean): Promise<void>;
   /** Resolves once the edit is on disk and visible. */
   addEdit(buildChange: BuildChange): Promise<void>;
+  /** Never rejects; a notice that stays in storage shows again after a restart. */
+  dismissNotice(noticeId: string): Promise<void>;
   /** Runs a cycle now. Never rejects; a failure sets `hasFailed`. */
   synchronize(): Promise<void>;
   /** Enables the poll and the event stream. */
@@ -87,7 +82,7 @@ interface Connection {
 export function createSyncService(
   adapters: ReplicaAdapters & SchedulerAdapters,
   client: Client,
-  { onStatusChange, onNotice, onUserReceived }: SyncListener,
+  { onStatusChange, onUserReceived }: SyncListener,
 ): SyncService {
   const runExclusive = createMutex();
   const events = createEmitter<ServerEvent>();
@@ -98,8 +93,10 @@ export function createSyncService(
 
   function publishRecords() {
     const account = connection?.account;
+    const replica = account ?? guest;
     onStatusChange({
-      partitions: (account ?? guest).getView(),
+      partitions: replica.getView(),
+      notices: replica.getNotices(),
       pendingEditCount: account?.getEdits().length ?? 0,
       hasLoaded: !account || account.getRevision() !== null,
     });
@@ -124,8 +121,6 @@ export function createSyncService(
       requestOptions: { client, headers, signal },
       runUpdate,
       onUserReceived,
-      onEditDropped: ({ id, kind, label }, code) =>
-        onNotice({ id, kind, label, code }),
       onListsUnmerged: unmergedListCount =>
         onStatusChange({ unmergedListCount }),
     });
@@ -179,6 +174,9 @@ export function createSyncService(
         // A waiting queue needs the cache to recognize records that are deleted meanwhile.
         if (account.getEdits().length === 0) {
           await account.clearCache();
+          for (const notice of account.getNotices()) {
+            await account.removeNotice(notice.id);
+          }
         }
       }),
 
@@ -191,6 +189,12 @@ export function createSyncService(
         } else {
           await guest.compactEdits();
         }
+      }),
+
+    dismissNotice: noticeId =>
+      runExclusive(async () => {
+        await connection?.account.removeNotice(noticeId).catch(() => undefined);
+        publishRecords();
       }),
 
     synchronize: async () => connection?.scheduler.requestCycle(),
