@@ -19,6 +19,8 @@ export interface SavedSearchActions {
   /** Sets whether a new deal that matches the search notifies. */
   setSearchNotify(searchId: string, notify: boolean): Promise<void>;
   deleteSavedSearch(searchId: string): Promise<void>;
+  /** Undoes `deleteSavedSearch`, given the search as it was. */
+  restoreSavedSearch(search: SavedSearchRecord): Promise<void>;
 }
 
 function listSetFilters({ filters }: Search) {
@@ -64,29 +66,36 @@ export function createSavedSearchActions(
     });
   }
 
+  /** Does nothing if an equal search is saved. */
+  function addSearch(buildRecord: (time: string) => SavedSearchRecord) {
+    return sync.addEdit((partitions, time) => {
+      const record = buildRecord(time);
+      if (selectSavedSearch(partitions, record)) {
+        return null;
+      }
+      if (selectRecords(partitions, kind).length >= MAX_SAVED_SEARCH_COUNT) {
+        throw new ValidationError(
+          'saved_search_limit_reached',
+          `A user has at most ${MAX_SAVED_SEARCH_COUNT} saved searches`,
+        );
+      }
+      return { kind, record, label: record.query };
+    });
+  }
+
   return {
     saveSearch: search =>
-      sync.addEdit((partitions, time) => {
-        if (selectSavedSearch(partitions, search)) {
-          return null;
-        }
-        if (selectRecords(partitions, kind).length >= MAX_SAVED_SEARCH_COUNT) {
-          throw new ValidationError(
-            'saved_search_limit_reached',
-            `A user has at most ${MAX_SAVED_SEARCH_COUNT} saved searches`,
-          );
-        }
-        const record = {
-          id: idGenerator.generateId(),
-          query: search.query.trim(),
-          filters: Object.fromEntries(listSetFilters(search)),
-          notify: search.notify ?? false,
-          created_at: time,
-          updated_at: time,
-          deleted_at: null,
-        };
-        return { kind, record, label: record.query };
-      }),
+      addSearch(time => ({
+        id: idGenerator.generateId(),
+        query: search.query.trim(),
+        filters: Object.fromEntries(listSetFilters(search)),
+        notify: search.notify ?? false,
+        created_at: time,
+        updated_at: time,
+        deleted_at: null,
+      })),
+    restoreSavedSearch: search =>
+      addSearch(time => ({ ...search, updated_at: time })),
     setSearchNotify: (searchId, notify) =>
       updateSearch(searchId, () => ({ notify })),
     deleteSavedSearch: searchId =>

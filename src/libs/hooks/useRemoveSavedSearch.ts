@@ -8,13 +8,13 @@ import { useToast } from './useToast';
 /** Returns a function that removes a saved search and offers Undo. */
 export function useRemoveSavedSearch(): (search: SavedSearchRecord) => void {
   const { t } = useTranslation(['saved', 'common']);
-  const { saveSearch, deleteSavedSearch } = useSavedSearchActions();
+  const { deleteSavedSearch, restoreSavedSearch } = useSavedSearchActions();
   const showToast = useToast();
   const showEditError = useEditErrorToast();
   return search => {
     const action = {
       label: t('common:actions.undo'),
-      onPress: () => saveSearch(search).catch(showEditError),
+      onPress: () => restoreSavedSearch(search).catch(showEditError),
     };
     deleteSavedSearch(search.id).then(
       () => showToast({ message: t('searches.removed'), action }),

@@ -79,6 +79,18 @@ test('Undo restores a removed search', async () => {
   expect(await screen.findByText('norvik')).toBeOnTheScreen();
 });
 
+test('Undo keeps the notify switch of a removed search', async () => {
+  await launchWithSearches(
+    [{ query: 'norvik', notify: true }],
+    '/app/saved?segment=searches',
+  );
+  await pressButton('Remove norvik from saved searches');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByRole('switch')).toBeChecked();
+});
+
 test('the 51st search is refused with the limit', async () => {
   await launchWithSearches(
     Array.from({ length: MAX_SAVED_SEARCH_COUNT }, (_, index) => ({
