@@ -1,8 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { pressButton, startSignedIn } from '../support/accounts';
 import { getDemoProduct, goOffline, LONG_TITLE } from '../support/catalog';
 import type { Api } from '../support/fixtures';
-import { addFeedDeals, openList, waitForText } from '../support/lists';
+import {
+  addFeedDeals,
+  openList,
+  startWithLists,
+  waitForText,
+} from '../support/lists';
 import { defineScreenshots } from '../support/screenshots';
 
 async function openEmptyList(page: Page, name = 'Laptop upgrade') {
@@ -17,6 +23,12 @@ async function openEmptyList(page: Page, name = 'Laptop upgrade') {
 async function openFilledList(page: Page, itemCount = 4) {
   await addFeedDeals(page, 'Laptop upgrade', itemCount);
   await openList(page, 'Laptop upgrade');
+}
+
+async function findItem(page: Page, text: string) {
+  await openEmptyList(page);
+  await pressButton(page, 'Find item');
+  await page.getByRole('searchbox').fill(text);
 }
 
 function checkItem(page: Page, index: number) {
@@ -94,6 +106,27 @@ defineScreenshots('list', {
     await openList(page, name);
     await waitForText(page, 'has no price');
   },
+  full: async ({ page, api }) => {
+    const [list] = await startWithLists(page, api, 1);
+    // The demo catalog has fewer than 500 products.
+    await page.route('**/sync?since=0', async route => {
+      const json = await (await route.fetch()).json();
+      json.changes.list_items = Array.from({ length: 500 }, () => ({
+        id: randomUUID(),
+        list_id: list!.id,
+        product_id: randomUUID(),
+        qty: 1,
+        checked: false,
+        added_at: list!.updated_at,
+        updated_at: list!.updated_at,
+        deleted_at: null,
+      }));
+      await route.fulfill({ json });
+    });
+    await page.goto(`/app/lists/${list!.id}`);
+    await page.getByRole('checkbox', { name: 'Check off' }).first().waitFor();
+    await page.getByText('This list is full').scrollIntoViewIfNeeded();
+  },
   empty: ({ page }) => openEmptyList(page),
   'not-found': async ({ page }) => {
     await page.goto('/app/lists/unknown');
@@ -111,11 +144,23 @@ defineScreenshots('list', {
     await waitForText(page, 'What do you need?');
   },
   'find-results': async ({ page }) => {
-    await openEmptyList(page);
-    await pressButton(page, 'Find item');
-    await page.getByRole('searchbox').fill('laptop');
+    await findItem(page, 'laptop');
     await page.getByRole('button', { name: 'offers' }).first().click();
     await waitForText(page, 'Added to');
+  },
+  'find-loading': async ({ page, api }) => {
+    await api.stallRequests('/products/search');
+    await findItem(page, 'laptop');
+    await page.getByRole('progressbar').waitFor();
+  },
+  'find-empty': async ({ page }) => {
+    await findItem(page, 'zzzzqqqq');
+    await waitForText(page, 'No results');
+  },
+  'find-error': async ({ page, api }) => {
+    await api.failRequests('/products/search');
+    await findItem(page, 'laptop');
+    await waitForText(page, 'Retry');
   },
   'add-first': async ({ page, api }) => {
     await openSheet(page, api);

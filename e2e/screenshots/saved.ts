@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { pressButton, startSignedIn } from '../support/accounts';
-import { addFeedDeals, waitForText } from '../support/lists';
+import { addFeedDeals, startWithLists, waitForText } from '../support/lists';
 import { defineScreenshots } from '../support/screenshots';
 
 async function openSaved(page: Page, segment: string, expectedText: string) {
@@ -23,6 +23,15 @@ defineScreenshots('saved', {
     await page.getByLabel('List name').fill('Birthday gifts');
     await pressButton(page, 'Create list');
     await waitForText(page, '2 lists');
+  },
+  'list-limit': async ({ page, api }) => {
+    await startWithLists(page, api, 50);
+    await openSaved(page, 'lists', 'You have 50 lists');
+  },
+  'unmerged-list': async ({ page, api }) => {
+    await addFeedDeals(page, 'Laptop upgrade', 1);
+    await startWithLists(page, api, 50);
+    await openSaved(page, 'lists', 'wasn’t added to your account');
   },
   'invalid-name': async ({ page }) => {
     await openSaved(page, 'lists', 'No lists yet');

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { pressButton } from './accounts';
+import { pressButton, startSignedIn } from './accounts';
+import type { Api } from './fixtures';
 
 export function waitForText(page: Page, text: string) {
   return page.getByText(text).filter({ visible: true }).first().waitFor();
@@ -32,4 +34,22 @@ export async function openList(page: Page, name: string) {
   await page.goto('/app/saved');
   await page.getByRole('button', { name: `${name}, ` }).click();
   await page.getByRole('checkbox', { name: 'Check off' }).first().waitFor();
+}
+
+const LIST_NAMES = ['Home office', 'Gifts', 'Back to school', 'Movie night'];
+
+/** Like `startSignedIn`, for a new account that has `listCount` empty lists. */
+export async function startWithLists(page: Page, api: Api, listCount: number) {
+  const { headers } = await startSignedIn(page, api);
+  const items = Array.from({ length: listCount }, (_, index) => ({
+    id: randomUUID(),
+    name: LIST_NAMES[index] ?? `List ${index + 1}`,
+    updated_at: new Date(index).toISOString(),
+  }));
+  await page.request.put(`${api.url}/lists`, {
+    headers,
+    data: { items },
+    failOnStatusCode: true,
+  });
+  return items;
 }

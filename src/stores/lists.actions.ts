@@ -25,6 +25,8 @@ export interface ListActions {
   setItemChecked(item: ItemKey, checked: boolean): Promise<void>;
   /** Clamps `quantity` to 1 through MAX_QUANTITY. */
   setItemQuantity(item: ItemKey, quantity: number): Promise<void>;
+  /** Adds `step` to the stored quantity, so a tap counts before the previous one shows. */
+  adjustItemQuantity(item: ItemKey, step: number): Promise<void>;
   removeItem(item: ItemKey): Promise<void>;
   /** Undoes `removeItem`, given the item as it was. */
   restoreItem(item: ListItemRecord): Promise<void>;
@@ -63,6 +65,10 @@ function normalizeListName(text: string): string {
     );
   }
   return name;
+}
+
+function clampQuantity(quantity: number): number {
+  return Math.min(Math.max(Math.round(quantity) || 1, 1), MAX_QUANTITY);
 }
 
 function requireRoomForItem(partitions: Partitions, listId: string): void {
@@ -109,12 +115,16 @@ export function createListActions(
   /** Does nothing if another device has removed the item. */
   function updateItem(
     key: ItemKey,
-    getValues: (time: string) => Partial<ListItemRecord>,
+    getValues: (time: string, item: ListItemRecord) => Partial<ListItemRecord>,
   ) {
     return sync.addEdit((partitions, time) => {
       const item = selectItem(partitions, key);
       return item
-        ? buildItemChange({ ...item, ...getValues(time), updated_at: time })
+        ? buildItemChange({
+            ...item,
+            ...getValues(time, item),
+            updated_at: time,
+          })
         : null;
     });
   }
@@ -170,9 +180,9 @@ export function createListActions(
     },
     setItemChecked: (item, checked) => updateItem(item, () => ({ checked })),
     setItemQuantity: (item, quantity) =>
-      updateItem(item, () => ({
-        qty: Math.min(Math.max(Math.round(quantity) || 1, 1), MAX_QUANTITY),
-      })),
+      updateItem(item, () => ({ qty: clampQuantity(quantity) })),
+    adjustItemQuantity: (item, step) =>
+      updateItem(item, (_, { qty }) => ({ qty: clampQuantity(qty + step) })),
     removeItem: item => updateItem(item, time => ({ deleted_at: time })),
     restoreItem: item =>
       sync.addEdit((partitions, time) => {

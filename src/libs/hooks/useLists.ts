@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import type { ListItemRecord, ListRecord, ProductSummary } from '../../api';
@@ -6,6 +6,9 @@ import { selectRecords } from '../../services/sync/partitions';
 import { selectList, type ListActions } from '../../stores/lists.actions';
 import { useStores } from './useDependencies';
 import { useSyncState } from './useSync';
+
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Oldest first. */
 export function useLists(): readonly ListRecord[] {
@@ -32,12 +35,33 @@ export function useListProducts(): ReadonlyMap<string, ProductSummary> {
   return useStore(useStores().listProducts, state => state.products);
 }
 
-/** Refreshes the prices of a list's products. `isError` means that they may be outdated. */
-export function useListPriceRefresh(listId: string): UseQueryResult<null> {
+/** Unlike `isError`, this stays true while a retry runs. */
+function hasLastRequestFailed(query: {
+  dataUpdatedAt: number;
+  errorUpdatedAt: number;
+}): boolean {
+  return query.errorUpdatedAt > query.dataUpdatedAt;
+}
+
+function getRetryDelayMs(failureCount: number): number {
+  const delayMs = FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1);
+  return Math.min(delayMs, MAX_RETRY_DELAY_MS);
+}
+
+interface ListPriceRefresh {
+  isOutdated: boolean;
+  refreshPrices: () => Promise<unknown>;
+}
+
+/** Refreshes the prices of a list's products, and retries until that succeeds. */
+export function useListPriceRefresh(listId: string): ListPriceRefresh {
   const { listProducts, sync } = useStores();
-  return useQuery({
+  const query = useQuery({
     queryKey: ['listPrices', listId],
     staleTime: 0,
+    // With `retry` instead, pull to refresh would spin until a request succeeds.
+    refetchInterval: ({ state }) =>
+      hasLastRequestFailed(state) && getRetryDelayMs(state.errorUpdateCount),
     async queryFn() {
       const { partitions } = sync.getState();
       const items = selectRecords(partitions, 'list_items', listId);
@@ -47,4 +71,8 @@ export function useListPriceRefresh(listId: string): UseQueryResult<null> {
       return null;
     },
   });
+  return {
+    isOutdated: hasLastRequestFailed(query),
+    refreshPrices: query.refetch,
+  };
 }

@@ -15,7 +15,7 @@ import { useItemSearch } from './useItemSearch';
 export function FindItemScreen({ route }: StackScreenProps<'FindItem'>) {
   const { t } = useTranslation(['lists', 'catalog']);
   const list = useList(route.params.listId);
-  const { text, setText, isIdle, results } = useItemSearch(route.params.query);
+  const { text, setText, query, results } = useItemSearch(route.params.query);
 
   if (!list) {
     return <MissingList />;
@@ -29,14 +29,14 @@ export function FindItemScreen({ route }: StackScreenProps<'FindItem'>) {
         value={text}
         onChangeText={setText}
       />
-      {isIdle ? (
+      {query === '' ? (
         <EmptyState
           icon="magnify"
           title={t('find.idleTitle')}
           message={t('find.idleMessage', { name: list.name })}
         />
       ) : (
-        <FoundItems list={list} results={results} />
+        <FoundItems list={list} query={query} results={results} />
       )}
     </Screen>
   );

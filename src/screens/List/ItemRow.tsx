@@ -116,7 +116,7 @@ export const ItemRow = memo(function ItemRowContent({
             <QuantityStepper
               title={title}
               quantity={item.qty}
-              onChange={actions.setQuantity}
+              onStep={actions.adjustQuantity}
             />
           )}
         </View>

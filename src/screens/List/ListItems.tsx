@@ -33,7 +33,7 @@ export function ListItems({ listId, isRemoving }: ListItemsProps) {
   const prices = useListPriceRefresh(listId);
   const synchronize = useSynchronize();
   const pullToRefresh = usePullToRefresh(() =>
-    Promise.all([synchronize(), prices.refetch()]),
+    Promise.all([synchronize(), prices.refreshPrices()]),
   );
   const renderRow = useCallback<ListRenderItem<ListItemRecord>>(
     ({ item }) => (
@@ -48,7 +48,7 @@ export function ListItems({ listId, isRemoving }: ListItemsProps) {
 
   return (
     <>
-      <SyncBanner hasRefreshFailed={prices.isError} />
+      <SyncBanner hasRefreshFailed={prices.isOutdated} />
       {items.length === 0 ? (
         <EmptyState
           icon="playlist-plus"

@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from '../../components/ActionBar';
 import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
-import { ScanToAddButton } from '../../components/CodeScanner/ScanButtons';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useList, useListItems } from '../../libs/hooks/useLists';
 import { createStyles, spacing } from '../../libs/theme';
 import type { StackScreenProps } from '../../types/routes';
-import { FindItemButton } from './FindItemButton';
+import { ListActionBar } from './ListActionBar';
 import { ListItems } from './ListItems';
 import { ListMenuButton } from './ListMenuButton';
 import { MissingList } from './MissingList';
@@ -52,10 +50,7 @@ export function ListScreen({ route }: StackScreenProps<'List'>) {
       />
       <ListItems listId={listId} isRemoving={isRemoving} />
       <WatchOffer offer={watchOffer} />
-      <ActionBar>
-        <FindItemButton listId={listId} />
-        <ScanToAddButton listId={listId} />
-      </ActionBar>
+      <ListActionBar listId={listId} />
     </Screen>
   );
 }

@@ -9,13 +9,13 @@ import { MAX_QUANTITY } from '../../stores/lists.actions';
 interface QuantityStepperProps {
   title: string;
   quantity: number;
-  onChange: (quantity: number) => void;
+  onStep: (step: -1 | 1) => void;
 }
 
 export function QuantityStepper({
   title,
   quantity,
-  onChange,
+  onStep,
 }: QuantityStepperProps) {
   const styles = useStyles();
   const { t } = useTranslation('lists');
@@ -27,7 +27,7 @@ export function QuantityStepper({
         size="sm"
         label={t('item.decrease', { title })}
         disabled={quantity <= 1}
-        onPress={() => onChange(quantity - 1)}
+        onPress={() => onStep(-1)}
       />
       <Text
         aria-live="polite"
@@ -42,7 +42,7 @@ export function QuantityStepper({
         size="sm"
         label={t('item.increase', { title })}
         disabled={quantity >= MAX_QUANTITY}
-        onPress={() => onChange(quantity + 1)}
+        onPress={() => onStep(1)}
       />
     </View>
   );

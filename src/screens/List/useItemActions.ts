@@ -9,7 +9,7 @@ import { useToast } from '../../libs/hooks/useToast';
 /** Each action reports its own failure and never rejects. */
 interface ItemActions {
   toggleChecked: () => Promise<void>;
-  setQuantity: (quantity: number) => Promise<void>;
+  adjustQuantity: (step: number) => Promise<void>;
   removeItem: () => Promise<void>;
 }
 
@@ -32,8 +32,8 @@ export function useItemActions(item: ListItemRecord): ItemActions {
       haptics.playFeedback('selection');
       return actions.setItemChecked(item, !item.checked).catch(showEditError);
     },
-    setQuantity: quantity =>
-      actions.setItemQuantity(item, quantity).catch(showEditError),
+    adjustQuantity: step =>
+      actions.adjustItemQuantity(item, step).catch(showEditError),
     removeItem: () => actions.removeItem(item).then(offerUndo, showEditError),
   };
 }

@@ -1,29 +1,27 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo, useState } from 'react';
 
 import { searchProducts } from '../../api';
+import { useDebouncedValue } from '../../libs/hooks/useDebouncedValue';
 import { useApiClient } from '../../libs/hooks/useDependencies';
+import {
+  cursorPaging,
+  flattenPages,
+  getListState,
+} from '../../libs/utils/listState';
 
-const DEBOUNCE_MS = 200;
-
-/** Returns the first page of results for the typed text. */
 export function useItemSearch(initialText = '') {
   const client = useApiClient();
   const [text, setText] = useState(initialText);
-  const [query, setQuery] = useState(initialText);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(text.trim()), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-
-  const results = useQuery({
-    queryKey: ['itemSearch', query],
-    queryFn: async ({ signal }) =>
-      (await searchProducts({ client, signal, query: { q: query } })).data
-        .items,
-    enabled: query !== '',
+  const q = useDebouncedValue(text.trim());
+  const pages = useInfiniteQuery({
+    ...cursorPaging,
+    queryKey: ['itemSearch', q],
+    queryFn: async ({ pageParam: cursor, signal }) =>
+      (await searchProducts({ client, signal, query: { q, cursor } })).data,
+    enabled: q !== '',
     placeholderData: keepPreviousData,
   });
-  return { text, setText, isIdle: query === '', results };
+  const products = useMemo(() => flattenPages(pages.data), [pages.data]);
+  return { text, setText, query: q, results: getListState(pages, products) };
 }
