@@ -1,20 +1,18 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { PasswordResetRequestSchema } from '../../api/schemas.gen';
+// A test compares these with the server's OpenAPI file, which is too large to bundle.
+export const MIN_PASSWORD_LENGTH = 8;
+export const MAX_PASSWORD_LENGTH = 256;
+export const CODE_PATTERN = /^[0-9]{6}$/;
 
-const { code, new_password: newPassword } =
-  PasswordResetRequestSchema.properties;
-
-export const MIN_PASSWORD_LENGTH = newPassword.minLength;
-
-/** The rules of the account forms' inputs. The limits are those of the server's OpenAPI file. */
+/** The rules of the account forms' inputs. */
 export function createAccountFieldSchemas(t: TFunction<'authentication'>) {
   const password = z
     .string()
     .max(
-      newPassword.maxLength,
-      t('validation.passwordTooLong', { limit: newPassword.maxLength }),
+      MAX_PASSWORD_LENGTH,
+      t('validation.passwordTooLong', { limit: MAX_PASSWORD_LENGTH }),
     );
   return {
     // Only the shape: `z.email()` rejects international addresses, which the server accepts.
@@ -30,6 +28,6 @@ export function createAccountFieldSchemas(t: TFunction<'authentication'>) {
     code: z
       .string()
       .overwrite(text => text.replace(/[\s-]/g, ''))
-      .regex(new RegExp(code.pattern), t('validation.code')),
+      .regex(CODE_PATTERN, t('validation.code')),
   };
 }
