@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
 import { CATALOG_CACHE_KEY } from '../src/services/catalogCache.service';
 import { DAY_MS, HOUR_MS } from '../src/libs/utils/time';
 import { createAccount, pressButton } from './support/accounts';
@@ -10,9 +11,10 @@ import {
   setOnline,
   waitUntilCached,
 } from './support/lists';
-import { startProxy } from './support/proxy';
+import { timingOutNetwork } from './sync/device';
 
 const BANNER = 'Prices may be outdated';
+const DEFAULT_ADAPTER = axios.defaults.adapter;
 
 /** Runs the app until `text` is cached, then terminates it. */
 async function cacheScreen(text, options = {}) {
@@ -23,11 +25,21 @@ async function cacheScreen(text, options = {}) {
   return device;
 }
 
-/** Returns `device` on a network that reports a connection and never answers. */
-async function stallRequests({ storage }) {
-  const apiUrl = await startProxy(() => new Promise(() => {}));
-  return createDevice({ apiUrl, storage });
+/** Apps that launch later get no response. Calling the result lets their 10 seconds elapse. */
+function stallRequests() {
+  let elapseTimeout;
+  const timeoutElapsed = new Promise(resolve => (elapseTimeout = resolve));
+  axios.defaults.adapter = async config => {
+    // A request with any other timeout stays unanswered, which fails the test.
+    await (config.timeout === 10_000 ? timeoutElapsed : new Promise(() => {}));
+    return timingOutNetwork(config);
+  };
+  return elapseTimeout;
 }
+
+afterEach(() => {
+  axios.defaults.adapter = DEFAULT_ADAPTER;
+});
 
 test('check 12: offline, the feed shows cached cards and an added item syncs later', async () => {
   const product = await createProduct();
@@ -57,11 +69,13 @@ test('check 12: offline, the feed shows cached cards and an added item syncs lat
 test('the cached feed renders before any response, and warns after the timeout', async () => {
   await createDeal({ title: 'Tablet deal' });
   const device = await cacheScreen('Tablet deal');
-
-  launchApp({ device: await stallRequests(device) });
-
+  const elapseTimeout = stallRequests();
+  launchApp({ device });
   expect(await screen.findByText('Tablet deal')).toBeOnTheScreen();
   expect(screen.queryByText(BANNER)).toBeNull();
+
+  elapseTimeout();
+
   expect(await screen.findByText(BANNER)).toBeOnTheScreen();
 });
 
@@ -70,11 +84,13 @@ test('when requests time out, a list shows with the banner and can be edited', a
     session: await createAccount(),
     items: [{ title: 'USB cable' }],
   });
-  launchApp({ device: await stallRequests(device), path });
+  const elapseTimeout = stallRequests();
+  launchApp({ device, path });
 
   fireEvent.press(await screen.findByRole('checkbox', { name: /USB cable/ }));
 
   await screen.findByRole('checkbox', { checked: true });
+  elapseTimeout();
   expect(await screen.findByText(BANNER)).toBeOnTheScreen();
   expect(screen.getByText('1 change to sync')).toBeOnTheScreen();
 });

@@ -7,3 +7,9 @@ jest.mock(
 
 // Screens wait for a real server, which shares the processor with the other test workers.
 configure({ asyncUtilTimeout: 15_000 });
+
+// In an `act` environment, React expects the test to cause every update. Here real responses and
+// timers cause them too. Testing Library still enables it during `render`, `fireEvent` and `act`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
