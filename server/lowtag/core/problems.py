@@ -1,9 +1,9 @@
 """RFC 9457 problem documents, and the exception handlers that send them."""
 
+import logging
 from collections.abc import Mapping, Sequence
 from http import HTTPStatus
 
-import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -17,7 +17,8 @@ from lowtag.core.schemas import ResponseSchema
 PROBLEM_MEDIA_TYPE = "application/problem+json"
 DATABASE_RETRY_SECONDS = 2
 
-logger = structlog.get_logger()
+# In development, structlog's default traceback would print local variables.
+logger = logging.getLogger(__name__)
 
 
 class FieldError(ResponseSchema):

@@ -11,7 +11,7 @@ SafeText = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 """A string that PostgreSQL accepts: it rejects the NUL character. Use it for all text input."""
 
 SafeTime = Annotated[
-    AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC))
+    AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9999, 2, 1, tzinfo=UTC))
 ]
 """For a time that is stored. Near the years 1 and 9999, its UTC value can exceed `datetime`."""
 
