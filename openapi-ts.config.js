@@ -6,8 +6,6 @@ module.exports = {
   plugins: [
     '@hey-api/typescript',
     '@hey-api/sdk',
-    // The forms read their limits from these schemas.
-    { name: '@hey-api/schemas', type: 'form' },
     { name: '@hey-api/client-axios', throwOnError: true },
   ],
 };

@@ -86,6 +86,11 @@ export function startDependencies(dependencies: Dependencies): Unsubscribe {
   const stopCaching = stores.catalogCache.startSaving();
   const stopNotifications = startNotifications(dependencies);
   const stopSync = startSync(stores, stores.device);
+  const stopWatchingSession = stores.session.subscribe(({ user }, previous) => {
+    if (previous.user && previous.user.id !== user?.id) {
+      stores.catalogCache.resetUserQueries();
+    }
+  });
   const stopRefetching = stores.device.subscribe((device, previous) => {
     const canRefetch = device.isOnline && device.isActive;
     if (canRefetch && !(previous.isOnline && previous.isActive)) {
@@ -94,6 +99,7 @@ export function startDependencies(dependencies: Dependencies): Unsubscribe {
   });
   return () => {
     stopRefetching();
+    stopWatchingSession();
     stopSync();
     stopNotifications();
     stopCaching();
