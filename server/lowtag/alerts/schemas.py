@@ -7,8 +7,8 @@ from pydantic import Field
 
 from lowtag.alerts.models import AlertChannel, AlertState
 from lowtag.catalog.models import MAX_PRICE_CENTS, Category, Condition
-from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText
-from lowtag.sync.schemas import MAX_RECORDS_PER_REQUEST, DeviceTime, RecordInput, RecordResponse
+from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText, SafeTime
+from lowtag.sync.schemas import MAX_RECORDS_PER_REQUEST, RecordInput, RecordResponse
 
 PositiveCents = Annotated[int, Field(gt=0, le=MAX_PRICE_CENTS)]
 
@@ -25,8 +25,8 @@ class AlertInput(RecordInput):
     state: AlertState = Field(
         AlertState.ACTIVE, description="Only the server triggers: `triggered` means not paused."
     )
-    ends_at: DeviceTime | None = None
-    created_at: DeviceTime | None = Field(None, description="Defaults to `updated_at`.")
+    ends_at: SafeTime | None = None
+    created_at: SafeTime | None = Field(None, description="Defaults to `updated_at`.")
 
 
 class AlertsRequest(RequestSchema):

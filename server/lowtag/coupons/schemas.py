@@ -2,10 +2,10 @@ import enum
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
 from lowtag.catalog.schemas import StoreResponse
-from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText
+from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText, SafeTime
 from lowtag.deals.schemas import TrimmedText
 from lowtag.local.schemas import AreaQuery, NearbyLocation
 from lowtag.reports.schemas import CodeStatus
@@ -28,7 +28,7 @@ class CouponFields(RequestSchema):
     printable_url: TrimmedText | None = Field(default=None, max_length=2000)
     local: bool = False
     featured: bool = False
-    expires_at: AwareDatetime | None = None
+    expires_at: SafeTime | None = None
 
 
 class CouponUpdate(CouponFields):

@@ -6,7 +6,7 @@ from pydantic import AwareDatetime, Field, StringConstraints
 
 from lowtag.catalog.models import MAX_PRICE_CENTS, Category, Condition
 from lowtag.catalog.schemas import StoreResponse
-from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText
+from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText, SafeTime
 from lowtag.deals.models import DealState
 from lowtag.insights.rating import PriceRating
 from lowtag.local.schemas import AreaQuery, NearbyLocation
@@ -33,8 +33,8 @@ class DealFields(RequestSchema):
     condition: Condition = Condition.NEW
     local: bool = False
     featured: bool = False
-    starts_at: AwareDatetime | None = Field(default=None, description="Null means now.")
-    expires_at: AwareDatetime | None = None
+    starts_at: SafeTime | None = Field(default=None, description="Null means now.")
+    expires_at: SafeTime | None = None
 
 
 class FeedFilters(RequestSchema):

@@ -6,9 +6,9 @@ from pydantic import Field, StringConstraints
 
 from lowtag.catalog.models import Category, Condition
 from lowtag.catalog.schemas import StoreResponse
-from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText
+from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText, SafeTime
 from lowtag.insights.rating import PriceRating
-from lowtag.sync.schemas import MAX_RECORDS_PER_REQUEST, DeviceTime, RecordInput, RecordResponse
+from lowtag.sync.schemas import MAX_RECORDS_PER_REQUEST, RecordInput, RecordResponse
 
 MAX_LIST_COUNT = 50
 MAX_ITEM_COUNT = 500
@@ -23,7 +23,7 @@ class NestedItemInput(RecordInput):
     product_id: uuid.UUID
     qty: int = Field(1, ge=1, le=99)
     checked: bool = False
-    added_at: DeviceTime | None = Field(None, description="Defaults to `updated_at`.")
+    added_at: SafeTime | None = Field(None, description="Defaults to `updated_at`.")
 
 
 class ListItemInput(NestedItemInput):
@@ -33,7 +33,7 @@ class ListItemInput(NestedItemInput):
 class ListInput(RecordInput):
     id: uuid.UUID
     name: ListName
-    created_at: DeviceTime | None = Field(None, description="Defaults to `updated_at`.")
+    created_at: SafeTime | None = Field(None, description="Defaults to `updated_at`.")
     items: list[NestedItemInput] = Field([], max_length=MAX_ITEM_COUNT)
 
 

@@ -4,8 +4,8 @@ from datetime import datetime
 from pydantic import Field
 
 from lowtag.catalog.models import Category
-from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText
-from lowtag.sync.schemas import DeviceTime, RecordResponse
+from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeText, SafeTime
+from lowtag.sync.schemas import RecordResponse
 
 
 class PreferencesRequest(RequestSchema):
@@ -15,7 +15,7 @@ class PreferencesRequest(RequestSchema):
     preferred_categories: list[Category] = Field([], max_length=len(Category))
     preferred_stores: list[uuid.UUID] = Field([], max_length=500)
     email_alerts: bool = False
-    updated_at: DeviceTime
+    updated_at: SafeTime
 
 
 class Preferences(ResponseSchema):

@@ -4,9 +4,9 @@ from typing import Annotated
 
 from pydantic import Field, FiniteFloat, StringConstraints
 
-from lowtag.core.schemas import RequestSchema, SafeText
+from lowtag.core.schemas import RequestSchema, SafeText, SafeTime
 from lowtag.search.schemas import MAX_QUERY_LENGTH
-from lowtag.sync.schemas import MAX_RECORDS_PER_REQUEST, DeviceTime, RecordInput, RecordResponse
+from lowtag.sync.schemas import MAX_RECORDS_PER_REQUEST, RecordInput, RecordResponse
 
 SearchText = Annotated[
     SafeText, StringConstraints(strip_whitespace=True, max_length=MAX_QUERY_LENGTH)
@@ -20,7 +20,7 @@ class SavedSearchInput(RecordInput):
         {}, max_length=20, description="Query parameters of `/products/search`, other than `q`."
     )
     notify: bool = False
-    created_at: DeviceTime | None = Field(None, description="Defaults to `updated_at`.")
+    created_at: SafeTime | None = Field(None, description="Defaults to `updated_at`.")
 
 
 class SavedSearchesRequest(RequestSchema):

@@ -1,20 +1,15 @@
-from datetime import UTC, datetime
-from typing import Annotated
+from datetime import datetime
 
-from pydantic import AwareDatetime, Field
+from pydantic import Field
 
-from lowtag.core.schemas import RequestSchema, ResponseSchema
+from lowtag.core.schemas import RequestSchema, ResponseSchema, SafeTime
 
 MAX_RECORDS_PER_REQUEST = 500
 
-DeviceTime = Annotated[
-    AwareDatetime, Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC))
-]
-
 
 class RecordInput(RequestSchema):
-    updated_at: DeviceTime
-    deleted_at: DeviceTime | None = Field(None, description="Any time deletes the record.")
+    updated_at: SafeTime
+    deleted_at: SafeTime | None = Field(None, description="Any time deletes the record.")
 
 
 class RecordResponse(ResponseSchema):
