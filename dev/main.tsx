@@ -1,5 +1,6 @@
+import '../web/inactive-screens.css';
+
 import { registerRootComponent } from 'expo';
-import { enableScreens } from 'react-native-screens';
 
 import { createEventStream } from '../src/adapters/event-stream.adapter';
 import { App } from '../src/App';
@@ -27,6 +28,4 @@ function Preview() {
   return <App adapters={adapters} />;
 }
 
-// Off by default in browsers, where an inactive tab's controls then keep taking the keyboard focus.
-enableScreens();
 registerRootComponent(Preview);

@@ -1,9 +1,9 @@
 // It must run before any module creates a schema.
 import './configure-zod';
+import './inactive-screens.css';
 import './styles.css';
 
 import { registerRootComponent } from 'expo';
-import { enableScreens } from 'react-native-screens';
 
 import { App } from '../src/App';
 import { createBrowserAdapters } from './adapters';
@@ -19,7 +19,6 @@ function Root() {
 
 // All tabs share one stored session, and the stores read it only at start-up.
 subscribeToSessionChanges(() => window.location.reload());
-document.addEventListener('keydown', pressFocusedControl);
-// Off by default in browsers, where an inactive tab's controls then keep taking the keyboard focus.
-enableScreens();
+// Pressable stops the propagation of Enter, hence the capture phase.
+document.addEventListener('keydown', pressFocusedControl, { capture: true });
 registerRootComponent(Root);

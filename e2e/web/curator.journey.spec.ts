@@ -31,6 +31,10 @@ test('a curator publishes a deal with a photo and a last day', async ({
     await getField(page, 'Deal price').fill('119');
     await pressButton(page, 'Store, Choose');
     await page.getByRole('dialog').getByText('Voltmart').click();
+    // The closing sheet returns the focus, which scrolls the form.
+    await expect(
+      page.getByRole('button', { name: 'Store, Voltmart' }),
+    ).toBeFocused();
     await pressButton(page, /^Last day/);
     await page
       .getByLabel('Last day', { exact: true })

@@ -22,7 +22,12 @@ async function startProductionServer(settings: Record<string, string>) {
     ],
     {
       cwd: 'server',
-      env: { ...process.env, ...settings, PUBLIC_URL: url },
+      env: {
+        ...process.env,
+        ...settings,
+        LOG_LEVEL: 'WARNING',
+        PUBLIC_URL: url,
+      },
       stdio: ['ignore', 'ignore', 'inherit'],
     },
   );
