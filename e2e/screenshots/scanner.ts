@@ -103,6 +103,11 @@ defineScreenshots('scanner', {
     openScannerAfter(page, () => {
       lowtagFakes.permissions.statuses.camera = 'blocked';
     }),
+  'camera-error': ({ page }) =>
+    openScannerAfter(page, () => {
+      lowtagFakes.permissions.requestPermission = () =>
+        Promise.reject(new Error('The permission request failed.'));
+    }),
   'no-camera': ({ page }) =>
     openScannerAfter(page, () => {
       lowtagFakes.scanner.hasCamera = false;

@@ -18,7 +18,10 @@ jest.mock('react-native-vision-camera-barcode-scanner', () => {
   return { useBarcodeScannerOutput: options => options };
 });
 
+const setTorchMode = jest.fn();
 const getCamera = () => screen.UNSAFE_getByType('Camera');
+
+beforeEach(() => setTorchMode.mockReset().mockResolvedValue(undefined));
 
 async function renderCamera(device, props = {}) {
   getDefaultCameraDevice.mockResolvedValue(device);
@@ -29,6 +32,7 @@ async function renderCamera(device, props = {}) {
   };
   render(
     <scanner.CameraView isActive isTorchOn={false} {...handlers} {...props} />,
+    { createNodeMock: () => ({ controller: { setTorchMode } }) },
   );
   await act(async () => {});
   return handlers;
@@ -87,12 +91,39 @@ test('a session error reports error', async () => {
 
 test('the torch turns on only once the camera has started', async () => {
   await renderCamera({ hasTorch: true }, { isTorchOn: true });
-  expect(getCamera().props.torchMode).toBeUndefined();
+  expect(setTorchMode).not.toHaveBeenCalled();
 
   fireEvent(getCamera(), 'started');
 
-  expect(getCamera().props.torchMode).toBe('on');
+  expect(setTorchMode).toHaveBeenCalledWith('on');
 });
+
+test('a canceled torch call is not a camera error', async () => {
+  setTorchMode.mockRejectedValue(new Error('There is a new enableTorch'));
+  const { onUnavailable } = await renderCamera({ hasTorch: true });
+
+  await act(async () => fireEvent(getCamera(), 'started'));
+
+  expect(setTorchMode).toHaveBeenCalled();
+  expect(onUnavailable).not.toHaveBeenCalled();
+});
+
+// Only Android's output reports the failure of a frame.
+if (Platform.OS === 'android') {
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])(
+    'with isActive %s, a failed frame reports %i errors',
+    async (isActive, errorCount) => {
+      const { onUnavailable } = await renderCamera({}, { isActive });
+
+      getCamera().props.outputs[0].onError(new Error('Image is closed'));
+
+      expect(onUnavailable).toHaveBeenCalledTimes(errorCount);
+    },
+  );
+}
 
 test('a camera without a torch says so and gets no torch mode', async () => {
   const { onReady } = await renderCamera({ hasTorch: false });
@@ -100,5 +131,5 @@ test('a camera without a torch says so and gets no torch mode', async () => {
   fireEvent(getCamera(), 'started');
 
   expect(onReady).toHaveBeenCalledWith({ hasTorch: false });
-  expect(getCamera().props.torchMode).toBeUndefined();
+  expect(setTorchMode).not.toHaveBeenCalled();
 });

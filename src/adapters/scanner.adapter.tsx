@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   Camera,
   type CameraDevice,
+  type CameraRef,
   getDefaultCameraDevice,
 } from 'react-native-vision-camera';
 
@@ -12,6 +13,7 @@ function DeviceCamera({
   device,
   ...props
 }: CameraViewProps & { device: CameraDevice }) {
+  const camera = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
   const reportError = () => props.onUnavailable('error');
   const output = useCodeOutput({
@@ -20,15 +22,30 @@ function DeviceCamera({
         props.onCodesScanned(codes);
       }
     },
-    onError: reportError,
+    onError() {
+      // A frame that is being analyzed can fail when the camera stops.
+      if (props.isActive) {
+        reportError();
+      }
+    },
   });
 
   // Setting a torch mode fails on a stopped camera and on one without a torch.
   const canSetTorch = device.hasTorch && isRunning && props.isActive;
   const torchMode = props.isTorchOn ? 'on' : 'off';
+  // The `torchMode` prop reports its failures as camera errors, and Android
+  // rejects a call that a later call or a stop cancels.
+  useEffect(() => {
+    if (canSetTorch) {
+      camera.current?.controller
+        ?.setTorchMode(torchMode)
+        .catch(() => undefined);
+    }
+  }, [canSetTorch, torchMode]);
 
   return (
     <Camera
+      ref={camera}
       device={device}
       enableNativeTapToFocusGesture
       isActive={props.isActive}
@@ -38,7 +55,6 @@ function DeviceCamera({
       orientationSource="interface"
       outputs={[output]}
       style={props.style}
-      torchMode={canSetTorch ? torchMode : undefined}
     />
   );
 }

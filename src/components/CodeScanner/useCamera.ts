@@ -35,11 +35,13 @@ export function useCamera(): Camera {
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   useEffect(() => {
-    permissions.requestPermission('camera').then(
-      permission => setStatus(STATUS_BY_PERMISSION[permission]),
-      () => setStatus('error'),
-    );
-  }, [permissions]);
+    if (status === 'pending') {
+      permissions.requestPermission('camera').then(
+        permission => setStatus(STATUS_BY_PERMISSION[permission]),
+        () => setStatus('error'),
+      );
+    }
+  }, [permissions, status]);
 
   // The user may return from the system settings with the permission granted.
   useEffect(() => {
@@ -65,6 +67,6 @@ export function useCamera(): Camera {
     hasTorch: isGranted && hasTorch,
     isTorchOn,
     toggleTorch: () => setIsTorchOn(!isTorchOn),
-    restartCamera: () => setStatus('granted'),
+    restartCamera: () => setStatus('pending'),
   };
 }

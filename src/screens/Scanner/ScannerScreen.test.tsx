@@ -152,6 +152,31 @@ describe('camera', () => {
     await waitFor(() => expect(device.scanner.isRunning).toBe(true));
   });
 
+  test('Retry restarts a camera that failed', async () => {
+    const device = await openScanner();
+    await waitFor(() => expect(device.scanner.isRunning).toBe(true));
+    fireEvent(screen.getByTestId('camera-preview'), 'unavailable', 'error');
+    await screen.findByText('The camera didn’t start');
+
+    await pressControl('Retry');
+
+    await waitFor(() => expect(device.scanner.isRunning).toBe(true));
+  });
+
+  test('Retry after a failed permission request asks again', async () => {
+    const device = createDevice();
+    device.permissions.promptResults.camera = 'blocked';
+    jest
+      .spyOn(device.permissions, 'requestPermission')
+      .mockRejectedValueOnce(new Error('No activity'));
+    launchApp({ device, path: '/app/scan' });
+    await screen.findByText('The camera didn’t start');
+
+    await pressControl('Retry');
+
+    expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
+  });
+
   test.each([{ permission: 'blocked' }, { hasCamera: false }])(
     'with %j a typed code opens the product',
     async camera => {
@@ -211,6 +236,34 @@ describe('"Add to list" mode', () => {
     await openList(device);
     expect(screen.getByLabelText('Check off Pavo charger')).toBeOnTheScreen();
     expect(screen.queryByLabelText('Check off Norvik Slate')).toBeNull();
+  });
+
+  test('Undo of an item that was checked checks it again', async () => {
+    const device = await startAdding();
+    await scanIntoList(device, KNOWN_UPC, 'Norvik Slate');
+    await openList(device);
+    await pressControl('Check off Norvik Slate');
+    await screen.findByRole('checkbox', { checked: true });
+    await pressControl('Scan to add');
+    await scanIntoList(device, KNOWN_UPC, 'Norvik Slate');
+
+    await pressControl('Undo adding Norvik Slate');
+
+    await pressControl('Close');
+    expect(
+      await screen.findByRole('checkbox', { checked: true }),
+    ).toBeOnTheScreen();
+  });
+
+  test('the "Not found" field searches for an item of the list', async () => {
+    const device = await startAdding();
+    await scanCode(device, OTHER_UPC);
+    fireEvent.changeText(await screen.findByDisplayValue(OTHER_UPC), 'norvik');
+
+    await pressControl('Search');
+
+    expect(await screen.findByText('Norvik Slate')).toBeOnTheScreen();
+    expect(screen.getByText('Find item')).toBeOnTheScreen();
   });
 
   test('a product that was already on the list has no Undo', async () => {
