@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { OfferResponse, ProductResponse } from '../../api';
+import type { LocatedOffer, ProductResponse } from '../../api';
 import { Badge } from '../../components/Badge';
 import { ProductImage } from '../../components/ProductImage';
 import { StoreAvatar } from '../../components/StoreAvatar';
@@ -9,12 +9,12 @@ import { Text } from '../../components/Text';
 import { useDeal } from '../../libs/hooks/useDeal';
 import { createStyles, radii, sizes, spacing } from '../../libs/theme';
 import { formatPrice } from '../../libs/utils/money';
-import { joinDetails } from '../../libs/utils/text';
+import { joinDetails, joinLabel } from '../../libs/utils/text';
 import { getSecureHost } from '../../libs/utils/urls';
 
 interface OfferProofProps {
   product: ProductResponse;
-  offer: OfferResponse;
+  offer: LocatedOffer;
   now: number;
 }
 
@@ -33,7 +33,7 @@ export function OfferProof({ product, offer, now }: OfferProofProps) {
   const styles = useStyles();
   const { t } = useTranslation('priceCheck');
   const couponCode = useDeal(offer.deal_id).data?.coupon_code;
-  const { shipping_cents: shippingCents } = offer;
+  const { location, shipping_cents: shippingCents } = offer;
   const shipping = shippingCents
     ? formatPrice(shippingCents)
     : t(shippingCents === 0 ? 'match.freeShipping' : 'match.unlistedShipping');
@@ -89,6 +89,12 @@ export function OfferProof({ product, offer, now }: OfferProofProps) {
         )}
         <Fact label={t('match.price')} value={formatPrice(offer.price_cents)} />
         {!offer.local && <Fact label={t('match.shipping')} value={shipping} />}
+        {location && (
+          <Fact
+            label={t('match.location')}
+            value={joinLabel(location.address, location.city)}
+          />
+        )}
         {!!couponCode && (
           <Fact label={t('match.couponCode')} value={couponCode} />
         )}

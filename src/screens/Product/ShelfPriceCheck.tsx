@@ -1,27 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { z } from 'zod';
 
-import type { OfferResponse, ProductResponse } from '../../api';
+import type { LocatedOffer, ProductResponse } from '../../api';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Section } from '../../components/Section';
-import { useNow } from '../../libs/hooks/useDevice';
+import { useComparableOffer } from '../../libs/hooks/useComparableOffer';
 import { createStyles, spacing } from '../../libs/theme';
+import { formatMiles } from '../../libs/utils/area';
 import { formatPrice } from '../../libs/utils/money';
-import { findComparableOffer } from '../../libs/utils/priceCheck';
 import { createPriceFieldSchema } from '../../libs/utils/priceField';
 
 export function ShelfPriceCheck({ product }: { product: ProductResponse }) {
   const styles = useStyles();
   const { t } = useTranslation('priceCheck');
   const { t: translateCommon } = useTranslation();
-  const offer = findComparableOffer(product.offers, useNow());
+  const offer = useComparableOffer(product);
   const [shelfCents, setShelfCents] = useState<number | null>(null);
   const price = createPriceFieldSchema(translateCommon).refine(
     cents => cents !== null && cents > 0,
@@ -72,15 +73,19 @@ export function ShelfPriceCheck({ product }: { product: ProductResponse }) {
   );
 }
 
-function getTotalKind(offer: OfferResponse) {
-  if (offer.local) {
-    return 'local';
+function describeTotal(t: TFunction<'priceCheck'>, offer: LocatedOffer) {
+  const price = formatPrice(offer.total_cents);
+  if (offer.location) {
+    const miles = formatMiles(offer.location.distance_miles);
+    return t('saveMessages.local', { price, miles });
   }
-  return offer.shipping_cents === null ? 'unlistedShipping' : 'shipped';
+  return offer.shipping_cents === null
+    ? t('saveMessages.unlistedShipping', { price })
+    : t('saveMessages.shipped', { price });
 }
 
 interface VerdictProps {
-  offer: OfferResponse;
+  offer: LocatedOffer;
   shelfCents: number;
 }
 
@@ -106,7 +111,7 @@ function Verdict({ offer, shelfCents }: VerdictProps) {
       <Banner
         icon="tag-arrow-down-outline"
         title={t('save', { price: formatPrice(savingCents), store })}
-        message={t(`saveMessages.${getTotalKind(offer)}`, { price })}
+        message={describeTotal(t, offer)}
       />
       <Button
         icon="cellphone-text"

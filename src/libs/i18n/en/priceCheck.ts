@@ -8,10 +8,11 @@ export const priceCheck = {
   saveMessages: {
     shipped: '{{price}} with shipping, new and in stock.',
     unlistedShipping: '{{price}}, new and in stock. Shipping not listed.',
-    local: '{{price}} in store, new and in stock.',
+    local: '{{price}} in store, {{miles}} mi away, new and in stock.',
   },
   noComparison: 'Nothing to compare with',
-  noComparisonMessage: 'No store we track has this new and in stock.',
+  noComparisonMessage:
+    'We found no new one in stock online or at a store near you.',
   showOffers: 'See all offers',
   showCashier: 'Show the cashier',
   match: {
@@ -27,6 +28,7 @@ export const priceCheck = {
     ends: 'Offer ends',
     today: 'Today',
     couponCode: 'Code at checkout',
+    location: 'Store',
     website: 'Website',
     openPage: 'Show it on their site',
   },
