@@ -6,6 +6,7 @@ async function enterZipWithLocationDenied(zip: string) {
   const device = createDevice();
   device.permissions.statuses.location = 'blocked';
   launchApp({ device });
+  // userEvent holds a press in real time, and a tab ignores one that lasts over 500 ms.
   fireEvent.press(await screen.findByLabelText('Local'));
   await screen.findByText('Enter your ZIP code');
   await userEvent.paste(screen.getByLabelText('ZIP code'), zip);

@@ -20,6 +20,11 @@ defineScreenshots('coupons', {
     await page.getByText('STORAGE12 copied').waitFor();
   },
   'sheet-online': ({ page }) => openSheet(page, '12% off drives'),
+  'store-notice': async ({ page }) => {
+    await openSheet(page, '12% off drives');
+    await page.getByRole('button', { name: 'Go to store' }).click();
+    await page.getByText('Code copied').waitFor();
+  },
   'sheet-without-code': ({ page }) => openSheet(page, 'Free setup'),
   'extreme-content': async ({ page, api }) => {
     const [coupon] = (await api.getJson('/coupons')).items;

@@ -6,6 +6,7 @@ import { useCopyCode } from '../../libs/hooks/useCopyCode';
 import { createStyles, radii, sizes, spacing } from '../../libs/theme';
 import { joinLabel } from '../../libs/utils/text';
 import { Icon } from '../Icon';
+import { CouponCodeReports } from '../Reports/CodeReports';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { useCouponTerms } from './useCouponTerms';
@@ -66,6 +67,9 @@ export function CouponCard({
         )}
       </Touchable>
       {coupon.code !== null && <CodeStub code={coupon.code} />}
+      <View style={styles.reports}>
+        <CouponCodeReports coupon={coupon} />
+      </View>
     </View>
   );
 }
@@ -125,5 +129,6 @@ const useStyles = createStyles(colors => ({
     borderColor: colors.accentFill,
     backgroundColor: colors.accentSurface,
   },
+  reports: { width: '100%', paddingLeft: spacing.md },
   copy: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

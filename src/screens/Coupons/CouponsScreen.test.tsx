@@ -1,5 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import {
+  createAccount,
+  createSignedInDevice,
+} from '../../../__tests__/support/accounts';
 import { launchApp } from '../../../__tests__/support/app';
 import { createProduct, createStore } from '../../../__tests__/support/catalog';
 import { createCoupon } from '../../../__tests__/support/local';
@@ -73,6 +77,34 @@ test('a failed print shows a message', async () => {
   await press('Print');
 
   expect(await screen.findByText(/couldn’t be printed/)).toBeOnTheScreen();
+});
+
+test("Go to store opens the store's website with the code copied", async () => {
+  const websiteUrl = 'https://voltmart.example/';
+  const store = await createStore({
+    name: 'Voltmart',
+    website_url: websiteUrl,
+  });
+  await createCoupon(store.id);
+  const { device } = launchApp({ path: '/app/coupons' });
+  await press(/^10% off any order/);
+
+  await press('Go to store');
+  await press('Continue to store');
+
+  await screen.findByLabelText('Reload');
+  expect(device.storeBrowser.loadedUrls).toEqual([websiteUrl]);
+  expect(device.clipboard.text).toBe('SAVE10');
+});
+
+test('a report that a code worked shows on its coupon', async () => {
+  await createCoupon((await createStore({ name: 'Voltmart' })).id);
+  const device = await createSignedInDevice(await createAccount());
+  launchApp({ device, path: '/app/coupons' });
+
+  await press('Code SAVE10 worked');
+
+  expect(await screen.findByText('Worked just now')).toBeOnTheScreen();
 });
 
 test('a product lists the coupons of its stores', async () => {
