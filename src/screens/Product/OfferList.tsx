@@ -6,9 +6,9 @@ import { Banner } from '../../components/Banner';
 import { useGoToStore } from '../../components/GoToStore/useGoToStore';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { useLocatedOffers } from '../../libs/hooks/useLocatedOffers';
 import { OfferRow } from './OfferRow';
 import { ShowDistancesButton } from './ShowDistancesButton';
-import { useLocatedOffers } from './useLocatedOffers';
 
 /** The server sorts the offers: in stock by total, then out of stock. */
 export function OfferList({ product }: { product: ProductResponse }) {
