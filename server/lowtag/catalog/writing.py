@@ -131,11 +131,11 @@ def update_offer_summaries(
         "lowest_condition": offers.c.condition,
         "lowest_local": offers.c.local,
     }
-    statement = select(
-        offers.c.product_id.label("id"),
-        *(column.label(name) for name, column in summary_columns.items()),
-    ).where(offers.c.position == 1)
-    summaries = {row.id: row._asdict() for row in session.execute(statement)}
+    statement = select(offers.c.product_id, *summary_columns.values()).where(offers.c.position == 1)
+    summaries = {
+        product_id: dict(zip(summary_columns, values, strict=True))
+        for product_id, *values in session.connection().execute(statement).all()
+    }
     sold_out_summary = dict.fromkeys(summary_columns) | {"offer_count": 0}
     update_rows(
         session,

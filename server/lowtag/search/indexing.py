@@ -67,7 +67,8 @@ def refresh_search_documents(
     new_documents: list[NewDocument] = []
     outdated_product_ids: list[UUID] = []
     changed_sort_keys: list[SortKeys] = []
-    for row in session.execute(SELECT_PRODUCTS.where(is_any_of(Product.id, product_ids))):
+    statement = SELECT_PRODUCTS.where(is_any_of(Product.id, product_ids))
+    for row in session.connection().execute(statement).all():
         product = ProductText(row.title, row.category, row.brand, row.part_number, row.gtin)
         text_hash = hash_product_text(product)
         price_cents = row.lowest_total_cents or NO_PRICE_CENTS

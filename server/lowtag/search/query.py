@@ -33,13 +33,15 @@ BUCKET_PLACEHOLDER = "#"
 
 MAX_KEYWORD_COUNT = 32
 MIN_COMPLETED_LENGTH = 3
+MAX_COMPLETION_COUNT = 10
 # A word that some title has is completed only to a word that is this many times more common.
 COMPLETION_RATIO = 20
 # A word that this many products have is searched as a word, even if it is also a part number.
 COMMON_WORD_COUNT = 10
-# A query with up to about this many matches is sorted whole. Each further word keeps about a tenth.
+# A query with up to about this many matches is sorted whole.
 MAX_UNSAMPLED_MATCH_COUNT = 1000
-MATCHED_SHARE_PER_WORD = 0.1
+PHRASE_MATCH_SHARE = 0.1
+"""Of the products with a phrase's rarest word, about this share has the other words."""
 
 
 @dataclass(frozen=True)
@@ -91,13 +93,18 @@ def parse_query(text: str) -> ParsedQuery:
     )
 
 
+def list_completions(prefix: str, word_counts: Counter[str]) -> list[str]:
+    return [word for word in word_counts if word.startswith(prefix) and word != prefix]
+
+
 def complete_last_word(query: ParsedQuery, word_counts: Counter[str]) -> ParsedQuery:
     """Rank `lapt` as `laptop`. Other words that start with the prefix still match, later."""
     prefix = query.prefix
     if prefix is None or not query.is_completable:
         return query
-    completions = [word for word in word_counts if word.startswith(prefix) and word != prefix]
-    completion = max(completions, key=word_counts.__getitem__, default=prefix)
+    completion = max(
+        list_completions(prefix, word_counts), key=word_counts.__getitem__, default=prefix
+    )
     if word_counts[completion] <= COMPLETION_RATIO * word_counts[prefix]:
         return query
     return replace(
@@ -116,7 +123,7 @@ def has_many_matches(query: ParsedQuery, word_counts: Counter[str]) -> bool:
     counts = [word_counts[stem] for stem in stems if word_counts[stem]]
     if not counts:
         return not is_code(query.code)
-    matched_share = MATCHED_SHARE_PER_WORD ** (len(query.keywords) - 1)
+    matched_share = PHRASE_MATCH_SHARE if len(query.keywords) > 1 else 1
     return min(counts) * matched_share > MAX_UNSAMPLED_MATCH_COUNT
 
 
@@ -210,7 +217,12 @@ def build_ranked_passes(query: ParsedQuery, word_counts: Counter[str]) -> list[s
     if has_only_known_words:
         passes += [*list_type_passes(query), match_words(query, SUBJECT_PREFIX)]
     passes.append(match_any([match_words(query), match_term(query.code)]))
-    passes.append(match_loosely(query, is_last_word_complete=False))
+    if not (is_common_phrase and query.is_completable and query.prefix == query.stems[-1]):
+        passes.append(match_loosely(query, is_last_word_complete=False))
+    # A prefix search would read every product with the common last word once more.
+    elif completions := list_completions(query.stems[-1], word_counts):
+        other_words = map(match_keyword, query.keywords[:-1])
+        passes.append(match_all([*other_words, match_any(map(match_term, completions))]))
     return exclude_earlier_passes(passes)
 
 

@@ -17,6 +17,7 @@ from lowtag.local.areas import Point
 from lowtag.search.buckets import NO_PRICE_CENTS
 from lowtag.search.partial import find_partial_matches
 from lowtag.search.query import (
+    MAX_COMPLETION_COUNT,
     ParsedQuery,
     build_ranked_passes,
     complete_last_word,
@@ -104,7 +105,8 @@ def search_products(
 def analyze_query(session: Session, text: str) -> AnalyzedQuery:
     parsed = parse_query(text)
     words = {*parsed.stems, *(keyword.joined for keyword in parsed.keywords)}
-    word_counts = get_word_counts(session, words, parsed.prefix or "", int(parsed.is_completable))
+    completion_count = MAX_COMPLETION_COUNT if parsed.is_completable else 0
+    word_counts = get_word_counts(session, words, parsed.prefix or "", completion_count)
     return AnalyzedQuery(complete_last_word(parsed, word_counts), word_counts)
 
 

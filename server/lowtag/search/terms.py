@@ -162,8 +162,8 @@ def extract_type_words(subject: str, category: Category) -> set[str]:
 
 
 def find_last_noun(stems: Sequence[str]) -> str | None:
-    nouns = [stem for stem in stems if stem.isalpha() and stem not in QUALIFIERS]
-    return nouns[-1] if nouns else None
+    words = (stem for stem in reversed(stems) if len(stem) > 1 and stem.isalpha())
+    return next((word for word in words if word not in QUALIFIERS), None)
 
 
 def extract_code_suffixes(code: str) -> set[str]:

@@ -60,3 +60,11 @@ def test_filters_keep_every_match_sampled_or_not(
         add_product(f"Nova {exponent}", round(100 * 1.5**exponent), **PHONE)
 
     assert len(search_titles("nova", category="smartphones", min=150, limit=50)) == 29
+
+
+def test_common_last_word_also_matches_longer_words_last(add_product, search_titles):
+    add_product("Nova Tablet")
+    for number in range(query_module.COMMON_WORD_COUNT):
+        add_product(f"Nova Table {number}")
+
+    assert search_titles("nova table")[-1] == "Nova Tablet"
