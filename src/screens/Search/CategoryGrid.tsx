@@ -2,23 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Category } from '../../api';
-import { Icon, type IconName } from '../../components/Icon';
+import { CATEGORY_ICONS } from '../../components/categoryIcons';
+import { Icon } from '../../components/Icon';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { createStyles, radii, sizes, spacing } from '../../libs/theme';
 import { CATEGORIES } from '../../libs/utils/categories';
-
-const CATEGORY_ICONS: Record<Category, IconName> = {
-  laptops: 'laptop',
-  tablets: 'tablet',
-  tvs: 'television',
-  smartphones: 'cellphone',
-  apparel: 'tshirt-crew-outline',
-  shoes: 'shoe-sneaker',
-  home: 'sofa-outline',
-  other: 'headphones',
-};
 
 export function CategoryGrid({
   onSelect,
