@@ -5,7 +5,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useCallback, useMemo, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../libs/hooks/useDependencies';
@@ -67,6 +67,14 @@ export function RootNavigator({ Banner }: { Banner?: TopBanner }) {
   const user = useUser();
   const linking = useMemo(() => createLinking(adapters), [adapters]);
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
+  const renderFrame = useCallback(
+    (frame: Omit<ComponentProps<typeof WindowFrame>, 'Banner'>) => (
+      <WindowFrame state={frame.state} Banner={Banner}>
+        {frame.children}
+      </WindowFrame>
+    ),
+    [Banner],
+  );
   return (
     <NavigationContainer
       linking={linking}
@@ -77,11 +85,7 @@ export function RootNavigator({ Banner }: { Banner?: TopBanner }) {
       onReady={() => adapters.splashScreen.hide()}
     >
       <Stack.Navigator
-        layout={({ state, children }) => (
-          <WindowFrame state={state} Banner={Banner}>
-            {children}
-          </WindowFrame>
-        )}
+        layout={renderFrame}
         screenOptions={{
           headerShown: false,
           animation: isMotionReduced ? 'fade' : 'default',
