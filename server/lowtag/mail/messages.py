@@ -1,9 +1,17 @@
-"""Builds messages from a pair of templates, `NAME.html` and `NAME.txt`."""
+"""Builds messages from a pair of templates, `NAME.html` and `NAME.txt`.
+
+`EmailMessage` parses each header on every access, which takes most of a message's CPU time.
+The `email.mime` classes parse none.
+"""
 
 from collections.abc import Mapping
 from datetime import datetime
-from email.message import EmailMessage
-from email.utils import format_datetime, make_msgid
+from email import policy
+from email.header import Header
+from email.mime.multipart import MIMEMultipart
+from email.mime.text import MIMEText
+from email.utils import format_datetime, formataddr, make_msgid, parseaddr
+from typing import NamedTuple
 from urllib.parse import urlsplit
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
@@ -17,6 +25,31 @@ TEMPLATES = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+# Refolding would turn a long URL into RFC 2047 encoded words. An address may be UTF-8 (RFC 6532).
+HEADER_POLICY = policy.SMTPUTF8.clone(refold_source="none")
+BODY_POLICY = policy.compat32.clone(linesep="\r\n", max_line_length=None)
+# The parts are base64, which cannot contain it.
+PART_BOUNDARY = "=_lowtag"
+
+
+class EncodedMessage(NamedTuple):
+    sender: str
+    recipient: str
+    content: bytes
+
+
+def encode_subject(subject: str) -> str:
+    """Keep `subject` text: it cannot start another header or pass for an RFC 2047 encoded word."""
+    text = " ".join(subject.split()).replace("=?", "= ?")
+    return Header(text, header_name="Subject").encode()
+
+
+def build_body(template_name: str, variables: Mapping[str, object]) -> bytes:
+    body = MIMEMultipart("alternative", PART_BOUNDARY)
+    for extension, subtype in (("txt", "plain"), ("html", "html")):
+        content = TEMPLATES.get_template(f"{template_name}.{extension}").render(variables)
+        body.attach(MIMEText(content, subtype, "utf-8"))
+    return body.as_bytes(policy=BODY_POLICY)
 
 
 def build_message(
@@ -28,23 +61,23 @@ def build_message(
     context: Mapping[str, object],
     now: datetime,
     message_key: str | None = None,
-) -> EmailMessage:
-    """Build a text and HTML message. The same `message_key` gives the same Message-ID."""
-    host = urlsplit(settings.public_url).hostname
-    message = EmailMessage()
-    message["From"] = settings.mail_sender or f"Lowtag <no-reply@{host}>"
-    message["To"] = recipient
-    # A header cannot hold the line breaks that a product title might.
-    message["Subject"] = " ".join(subject.split())
-    message["Date"] = format_datetime(now)
-    message["Message-ID"] = f"<{message_key}@{host}>" if message_key else make_msgid(domain=host)
-    message["Auto-Submitted"] = "auto-generated"
+    extra_headers: Mapping[str, str] | None = None,
+) -> EncodedMessage:
+    """Build a text and HTML message. The same `message_key` gives the same Message-ID.
 
+    `recipient` and `extra_headers` are written unescaped, so they must not hold free text.
+    """
+    host = urlsplit(settings.public_url).hostname
+    sender_name, sender = parseaddr(settings.mail_sender or f"Lowtag <no-reply@{host}>")
+    headers = {
+        "From": formataddr((sender_name, sender)),
+        "To": recipient,
+        "Subject": encode_subject(subject),
+        "Date": format_datetime(now),
+        "Message-ID": f"<{message_key}@{host}>" if message_key else make_msgid(domain=host),
+        "Auto-Submitted": "auto-generated",
+        **(extra_headers or {}),
+    }
+    header_lines = b"".join(HEADER_POLICY.fold_binary(*header) for header in headers.items())
     variables = {"subject": subject, "public_url": settings.public_url, **context}
-    text, html = (
-        TEMPLATES.get_template(f"{template_name}.{extension}").render(variables)
-        for extension in ("txt", "html")
-    )
-    message.set_content(text)
-    message.add_alternative(html, subtype="html")
-    return message
+    return EncodedMessage(sender, recipient, header_lines + build_body(template_name, variables))

@@ -1,12 +1,12 @@
 """Sends messages to the server in SMTP_URL."""
 
-from email.message import EmailMessage
 from urllib.parse import unquote, urlsplit
 
 import aiosmtplib
 import structlog
 
 from lowtag.core.settings import Settings
+from lowtag.mail.messages import EncodedMessage
 
 SMTP_TIMEOUT_SECONDS = 20
 DEFAULT_PORTS = {"smtp": 587, "smtps": 465}
@@ -34,12 +34,18 @@ def create_smtp_client(settings: Settings) -> aiosmtplib.SMTP:
     )
 
 
-async def send_message(settings: Settings, message: EmailMessage) -> None:
+async def submit_message(client: aiosmtplib.SMTP, message: EncodedMessage) -> None:
+    """Send `message` over the connected `client`."""
+    options = [] if message.recipient.isascii() else ["SMTPUTF8"]
+    await client.sendmail(message.sender, message.recipient, message.content, mail_options=options)
+
+
+async def send_message(settings: Settings, message: EncodedMessage) -> None:
     async with create_smtp_client(settings) as client:
-        await client.send_message(message)
+        await submit_message(client, message)
 
 
-async def send_message_or_log_failure(settings: Settings, message: EmailMessage) -> None:
+async def send_message_or_log_failure(settings: Settings, message: EncodedMessage) -> None:
     try:
         await send_message(settings, message)
     except (aiosmtplib.SMTPException, OSError) as error:

@@ -2,8 +2,6 @@
 
 import asyncio
 from datetime import datetime
-from email.message import EmailMessage
-from email.policy import Policy
 from urllib.parse import urljoin
 
 import aiosmtplib
@@ -14,8 +12,8 @@ from lowtag.accounts.models import User
 from lowtag.core.clock import Clock
 from lowtag.core.database import SessionFactory
 from lowtag.core.settings import Settings
-from lowtag.mail.messages import build_message
-from lowtag.mail.smtp import create_smtp_client
+from lowtag.mail.messages import EncodedMessage, build_message
+from lowtag.mail.smtp import create_smtp_client, submit_message
 from lowtag.notifications import outbox, texts
 from lowtag.notifications.models import DeliveryChannel, Notification, NotificationKind
 from lowtag.notifications.recipients import select_email_consent
@@ -27,15 +25,6 @@ NEXT_EMAIL_QUERY = outbox.select_due_deliveries(DeliveryChannel.EMAIL, limit=1).
     select(User.email).where(User.id == Notification.user_id).scalar_subquery().label("email"),
     select_email_consent(Notification.user_id).label("has_email_consent"),
 )
-
-
-class UnsubscribeHeader(str):
-    """Stays on one line. The default folding turns a long URL into RFC 2047 encoded words."""
-
-    name = "List-Unsubscribe"
-
-    def fold(self, *, policy: Policy) -> str:
-        return f"{self.name}: {self}{policy.linesep}"
 
 
 def list_details(notification: RecordRow) -> list[tuple[str, str]]:
@@ -50,15 +39,14 @@ def list_details(notification: RecordRow) -> list[tuple[str, str]]:
     return [*details, ("Total", texts.format_price(texts.get_total_cents(notification)))]
 
 
-def build_alert_email(settings: Settings, notification: RecordRow) -> EmailMessage:
+def build_alert_email(settings: Settings, notification: RecordRow) -> EncodedMessage:
     """`notification` is a row of NEXT_EMAIL_QUERY."""
     unsubscribe_url = build_unsubscribe_url(settings, notification.user_id)
     image_url = notification.image_url and urljoin(settings.public_url, notification.image_url)
-    message = build_message(
+    return build_message(
         settings,
         recipient=notification.email,
-        # The header parser would decode a title that looks like an RFC 2047 encoded word.
-        subject=texts.build_title(notification).replace("=?", "= ?"),
+        subject=texts.build_title(notification),
         template_name="alert",
         context={
             "notification": notification,
@@ -74,10 +62,11 @@ def build_alert_email(settings: Settings, notification: RecordRow) -> EmailMessa
         },
         now=notification.created_at,
         message_key=str(notification.id),
+        extra_headers={
+            "List-Unsubscribe": f"<{unsubscribe_url}>",
+            "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+        },
     )
-    message[UnsubscribeHeader.name] = UnsubscribeHeader(f"<{unsubscribe_url}>")
-    message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
-    return message
 
 
 def is_permanent_rejection(error: Exception) -> bool:
@@ -116,7 +105,7 @@ async def deliver_next_email(
         try:
             if not client.is_connected:
                 await client.connect()
-            await client.send_message(build_alert_email(settings, delivery))
+            await submit_message(client, build_alert_email(settings, delivery))
         # Any failure is recorded, so that one message cannot block the head of the outbox.
         except Exception as error:
             is_permanent = is_permanent_rejection(error)
