@@ -24,7 +24,8 @@ class Tracking:
     notified_price_cents: int | None = None
     notified_total_cents: int | None = None
     baseline_cents: int | None = None
-    """What a drop must undercut. With a target, it is None while the target is not met."""
+    """What a drop must undercut. None while the target is not met or, without a target, while
+    nothing has been in stock since the alert was saved."""
     observed_cents: int | None = None
     """The amount at the last evaluation, or None if nothing was in stock."""
 
@@ -70,8 +71,7 @@ def decide_notification(
         observed_cents=cents,
     )
 
-    # Without a baseline, a target is newly met, while a first total is only recorded.
-    is_drop = has_target if tracking.baseline_cents is None else cents < tracking.baseline_cents
+    is_drop = tracking.baseline_cents is None or cents < tracking.baseline_cents
     cooldown_end = tracking.last_notified_at and tracking.last_notified_at + COOLDOWN
     if cooldown_end is not None and now < cooldown_end:
         if is_drop and notified_cents is not None and cents < notified_cents:

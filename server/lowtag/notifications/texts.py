@@ -56,7 +56,12 @@ def describe_reason(notification: RecordRow) -> str:
 
 def build_body(notification: RecordRow) -> str:
     store_name = shorten_name(notification.store_name)
-    sentences = [f"{describe_reason(notification)} at {store_name}"]
+    reason = describe_reason(notification)
+    # "Less than you paid at X" would read as if the user had bought at X.
+    is_after_purchase = notification.kind is NotificationKind.BELOW_PAID_PRICE
+    sentences = [
+        f"{store_name} has it for {reason}" if is_after_purchase else f"{reason} at {store_name}"
+    ]
     if notification.shipping_cents:
         sentences.append(f"{format_price(get_total_cents(notification))} with shipping")
     if notification.condition in CONDITION_LABELS:

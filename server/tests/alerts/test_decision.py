@@ -29,7 +29,8 @@ TARGET_CASES = {
     "restock above the target": ([(0, None), (1, 410)], []),
 }
 ANY_DROP_CASES = {
-    "first price": ([(0, 500)], []),
+    "price at saving": ([(0, 500)], []),
+    "saved while out of stock": ([(0, None), (1, 500), (30, 500)], [1]),
     "drop of one cent": ([(0, 500), (1, 499)], [1]),
     "rise": ([(0, 500), (1, 510)], []),
     "drop after a rise": ([(0, 500), (1, 600), (2, 550)], [2]),
@@ -41,7 +42,9 @@ ANY_DROP_CASES = {
 
 
 def list_notified_hours(target_cents, evaluations):
-    tracking, hours = Tracking(), []
+    # Saving an alert without a target records the total of that moment.
+    saved_cents = evaluations[0][1] if evaluations and target_cents is None else None
+    tracking, hours = Tracking(baseline_cents=saved_cents, observed_cents=saved_cents), []
     for hour, cents in evaluations:
         price = cents and Price(cents, cents)
         decision = decide_notification(target_cents, tracking, price, NOW + timedelta(hours=hour))

@@ -138,6 +138,14 @@ def test_drop_before_the_first_evaluation_is_not_missed(shopper):
     assert shopper.list_notified_prices() == [39_000]
 
 
+def test_any_drop_alert_saved_while_out_of_stock_reports_the_restock(shopper):
+    shopper.set_price(40_000, in_stock=False)
+    shopper.save_alert()
+    shopper.set_price(40_000)
+    (notification,) = shopper.list_items("/notifications")
+    assert notification["body"].startswith("Back in stock")
+
+
 def test_excluded_store_neither_triggers_nor_sets_the_baseline(shopper, session):
     shopper.set_price(40_000)
     shopper.save_alert()
@@ -185,7 +193,7 @@ def test_purchase_watch_notifies_only_below_the_price_paid(shopper):
     shopper.save_alert(paid_price_cents=40_000)
     shopper.set_price(37_500)
     (notification,) = shopper.list_items("/notifications")
-    assert notification["body"].startswith("$25.00 less than you paid")
+    assert notification["body"] == f"{shopper.store.name} has it for $25.00 less than you paid."
 
 
 def test_alert_does_not_notify_after_its_end_date(shopper, clock):
