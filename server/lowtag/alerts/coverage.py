@@ -60,9 +60,13 @@ class LocationIndex:
         self.nearby_locations: dict[str, dict[UUID, UUID]] = {}
 
     def is_near_home(self, store_id: UUID, location_id: UUID | None, home_zip: str | None) -> bool:
-        """Without `location_id`, any location of the store counts. An unknown distance is near."""
+        """Like `has_nearby_location`, but an unknown distance counts as near."""
         if home_zip is None or store_id not in self.located_store_ids:
             return True
+        return self.has_nearby_location(store_id, location_id, home_zip)
+
+    def has_nearby_location(self, store_id: UUID, location_id: UUID | None, home_zip: str) -> bool:
+        """Without `location_id`, any location of the store counts."""
         if home_zip not in self.nearby_locations:
             self.nearby_locations[home_zip] = self.load_nearby_locations(home_zip)
         locations = self.nearby_locations[home_zip]

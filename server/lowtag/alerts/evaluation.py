@@ -19,13 +19,17 @@ from lowtag.notifications.recipients import advance_revisions, lock_users
 
 def evaluate_due_alerts(session: Session, now: datetime) -> int:
     """Evaluate one batch and return its size."""
-    keys = claim_due_evaluations(session, now)
-    if not keys:
+    subscriber_indexes = claim_due_evaluations(session, now)
+    if not subscriber_indexes:
         return 0
     # Every writer of an alert holds its user's lock, so what is read below cannot be stale.
-    lock_users(session, {user_id for user_id, _ in keys})
+    lock_users(session, {user_id for user_id, _ in subscriber_indexes})
     source = build_row_source(
-        Alert, ({"user_id": user_id, "product_id": product_id} for user_id, product_id in keys)
+        Alert,
+        (
+            {"user_id": user_id, "product_id": product_id}
+            for user_id, product_id in subscriber_indexes
+        ),
     )
     is_claimed = tuple_(Alert.user_id, Alert.product_id).in_(
         select(source.c.user_id, source.c.product_id)
@@ -38,27 +42,37 @@ def evaluate_due_alerts(session: Session, now: datetime) -> int:
     changes, notifications, deferrals = [], [], []
     changed_user_ids: set[UUID] = set()
     for alert in alerts:
+        user_id, product_id = alert.row.user_id, alert.row.product_id
+        subscriber_index = subscriber_indexes[user_id, product_id]
         offer = best_offers[alert.scope]
         price = offer.get_price() if offer else None
         decision = decide_notification(alert.target_cents, alert.tracking, price, now)
         if decision.tracking != alert.tracking:
             changes.append((alert, decision.tracking))
         if decision.should_notify or decision.tracking.triggered != alert.tracking.triggered:
-            changed_user_ids.add(alert.row.user_id)
+            changed_user_ids.add(user_id)
         if decision.should_notify and offer:
-            notifications.append(build_notification(alert, offer))
+            notifications.append(build_notification(alert, offer, subscriber_index))
         if decision.deferred_until:
-            key = {"user_id": alert.row.user_id, "product_id": alert.row.product_id}
-            deferrals.append(key | {"due_at": decision.deferred_until})
+            deferrals.append(
+                {
+                    "user_id": user_id,
+                    "product_id": product_id,
+                    "subscriber_index": subscriber_index,
+                    "due_at": decision.deferred_until,
+                }
+            )
 
     save_tracking(session, changes, advance_revisions(session, changed_user_ids))
     create_notifications(session, notifications, now)
     if deferrals:
         session.connection().execute(insert(AlertEvaluation), deferrals)
-    return len(keys)
+    return len(subscriber_indexes)
 
 
-def build_notification(alert: LoadedAlert, offer: CandidateOffer) -> NewNotification:
+def build_notification(
+    alert: LoadedAlert, offer: CandidateOffer, subscriber_index: int
+) -> NewNotification:
     row, tracking = alert.row, alert.tracking
     if alert.scope.has_target:
         is_below_paid = row.paid_price_cents and offer.price_cents < row.paid_price_cents
@@ -71,6 +85,7 @@ def build_notification(alert: LoadedAlert, offer: CandidateOffer) -> NewNotifica
         cents, previous_cents = offer.total_cents, tracking.baseline_cents
     return NewNotification(
         user_id=row.user_id,
+        subscriber_index=subscriber_index,
         kind=kind,
         is_push=row.channel is not AlertChannel.EMAIL,
         is_email=row.channel is not AlertChannel.PUSH and row.has_email_consent,

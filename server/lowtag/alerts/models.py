@@ -2,7 +2,7 @@ import enum
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, Computed, ForeignKey, Identity, and_, or_
+from sqlalchemy import BigInteger, ColumnElement, Computed, ForeignKey, Identity, Index, and_, or_
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lowtag.catalog.models import Product
@@ -58,11 +58,16 @@ class AlertEvaluation(Model):
     """A queue of alerts to evaluate. It has no foreign key, so an insert locks no other row."""
 
     __tablename__ = "alert_evaluations"
+    __table_args__ = (
+        Index("alert_evaluations_subscriber_index_due_at_idx", "subscriber_index", "due_at"),
+    )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
     user_id: Mapped[UUID]
     product_id: Mapped[UUID]
-    due_at: Mapped[datetime] = mapped_column(index=True)
+    subscriber_index: Mapped[int]
+    """The alert's index among those of its product. See `Delivery.subscriber_index`."""
+    due_at: Mapped[datetime]
 
 
 class MatchedDeal(Model):

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, insert, literal, select
+from sqlalchemy import ColumnElement, delete, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from lowtag.alerts.models import Alert, AlertEvaluation, is_enabled
@@ -17,12 +17,12 @@ UUID_COUNT = 2**128
 
 
 def enqueue_alerts(session: Session, alert_filter: ColumnElement[bool], now: datetime) -> None:
-    alerts = select(Alert.user_id, Alert.product_id, literal(now)).where(
+    subscriber_index = func.row_number().over(partition_by=Alert.product_id) - 1
+    alerts = select(Alert.user_id, Alert.product_id, subscriber_index, literal(now)).where(
         alert_filter, is_enabled(now)
     )
-    session.execute(
-        insert(AlertEvaluation).from_select(["user_id", "product_id", "due_at"], alerts)
-    )
+    column_names = ["user_id", "product_id", "subscriber_index", "due_at"]
+    session.execute(insert(AlertEvaluation).from_select(column_names, alerts))
 
 
 def consume_price_changes(session: Session, now: datetime) -> int:
@@ -52,12 +52,15 @@ def enqueue_daily_slice(session: Session, now: datetime) -> None:
     enqueue_alerts(session, Alert.user_id.between(first_id, last_id), now)
 
 
-def claim_due_evaluations(session: Session, now: datetime) -> set[tuple[UUID, UUID]]:
-    """Remove one batch and return its (user_id, product_id) keys. A rollback restores it."""
+def claim_due_evaluations(session: Session, now: datetime) -> dict[tuple[UUID, UUID], int]:
+    """Remove one batch, which a rollback restores.
+
+    Return each `subscriber_index` by (user_id, product_id).
+    """
     batch = (
         select(AlertEvaluation.id)
         .where(AlertEvaluation.due_at <= now)
-        .order_by(AlertEvaluation.due_at)
+        .order_by(AlertEvaluation.subscriber_index, AlertEvaluation.due_at)
         .limit(EVALUATION_BATCH_SIZE)
         .with_for_update(skip_locked=True)
         .cte()
@@ -65,6 +68,8 @@ def claim_due_evaluations(session: Session, now: datetime) -> set[tuple[UUID, UU
     rows = session.connection().execute(
         delete(AlertEvaluation)
         .where(AlertEvaluation.id == batch.c.id)
-        .returning(AlertEvaluation.user_id, AlertEvaluation.product_id)
+        .returning(
+            AlertEvaluation.user_id, AlertEvaluation.product_id, AlertEvaluation.subscriber_index
+        )
     )
-    return {(user_id, product_id) for user_id, product_id in rows}
+    return {(user_id, product_id): index for user_id, product_id, index in rows}

@@ -1,5 +1,6 @@
 """Notifies saved searches of newly published deals."""
 
+from collections import Counter
 from collections.abc import Iterator, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
@@ -80,11 +81,13 @@ def prune_matched_deals(session: Session, now: datetime) -> None:
 def find_matches(session: Session, deals: Sequence[RecordRow]) -> Iterator[NewNotification]:
     """Yield a notification of the first matching deal of each search."""
     locations = LocationIndex(session, {deal.store_id for deal in deals if deal.local})
+    subscriber_counts = Counter[UUID]()
     for search in session.execute(SEARCHES_QUERY.execution_options(yield_per=SEARCH_BATCH_SIZE)):
-        deal = next((deal for deal in deals if is_match(search, deal, locations)), None)
+        deal = find_matching_deal(search, deals, locations)
         if deal is not None:
             yield NewNotification(
                 user_id=search.user_id,
+                subscriber_index=subscriber_counts[deal.id],
                 kind=NotificationKind.SEARCH_MATCHED,
                 is_push=True,
                 is_email=False,
@@ -99,21 +102,40 @@ def find_matches(session: Session, deals: Sequence[RecordRow]) -> Iterator[NewNo
                 local=deal.local,
                 price_cents=deal.deal_price_cents,
             )
+            subscriber_counts[deal.id] += 1
 
 
-def is_match(search: RecordRow, deal: RecordRow, locations: LocationIndex) -> bool:
-    if deal.published_at < search.created_at:
-        return False
+def find_matching_deal(
+    search: RecordRow, deals: Sequence[RecordRow], locations: LocationIndex
+) -> RecordRow | None:
     try:
         filters = SearchFilters.model_validate(search.filters)
     except ValidationError:
         # A saved search stores any filter values; the search route rejects these too.
-        return False
-    if filters.local and not deal.local:
-        return False
-    text = ProductText(deal.title, deal.category, deal.brand, deal.part_number, deal.gtin)
-    return matches_search(text, deal.deal_price_cents, search.query, filters) and (
-        not deal.local or locations.is_near_home(deal.store_id, deal.location_id, search.home_zip)
+        return None
+    for deal in deals:
+        text = ProductText(deal.title, deal.category, deal.brand, deal.part_number, deal.gtin)
+        if (
+            deal.published_at >= search.created_at
+            and matches_search(text, deal.deal_price_cents, search.query, filters)
+            and is_deal_available(
+                deal, search.home_zip, locations, is_local_only=bool(filters.local)
+            )
+        ):
+            return deal
+    return None
+
+
+def is_deal_available(
+    deal: RecordRow, home_zip: str | None, locations: LocationIndex, *, is_local_only: bool
+) -> bool:
+    """A local-only search needs a known distance, so it matches nothing without `home_zip`."""
+    if not deal.local:
+        return not is_local_only
+    if not is_local_only:
+        return locations.is_near_home(deal.store_id, deal.location_id, home_zip)
+    return home_zip is not None and locations.has_nearby_location(
+        deal.store_id, deal.location_id, home_zip
     )
 
 

@@ -76,11 +76,21 @@ class Delivery(Model):
     """The outbox. A row is deleted once its channel has accepted or finally refused it."""
 
     __tablename__ = "deliveries"
-    __table_args__ = (Index("deliveries_channel_due_at_idx", "channel", "due_at"),)
+    __table_args__ = (
+        Index(
+            "deliveries_channel_subscriber_index_due_at_idx",
+            "channel",
+            "subscriber_index",
+            "due_at",
+        ),
+    )
 
     notification_id: Mapped[UUID] = mapped_column(
         ForeignKey(Notification.id, ondelete="CASCADE"), primary_key=True
     )
     channel: Mapped[DeliveryChannel] = mapped_column(primary_key=True)
+    subscriber_index: Mapped[int]
+    """The user's index among the subscribers of one drop. The lowest index is sent first, which
+    serves drops round-robin: one with many subscribers does not block the later ones."""
     due_at: Mapped[datetime]
     attempt_count: Mapped[int] = mapped_column(server_default="0")

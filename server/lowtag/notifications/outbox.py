@@ -27,6 +27,7 @@ logger = structlog.get_logger()
 class NewNotification:
     id: UUID = field(default_factory=uuid4)
     user_id: UUID
+    subscriber_index: int
     kind: NotificationKind
     is_push: bool
     is_email: bool
@@ -52,7 +53,12 @@ def create_notifications(
     """The caller holds the users' locks, which orders `Notification.sequence`."""
     insert_rows(session, Notification, [vars(item) | {"created_at": now} for item in notifications])
     deliveries: list[dict[str, object]] = [
-        {"notification_id": item.id, "channel": channel, "due_at": now}
+        {
+            "notification_id": item.id,
+            "channel": channel,
+            "subscriber_index": item.subscriber_index,
+            "due_at": now,
+        }
         for item in notifications
         for channel, is_selected in (
             (DeliveryChannel.PUSH, item.is_push),
@@ -77,7 +83,7 @@ def select_due_deliveries(channel: DeliveryChannel, limit: int) -> Select[*tuple
         select(Notification.__table__, Delivery.channel, Delivery.attempt_count)
         .join_from(Delivery, Notification)
         .where(Delivery.channel == channel, Delivery.due_at <= bindparam("now"))
-        .order_by(Delivery.due_at)
+        .order_by(Delivery.subscriber_index, Delivery.due_at)
         .limit(limit)
         .with_for_update(of=Delivery, skip_locked=True)
     )

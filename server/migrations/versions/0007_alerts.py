@@ -54,7 +54,9 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger, sa.Identity(), primary_key=True),
         sa.Column("user_id", sa.Uuid, nullable=False),
         sa.Column("product_id", sa.Uuid, nullable=False),
-        sa.Column("due_at", TIMESTAMP, nullable=False, index=True),
+        sa.Column("subscriber_index", sa.Integer, nullable=False),
+        sa.Column("due_at", TIMESTAMP, nullable=False),
+        sa.Index("alert_evaluations_subscriber_index_due_at_idx", "subscriber_index", "due_at"),
     )
     op.create_table(
         "matched_deals",
@@ -97,7 +99,13 @@ def upgrade() -> None:
         "deliveries",
         build_owner_column("notification_id", "notifications.id", primary_key=True),
         sa.Column("channel", ENUM, primary_key=True),
+        sa.Column("subscriber_index", sa.Integer, nullable=False),
         sa.Column("due_at", TIMESTAMP, nullable=False),
         sa.Column("attempt_count", sa.Integer, nullable=False, server_default="0"),
-        sa.Index("deliveries_channel_due_at_idx", "channel", "due_at"),
+        sa.Index(
+            "deliveries_channel_subscriber_index_due_at_idx",
+            "channel",
+            "subscriber_index",
+            "due_at",
+        ),
     )

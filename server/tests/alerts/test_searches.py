@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.catalog.factories import create_store
+from tests.catalog.factories import create_location, create_store
 from tests.deals.factories import create_live_deal
 
 
@@ -67,3 +67,21 @@ def test_deal_that_matches_two_searches_is_one_message(shopper):
     save_search(shopper, query="slate")
     publish_deal(shopper)
     assert shopper.list_notified_prices() == [11_900]
+
+
+@pytest.mark.parametrize(("home_zip", "expected"), [("10001", [11_900]), ("90012", []), (None, [])])
+def test_local_only_search_notifies_of_a_new_york_deal_only_near_home(
+    shopper, session, home_zip, expected
+):
+    shopper.save_preferences(home_zip=home_zip)
+    save_search(shopper, filters={"local": True})
+    location = create_location(session, shopper.store)
+    publish_deal(shopper, store_id=shopper.store.id, location_id=location.id, local=True)
+    assert shopper.list_notified_prices() == expected
+
+
+def test_local_only_search_ignores_a_store_without_locations(shopper):
+    shopper.save_preferences(home_zip="10001")
+    save_search(shopper, filters={"local": True})
+    publish_deal(shopper, local=True)
+    assert shopper.list_notified_prices() == []

@@ -2,6 +2,8 @@ import pytest
 from pydantic import SecretStr
 
 from lowtag.notifications.emails import deliver_emails
+from tests.accounts.factories import create_user, sign_in
+from tests.catalog.factories import create_product
 from tests.mail.smtp_server import RecordingHandler, run_smtp_server
 
 
@@ -59,7 +61,13 @@ def test_sent_email_is_not_sent_again(shopper, settings):
 
 
 @pytest.mark.parametrize(
-    "title", ["<b>Slate</b> & {{ 7 * 7 }}", "Slate\r\nBcc: a@shopper.example", "=?utf-8?q?a=0Ab?="]
+    "title",
+    [
+        "Télé 55″ " * 7,
+        "<b>Slate</b> & {{ 7 * 7 }}",
+        "Slate\r\nBcc: a@shopper.example",
+        "=?utf-8?q?a=0Ab?=",
+    ],
 )
 def test_title_stays_text(shopper, settings, title):
     shopper.product.title = title
@@ -67,6 +75,18 @@ def test_title_stays_text(shopper, settings, title):
     (message,) = receive_emails(shopper, settings)
     assert "".join(message["Subject"].split()) == "Now$289.00:" + "".join(title.split())
     assert "<b>" not in message.get_body(("html",)).get_content()
+
+
+def test_drop_with_many_subscribers_does_not_block_a_later_drop(shopper, settings, client, session):
+    for _ in range(3):
+        sign_in(client, session, create_user(session, email_confirmed=True))
+        shopper.save_preferences(email_alerts=True)
+        shopper.save_alert(30_000, channel="email")
+    shopper.set_price(29_900)
+    shopper.product = create_product(session, "Cable")
+    trigger_alert(shopper)
+    subjects = [message["Subject"] for message in receive_emails(shopper, settings)]
+    assert subjects.index("Now $289.00: Cable") == 1
 
 
 def test_unsubscribe_header_is_a_plain_url(message):
