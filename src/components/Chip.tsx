@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { createStyles, radii, sizes, spacing } from '../libs/theme';
@@ -48,10 +48,14 @@ export function Chip({
 }
 
 /** One horizontally scrolling line of chips, with the list gutter. */
-export function ChipRow({ children }: PropsWithChildren) {
+export function ChipRow({
+  ref,
+  children,
+}: PropsWithChildren<{ ref?: Ref<ScrollView> }>) {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
