@@ -1,12 +1,16 @@
 import { Image } from 'expo-image';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
+import type { Category } from '../api';
 import { useImageSource, type ImageSize } from '../libs/hooks/useImageSource';
 import { createStyles, radii, spacing, ThemeProvider } from '../libs/theme';
+import { CATEGORY_ICONS } from './categoryIcons';
 import { Icon } from './Icon';
 
 interface ProductImageProps {
   url: string | null | undefined;
+  /** Selects the icon that replaces a missing image. */
+  category?: Category;
   /** The side of a square image. Without it, `style` sets the dimensions. */
   size?: number;
   /** The file to request, for an uploaded image. */
@@ -17,6 +21,7 @@ interface ProductImageProps {
 /** Decorative: the product's title is always beside it. */
 export function ProductImage({
   url,
+  category = 'other',
   size,
   imageSize,
   style,
@@ -40,7 +45,7 @@ export function ProductImage({
       ) : (
         // `imageBackground` is light in both schemes.
         <ThemeProvider scheme="light">
-          <Icon name="image-off-outline" size="lg" color="textMuted" />
+          <Icon name={CATEGORY_ICONS[category]} size="lg" color="textMuted" />
         </ThemeProvider>
       )}
     </View>
