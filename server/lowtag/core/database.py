@@ -6,6 +6,7 @@ from contextlib import contextmanager
 from datetime import datetime
 
 from pydantic import SecretStr
+from pydantic_core import from_json
 from sqlalchemy import DateTime, Engine, Enum, MetaData, Text, create_engine
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
@@ -63,6 +64,8 @@ def _create_engine(
     return create_engine(
         database_url.get_secret_value(),
         hide_parameters=True,
+        # Faster than `json.loads`; each row of the feed and of a search has a JSON column.
+        json_deserializer=from_json,
         pool_size=pool_size,
         max_overflow=overflow,
         # Replaces the pooled connections that a restart of PostgreSQL has closed.
