@@ -3,7 +3,6 @@
 import hmac
 import secrets
 from datetime import datetime, timedelta
-from email.message import EmailMessage
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
@@ -12,7 +11,7 @@ from sqlalchemy.orm import Session
 from lowtag.accounts.models import CodePurpose, EmailCode, User
 from lowtag.core.errors import InvalidInputError
 from lowtag.core.settings import Settings
-from lowtag.mail.messages import build_message
+from lowtag.mail.messages import EncodedMessage, build_message
 
 CODE_LIFETIME_MINUTES = 15
 
@@ -36,7 +35,7 @@ def hash_code(settings: Settings, email: str, code: str) -> str:
 
 def issue_code(
     session: Session, settings: Settings, email: str, purpose: CodePurpose, now: datetime
-) -> EmailMessage | None:
+) -> EncodedMessage | None:
     """Replace the account's code and return the message to send, or None without an account."""
     user_id = session.scalar(select(User.id).where(User.email == email))
     if user_id is None:
