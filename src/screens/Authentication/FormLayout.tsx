@@ -11,6 +11,7 @@ import { Screen, ScreenContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import type { FormSubmit } from '../../libs/hooks/useFormSubmit';
+import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { createStyles, radii, sizes, spacing } from '../../libs/theme';
 
 interface FormLayoutProps extends PropsWithChildren {
@@ -21,7 +22,7 @@ interface FormLayoutProps extends PropsWithChildren {
   form: FormSubmit;
 }
 
-/** The button and the form's error are pinned, so they stay visible above the keyboard. */
+/** On a phone, the button and the form's error are pinned, so they stay visible above the keyboard. */
 export function FormLayout({
   icon,
   title,
@@ -32,6 +33,19 @@ export function FormLayout({
 }: FormLayoutProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { isWide } = useWindowLayout();
+  const actionBar = (
+    <ActionBar isInline={isWide}>
+      <View style={styles.actions}>
+        <FormError message={form.formError} />
+        <Button
+          label={submitLabel}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      </View>
+    </ActionBar>
+  );
   return (
     <Screen>
       <ScreenHeader title={t('appName')} left={<BackButton />} />
@@ -54,17 +68,9 @@ export function FormLayout({
           </Text>
         </View>
         {children}
+        {isWide && actionBar}
       </ScreenContent>
-      <ActionBar>
-        <View style={styles.actions}>
-          <FormError message={form.formError} />
-          <Button
-            label={submitLabel}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </View>
-      </ActionBar>
+      {!isWide && actionBar}
     </Screen>
   );
 }
