@@ -101,6 +101,15 @@ defineScreenshots('list', {
       }));
       await route.fulfill({ json: { items: [extreme, ...soldOut] } });
     });
+    await page.route('**/products/purchase-offers', async route => {
+      const { items } = await (await route.fetch()).json();
+      const extreme = {
+        ...items[0],
+        price_cents: 1299999,
+        total_cents: 1299999,
+      };
+      await route.fulfill({ json: { items: [extreme] } });
+    });
     const name = 'Everything for the new home cinema in the basement, phase 2';
     await addFeedDeals(page, name, 2);
     await openList(page, name);
