@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from hashlib import blake2b
+from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import delete, select, update
@@ -85,6 +86,8 @@ def refresh_search_documents(
 
     if new_documents:
         old_word_counts = delete_documents(session, outdated_product_ids)
+        # The entries of a bucket are adjacent in its index, so this order touches fewer pages.
+        new_documents.sort(key=attrgetter("sort_keys.rank_bucket", "sort_keys.price_bucket"))
         word_count_changes = insert_documents(session, new_documents)
         word_count_changes.subtract(old_word_counts)
         add_word_counts(session, word_count_changes)
