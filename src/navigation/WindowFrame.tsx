@@ -8,7 +8,7 @@ import { SideNavigation } from './SideNavigation';
 /** What an entry point shows above every screen. `route` is the focused one. */
 export type TopBanner = ComponentType<{ route: Route<string> }>;
 
-export interface WindowFrameProps extends PropsWithChildren {
+interface WindowFrameProps extends PropsWithChildren {
   state: NavigationState;
   Banner?: TopBanner;
 }
