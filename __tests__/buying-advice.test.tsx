@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DAY_MS } from '../src/libs/utils/time';
 import {
@@ -9,14 +9,42 @@ import {
 } from './support/accounts';
 import { launchApp } from './support/app';
 import { createDeal, createProduct, writeOffer } from './support/catalog';
+import { launchAsCurator } from './support/curator';
+import { server } from './support/server';
+
+function createPastOffer(store: string, priceCents: number, daysAgo: number) {
+  const seenAt = new Date(Date.now() - daysAgo * DAY_MS);
+  return { store, price_cents: priceCents, seen_at: seenAt };
+}
 
 async function createRatedDeal(fields = {}) {
-  const seenAt = new Date(Date.now() - 20.5 * DAY_MS);
   const product = await createProduct({
-    offers: [{ price_cents: 17900, seen_at: seenAt }],
+    offers: [
+      createPastOffer('Office Hub', 18900, 20.5),
+      createPastOffer('Voltmart', 17900, 19),
+    ],
   });
   const deal = await createDeal({ product_id: product.id, ...fields });
-  return { productId: product.id, path: `/app/deals/${deal.id}` };
+  return {
+    productId: product.id,
+    dealId: deal.id,
+    path: `/app/deals/${deal.id}`,
+  };
+}
+
+async function createDealWithOneEarlierPrice() {
+  const product = await createProduct({
+    offers: [createPastOffer('Voltmart', 17900, 20.5)],
+  });
+  return createDeal({ product_id: product.id });
+}
+
+async function openQueueWithEndedReport() {
+  const { dealId } = await createRatedDeal();
+  const { headers } = await createAccount();
+  await server.post(`/deals/${dealId}/reports`, { kind: 'ended' }, { headers });
+  await launchAsCurator('/app/curator?section=review');
+  fireEvent.press(await screen.findByRole('radio', { name: /^Reports/ }));
 }
 
 test('a feed card shows the rating of its price', async () => {
@@ -25,6 +53,24 @@ test('a feed card shows the rating of its price', async () => {
   launchApp();
 
   expect(await screen.findByText('20-day low')).toBeOnTheScreen();
+});
+
+test('a card that is rated from one earlier price claims no low', async () => {
+  await createDealWithOneEarlierPrice();
+
+  launchApp();
+
+  expect(await screen.findByText('Price drop')).toBeOnTheScreen();
+});
+
+test('a single earlier price is not called usual', async () => {
+  const deal = await createDealWithOneEarlierPrice();
+
+  launchApp({ path: `/app/deals/${deal.id}` });
+
+  expect(
+    await screen.findByText('$60 below the $179 we saw before'),
+  ).toBeOnTheScreen();
 });
 
 test('the rating opens its explanation', async () => {
@@ -64,6 +110,17 @@ test('the deal check names a cheaper store', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the curator’s form shows the deal check', async () => {
+  const { productId, dealId } = await createRatedDeal();
+  await writeOffer(productId, { store: 'ByteBarn', price_cents: 11000 });
+
+  await launchAsCurator(`/app/curator/deal-form/${dealId}`);
+
+  expect(
+    await screen.findByText('$9.00 cheaper at ByteBarn'),
+  ).toBeOnTheScreen();
+});
+
 test('a guest’s report is sent after signing in', async () => {
   await createAccount();
   launchApp({ path: (await createRatedDeal({ coupon_code: 'TEN' })).path });
@@ -83,4 +140,18 @@ test('a deal that the shopper reported as ended says so', async () => {
 
   expect(await screen.findByText(/Thanks for letting/)).toBeOnTheScreen();
   expect(screen.getByText(/You reported this deal/)).toBeOnTheScreen();
+});
+
+test('a report appears in the curators’ queue', async () => {
+  await openQueueWithEndedReport();
+
+  expect(await screen.findByText('1 says it ended')).toBeOnTheScreen();
+});
+
+test('dismissing the reports empties the queue', async () => {
+  await openQueueWithEndedReport();
+
+  await pressButton(/^Dismiss the reports/);
+
+  expect(await screen.findByText('No reports to review')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { pressButton, startSignedIn } from '../support/accounts';
 import { getDemoDeal, getDemoProduct } from '../support/catalog';
+import { openCuratorMode } from '../support/curator';
 import type { Api } from '../support/fixtures';
 import { addFeedDeals, openList, waitForText } from '../support/lists';
 import { defineScreenshots } from '../support/screenshots';
@@ -17,6 +18,7 @@ const HIGH_RATING = {
   median_total_cents: 9900,
   low_total_cents: 8900,
   history_day_count: 61,
+  tentative: false,
 };
 
 async function openDeal({ page, api }: Fixtures, changes: object = {}) {
@@ -38,8 +40,16 @@ function scrollToText(page: Page, text: string) {
     .evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
 
-async function openPlan(page: Page, name: string) {
-  await addFeedDeals(page, LIST_NAME, 3);
+/** Lists two online deals and a product that stores near ZIP 10001 have. */
+async function openPlan({ page, api }: Fixtures, name: string) {
+  await addFeedDeals(page, LIST_NAME, 2);
+  const { items } = await api.getJson(
+    '/products/search?q=tv&local=true&zip=10001',
+  );
+  await page.goto(`/app/products/${items[0].id}`);
+  await pressButton(page, 'Add to list');
+  await page.getByRole('button', { name: `${LIST_NAME}, ` }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await openList(page, LIST_NAME);
   await pressButton(page, /^Pick up/);
   await page.getByRole('radio', { name }).click();
@@ -52,6 +62,12 @@ defineScreenshots('insights', {
     await waitForText(fixtures.page, 'Days with a price');
   },
   'rating-high': fixtures => openDeal(fixtures, { price_rating: HIGH_RATING }),
+  'rating-tentative': async fixtures => {
+    const rating = { ...HIGH_RATING, history_day_count: 30, tentative: true };
+    await openDeal(fixtures, { price_rating: rating });
+    await pressButton(fixtures.page, /we saw before/);
+    await waitForText(fixtures.page, 'Days with a price');
+  },
   'rating-no-history': fixtures => openDeal(fixtures, { price_rating: null }),
   'rating-refurbished': fixtures =>
     openDeal(fixtures, { price_rating: null, condition: 'refurbished' }),
@@ -80,6 +96,41 @@ defineScreenshots('insights', {
     await fixtures.api.failRequests(`/deals/${deal.id}/check`);
     await openDeal(fixtures);
     await scrollToText(fixtures.page, 'The deal check didn’t load');
+  },
+  'check-draft': async ({ page, api }) => {
+    const { id } = await getDemoDeal(api);
+    await openCuratorMode(page, api, `/deal-form/${id}`);
+    await waitForText(page, 'No store we track is cheaper');
+    await scrollToText(page, 'Deal check');
+  },
+  'report-queue': async ({ page, api }) => {
+    const deal = await getDemoDeal(api);
+    const target = {
+      type: 'deal',
+      id: deal.id,
+      title: deal.title,
+      store_name: deal.store.name,
+      code: deal.coupon_code,
+      ended_count: 3,
+      failed_count: 2,
+      worked_count: 1,
+      reported_at: deal.published_at,
+    };
+    const couponTarget = {
+      ...target,
+      type: 'coupon',
+      id: deal.product_id,
+      title: '10% off headphones and speakers',
+      code: 'SOUND10',
+      ended_count: 0,
+      worked_count: 0,
+    };
+    await api.stubResponse('/curator/reports', {
+      items: [target, couponTarget],
+    });
+    await openCuratorMode(page, api, '?section=review');
+    await page.getByRole('radio', { name: /^Reports/ }).click();
+    await waitForText(page, '3 say it ended');
   },
   'report-confirmation': async fixtures => {
     await openDeal(fixtures);
@@ -110,29 +161,28 @@ defineScreenshots('insights', {
     await page.goto('/app/coupons');
     await waitForText(page, 'Did this code work?');
   },
-  'plan-split': async ({ page }) => {
-    await openPlan(page, 'Cheapest');
+  'plan-split': async ({ page, api }) => {
+    await openPlan({ page, api }, 'Cheapest');
     await waitForText(page, 'no tax');
   },
-  'plan-single-store': async ({ page }) => {
-    await openPlan(page, 'One store');
+  'plan-single-store': async ({ page, api }) => {
+    await openPlan({ page, api }, 'One store');
     await waitForText(page, 'no tax');
   },
-  'plan-no-area': async ({ page }) => {
-    await openPlan(page, 'Pickup');
+  'plan-no-area': async ({ page, api }) => {
+    await openPlan({ page, api }, 'Pickup');
     await waitForText(page, 'Choose your area');
   },
-  'plan-pickup': async ({ page }) => {
-    await openPlan(page, 'Pickup');
+  'plan-pickup': async ({ page, api }) => {
+    await openPlan({ page, api }, 'Pickup');
     await pressButton(page, 'Choose your area');
     await page.getByRole('textbox', { name: 'ZIP code' }).fill('10001');
     await page.getByRole('textbox', { name: 'ZIP code' }).press('Enter');
-    await waitForText(page, 'Change area');
-    await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+    await waitForText(page, 'Not in stock nearby');
   },
   'plan-unavailable': async ({ page, api }) => {
     await api.failRequests('/products/purchase-offers');
-    await openPlan(page, 'One store');
+    await openPlan({ page, api }, 'One store');
     await waitForText(page, 'prices didn’t load');
   },
 });

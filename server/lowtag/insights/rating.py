@@ -14,6 +14,8 @@ DAY_SECONDS = 86_400
 PERIOD_DAY_COUNT = 90
 MIN_HISTORY_DAY_COUNT = 14
 THRESHOLD_PERCENT = 5
+MAX_OBSERVATION_DAY_COUNT = 30
+"""The longest time for which one observation of a price counts."""
 
 RecentStep = tuple[int, int | None]
 """A Unix time, and the total from then on: None while there is none."""
@@ -32,12 +34,14 @@ class PriceRating(ResponseSchema):
     median_total_cents: int = Field(description="The usual total.")
     low_total_cents: int = Field(description="The lowest total of the period.")
     history_day_count: int = Field(description="Of the last 90 days, those with a total.")
+    tentative: bool = Field(description="The usual total may rest on a single observation.")
 
 
 class Baseline(NamedTuple):
     median_cents: int
     low_cents: int
     day_count: int
+    is_tentative: bool
 
 
 def rate_price(
@@ -58,6 +62,7 @@ def rate_price(
         median_total_cents=baseline.median_cents,
         low_total_cents=min(baseline.low_cents, total_cents),
         history_day_count=baseline.day_count,
+        tentative=baseline.is_tentative,
     )
 
 
@@ -69,31 +74,29 @@ def calculate_baseline(steps: Sequence[RecentStep], now: datetime) -> Baseline |
     for step_start, total_cents in reversed(steps):
         if step_start > step_end:
             continue
+        is_oldest = step_start <= period_start
         if total_cents is not None:
-            seconds = step_end - max(step_start, period_start)
+            seconds = step_end - (period_start if is_oldest else step_start)
             seconds_by_total[total_cents] = seconds_by_total.get(total_cents, 0) + seconds
-        if step_start <= period_start:
+        if is_oldest:
             break
         step_end = step_start
 
     history_seconds = sum(seconds_by_total.values())
     if history_seconds < MIN_HISTORY_DAY_COUNT * DAY_SECONDS:
         return None
-    return Baseline(
-        find_weighted_median(seconds_by_total, history_seconds),
-        min(seconds_by_total),
-        history_seconds // DAY_SECONDS,
-    )
-
-
-def find_weighted_median(seconds_by_total: dict[int, int], history_seconds: int) -> int:
-    """An even split gives the lower total, which never overstates a saving."""
+    totals = sorted(seconds_by_total)
     covered_seconds = 0
-    for total_cents in sorted(seconds_by_total):
-        covered_seconds += seconds_by_total[total_cents]
+    # An even split gives the lower total, which never overstates a saving.
+    for median_cents in totals:
+        covered_seconds += seconds_by_total[median_cents]
         if 2 * covered_seconds >= history_seconds:
             break
-    return total_cents
+    is_tentative = (
+        len(totals) <= 2
+        and seconds_by_total[median_cents] // DAY_SECONDS <= MAX_OBSERVATION_DAY_COUNT
+    )
+    return Baseline(median_cents, totals[0], history_seconds // DAY_SECONDS, is_tentative)
 
 
 def choose_level(total_cents: int, baseline: Baseline) -> RatingLevel:

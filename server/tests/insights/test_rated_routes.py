@@ -30,6 +30,7 @@ def test_every_route_gives_the_same_rating(session, client, product):
         "median_total_cents": 20_000,
         "low_total_cents": 15_000,
         "history_day_count": 40,
+        "tentative": False,
     }
     assert get_ratings(client, product.id) == [expected_rating] * 3
 

@@ -38,6 +38,8 @@ def rate_by_brute_force(total_cents, daily_totals):
         "median_total_cents": median_low(past_totals),
         "low_total_cents": low_cents,
         "history_day_count": len(past_totals),
+        "tentative": len({*daily_totals} - {None}) <= 2
+        and past_totals.count(median_low(past_totals)) <= 30,
     }
 
 
@@ -67,6 +69,18 @@ def test_rating_needs_fourteen_days_of_history(day_count, is_rated):
 
 def test_time_out_of_stock_is_not_history():
     assert rate(900, {80: 1000, 70: None, 1: 900}) is None
+
+
+def test_rating_from_one_earlier_observation_is_tentative():
+    assert rate(900, {50: 1000, 20: None, 0: 900}).tentative
+
+
+def test_rating_from_a_total_that_held_over_thirty_days_is_not_tentative():
+    assert not rate(900, {31: 1000, 0: 900}).tentative
+
+
+def test_rating_from_two_earlier_totals_is_not_tentative():
+    assert not rate(900, {20: 1100, 15: 1000, 0: 900}).tentative
 
 
 def test_refurbished_total_is_not_rated():

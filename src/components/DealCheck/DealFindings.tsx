@@ -1,21 +1,23 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { CheaperOffer, DealCheck } from '../../api';
 import { useConditionLabel } from '../../libs/hooks/useConditionLabel';
 import { useNow } from '../../libs/hooks/useDevice';
-import { sizes } from '../../libs/theme';
+import { createStyles, radii, sizes, spacing } from '../../libs/theme';
 import { formatPrice } from '../../libs/utils/money';
 import { joinDetails, joinLabel } from '../../libs/utils/text';
 import { formatDate } from '../../libs/utils/time';
-import { Banner } from '../Banner';
 import { useGoToStore } from '../GoToStore/useGoToStore';
 import { Icon } from '../Icon';
 import { RetryBanner } from '../RetryBanner';
 import { Skeleton, SkeletonBlock } from '../Skeleton';
 import { Touchable } from '../Touchable';
+import { FindingRow } from './FindingRow';
 
 export function DealFindings({ query }: { query: UseQueryResult<DealCheck> }) {
+  const styles = useStyles();
   const { t } = useTranslation('insights');
   const now = useNow();
 
@@ -34,10 +36,18 @@ export function DealFindings({ query }: { query: UseQueryResult<DealCheck> }) {
     price_increase: increase,
   } = query.data;
   return (
-    <>
-      {cheaperOffer && <CheaperOfferLink {...cheaperOffer} />}
+    <View aria-live="polite" style={styles.card}>
+      {cheaperOffer ? (
+        <CheaperOfferLink {...cheaperOffer} />
+      ) : (
+        <FindingRow
+          icon="check"
+          iconColor="success"
+          title={t('check.passed')}
+        />
+      )}
       {listPrice && (
-        <Banner
+        <FindingRow
           icon="tag-off-outline"
           title={t('check.listPrice', {
             price: formatPrice(listPrice.list_price_cents),
@@ -48,7 +58,7 @@ export function DealFindings({ query }: { query: UseQueryResult<DealCheck> }) {
         />
       )}
       {increase && (
-        <Banner
+        <FindingRow
           icon="trending-up"
           title={t('check.increase')}
           message={t('check.increaseMessage', {
@@ -58,15 +68,7 @@ export function DealFindings({ query }: { query: UseQueryResult<DealCheck> }) {
           })}
         />
       )}
-      {!cheaperOffer && (
-        <Banner
-          tone="neutral"
-          icon="check"
-          title={t('check.passed')}
-          message={t('check.passedMessage')}
-        />
-      )}
-    </>
+    </View>
   );
 }
 
@@ -89,14 +91,23 @@ function CheaperOfferLink({ offer, saving_cents: savingCents }: CheaperOffer) {
         aria-label={joinLabel(title, message)}
         onPress={() => goToStore(offer)}
       >
-        <Banner
+        <FindingRow
           icon="storefront-outline"
           title={title}
           message={message}
-          trailing={<Icon name="chevron-right" color="accentText" />}
+          trailing={<Icon name="chevron-right" color="textMuted" />}
         />
       </Touchable>
       {storeNotice}
     </>
   );
 }
+
+const useStyles = createStyles(colors => ({
+  card: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -45,26 +45,27 @@ export function ProductRating({ product }: { product: ProductResponse }) {
       label={joinLabel(title, comparison)}
       style={styles.button}
     >
-      <Icon name={icon} size="sm" color={color} />
-      <View style={styles.text}>
-        <Text variant="footnote" weight="semibold" color={color}>
+      <View style={styles.title}>
+        <Icon name={icon} size="sm" color={color} />
+        <Text
+          variant="footnote"
+          weight="semibold"
+          color={color}
+          style={styles.text}
+        >
           {title}
         </Text>
-        <Text variant="footnote" color="textMuted">
-          {comparison}
-        </Text>
+        <Icon name="information-outline" size="xs" color="textMuted" />
       </View>
-      <Icon name="information-outline" size="sm" color="textMuted" />
+      <Text variant="footnote" color="textMuted">
+        {comparison}
+      </Text>
     </RatingButton>
   );
 }
 
 const useStyles = createStyles(() => ({
-  button: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  text: { flex: 1 },
+  button: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  text: { flexShrink: 1 },
 }));

@@ -50,7 +50,10 @@ function RatingExplanation({ rating }: { rating: PriceRating }) {
   const days = rating.history_day_count;
   const figures = [
     [t('rating.sheet.total'), formatPrice(rating.total_cents)],
-    [t('rating.sheet.usual'), formatPrice(rating.median_total_cents)],
+    [
+      t(rating.tentative ? 'rating.tentative.median' : 'rating.sheet.usual'),
+      formatPrice(rating.median_total_cents),
+    ],
     [t('rating.sheet.low'), formatPrice(rating.low_total_cents)],
     [t('rating.sheet.days'), t('rating.sheet.dayCount', { days })],
   ];
@@ -61,6 +64,7 @@ function RatingExplanation({ rating }: { rating: PriceRating }) {
         title={formatRatingTitle(t, rating)}
         message={formatComparison(t, rating)}
       />
+      {rating.tentative && <Text>{t('rating.tentative.note')}</Text>}
       <View>
         {figures.map(([name, value]) => (
           <View key={name} accessible style={styles.figure}>

@@ -10,9 +10,12 @@ export function useRatingLabel(
   rating: PriceRating | null | undefined,
 ): string | undefined {
   const { t } = useTranslation('insights');
-  return rating && rating.level !== 'usual'
-    ? t(`rating.labels.${rating.level}`, { days: rating.history_day_count })
-    : undefined;
+  if (!rating || rating.level === 'usual') {
+    return undefined;
+  }
+  return rating.tentative
+    ? t(`rating.tentative.labels.${rating.level}`)
+    : t(`rating.labels.${rating.level}`, { days: rating.history_day_count });
 }
 
 export function RatingLabel({ rating }: { rating?: PriceRating | null }) {

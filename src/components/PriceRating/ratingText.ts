@@ -21,20 +21,25 @@ export function formatRatingTitle(
   rating: PriceRating,
 ): string {
   const { level, history_day_count: days } = rating;
+  if (rating.tentative) {
+    return t(`rating.tentative.titles.${level}`);
+  }
   return level === 'lowest' && days < PERIOD_DAY_COUNT
     ? t('rating.lowestTracked', { days })
     : t(`rating.titles.${level}`, { days });
 }
 
-/** "$60 below its usual $179". */
+/** "$60 below its usual $179". A tentative rating does not call its median usual. */
 export function formatComparison(
   t: TFunction<'insights'>,
-  { total_cents: totalCents, median_total_cents: usualCents }: PriceRating,
+  rating: PriceRating,
 ): string {
+  const { total_cents: totalCents, median_total_cents: usualCents } = rating;
+  const keyPrefix = rating.tentative ? 'rating.tentative' : 'rating';
   if (totalCents === usualCents) {
-    return t('rating.equal');
+    return t(`${keyPrefix}.equal`);
   }
-  return t(totalCents < usualCents ? 'rating.below' : 'rating.above', {
+  return t(`${keyPrefix}.${totalCents < usualCents ? 'below' : 'above'}`, {
     difference: formatCompactPrice(Math.abs(totalCents - usualCents)),
     usual: formatCompactPrice(usualCents),
   });

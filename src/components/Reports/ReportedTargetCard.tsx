@@ -63,17 +63,18 @@ export function ReportedTargetCard({
     target.store_name,
     formatTimeAgo(translateCommon, target.reported_at, useNow()),
   );
-  const counts = joinDetails(
+  const complaints = joinDetails(
     target.ended_count > 0 && t('ended', { count: target.ended_count }),
     target.failed_count > 0 &&
       t('codeFailed', { code: code ?? '', count: target.failed_count }),
-    target.worked_count > 0 && t('codeWorked', { count: target.worked_count }),
   );
+  const successes =
+    target.worked_count > 0 && t('codeWorked', { count: target.worked_count });
   return (
     <View style={styles.card}>
       <Touchable
         role="button"
-        aria-label={joinLabel(title, source, counts)}
+        aria-label={joinLabel(title, source, complaints, successes)}
         onPress={() => onOpen(target)}
         style={styles.summary}
       >
@@ -85,8 +86,13 @@ export function ReportedTargetCard({
             {title}
           </Text>
           <Text variant="footnote" weight="semibold" color="danger">
-            {counts}
+            {complaints}
           </Text>
+          {successes && (
+            <Text variant="footnote" color="textMuted">
+              {successes}
+            </Text>
+          )}
         </View>
         <Icon name="chevron-right" color="textMuted" />
       </Touchable>
