@@ -41,6 +41,7 @@ defineScreenshots('product', {
       ...product,
       offers,
       lowest_price_cents: null,
+      price_rating: null,
     });
     await api.failRequests(`/products/${product.id}/history`);
     await openProduct(page, product.id, 'history didn’t load');
@@ -51,6 +52,7 @@ defineScreenshots('product', {
       ...product,
       offers: [],
       lowest_price_cents: null,
+      price_rating: null,
     });
     await api.stubResponse(`/products/${product.id}/history`, { items: [] });
     await openProduct(page, product.id, 'No price changes yet');
@@ -79,6 +81,7 @@ defineScreenshots('product', {
       title: LONG_TITLE,
       image_url: null,
       lowest_price_cents: 1299999,
+      price_rating: null,
     });
     await openProduct(page, product.id, 'Lowest total:');
   },

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { DealResponse } from '../api';
+import type { Category, DealResponse } from '../api';
 import { useConditionLabel } from '../libs/hooks/useConditionLabel';
 import { useNow } from '../libs/hooks/useDevice';
 import { createStyles, sizes, spacing } from '../libs/theme';
@@ -81,7 +81,7 @@ type CardValues = Pick<
   | 'state'
   | 'published_at'
   | 'expires_at'
-> & { store: { name: string } };
+> & { store: { name: string }; category?: Category };
 
 export function DealCardContent({ deal }: { deal: CardValues }) {
   const styles = useStyles();
@@ -92,7 +92,11 @@ export function DealCardContent({ deal }: { deal: CardValues }) {
   return (
     <>
       <View style={styles.picture}>
-        <ProductImage url={deal.image_url} style={styles.image} />
+        <ProductImage
+          url={deal.image_url}
+          category={deal.category}
+          style={styles.image}
+        />
         <View style={styles.badge}>
           <DealBadge deal={deal} />
         </View>

@@ -55,7 +55,11 @@ export const ProductRow = memo(function ProductRowContent({
       onPress={() => onPress(product)}
       style={styles.row}
     >
-      <ProductImage url={product.image_url} size={sizes.thumbnail} />
+      <ProductImage
+        url={product.image_url}
+        category={product.category}
+        size={sizes.thumbnail}
+      />
       <View style={styles.text}>
         <Text weight="semibold" numberOfLines={2}>
           {product.title}

@@ -39,10 +39,11 @@ export function DealLayout({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [isHeroHidden, setIsHeroHidden] = useState(false);
-  const heroHeight = Math.min(
-    useWindowDimensions().height * HERO_HEIGHT_RATIO,
-    sizes.heroMaxHeight,
-  );
+  const { height: windowHeight } = useWindowDimensions();
+  const heroHeight =
+    deal?.image_url === null
+      ? sizes.thumbnailLarge
+      : Math.min(windowHeight * HERO_HEIGHT_RATIO, sizes.heroMaxHeight);
   const topPadding = { paddingTop: insets.top };
 
   return (
@@ -81,6 +82,7 @@ export function DealLayout({
             {deal && (
               <ProductImage
                 url={deal.image_url}
+                category={deal.category}
                 imageSize="detail"
                 style={styles.image}
               />

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { DealResponse } from '../../api';
-import { Badge } from '../../components/Badge';
 import { DealBadge } from '../../components/DealBadge';
 import { ListPrice, Price } from '../../components/Price';
 import { StoreAvatar } from '../../components/StoreAvatar';
@@ -60,7 +59,11 @@ export function DealSummary({ deal, isExpired }: DealSummaryProps) {
             {t('catalog:percentOff', { percent: deal.percent_off })}
           </Text>
         )}
-        {condition && <Badge size="sm" label={condition} />}
+        {condition && (
+          <Text weight="semibold" color="textMuted">
+            {condition}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -43,11 +43,12 @@ export function OfferList({ product }: { product: ProductResponse }) {
         />
       )}
       <View>
-        {offers.map(offer => (
+        {offers.map((offer, index) => (
           <OfferRow
             key={offer.id}
             offer={offer}
             lowestCents={lowestCents}
+            isHighlighted={index === 0 && offer.in_stock}
             onPress={() => goToStore(offer)}
           />
         ))}

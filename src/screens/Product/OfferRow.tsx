@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { LocatedOffer, OfferResponse } from '../../api';
 import { Badge } from '../../components/Badge';
-import { Icon } from '../../components/Icon';
 import { Price } from '../../components/Price';
 import { StoreAvatar } from '../../components/StoreAvatar';
 import { Text } from '../../components/Text';
@@ -20,7 +19,7 @@ import {
   spacing,
 } from '../../libs/theme';
 import { formatPrice } from '../../libs/utils/money';
-import { joinLabel } from '../../libs/utils/text';
+import { joinDetails, joinLabel } from '../../libs/utils/text';
 import { formatTimeAgo } from '../../libs/utils/time';
 import { useOfferChannel } from './useOfferChannel';
 
@@ -28,6 +27,8 @@ interface OfferRowProps {
   offer: LocatedOffer;
   /** The product's lowest in-stock total. */
   lowestCents: number | null;
+  /** Of several offers at the lowest total, only the first is. */
+  isHighlighted: boolean;
   onPress: () => void;
 }
 
@@ -38,7 +39,6 @@ function formatShipping(t: TFunction<'product'>, offer: OfferResponse): string {
   return offer.shipping_cents === 0
     ? t('freeShipping')
     : t('paidShipping', {
-        price: formatPrice(offer.price_cents),
         shipping: formatPrice(offer.shipping_cents),
       });
 }
@@ -56,7 +56,12 @@ function formatRank(
     : t('difference', { price: formatPrice(offer.total_cents - lowestCents) });
 }
 
-export function OfferRow({ offer, lowestCents, onPress }: OfferRowProps) {
+export function OfferRow({
+  offer,
+  lowestCents,
+  isHighlighted,
+  onPress,
+}: OfferRowProps) {
   const styles = useStyles();
   const { t } = useTranslation('product');
   const { t: translateStore } = useTranslation('store');
@@ -67,9 +72,8 @@ export function OfferRow({ offer, lowestCents, onPress }: OfferRowProps) {
   const textColor = offer.in_stock ? 'text' : 'textMuted';
   const { channel, pickup } = useOfferChannel(offer);
   const shipping = offer.in_stock && (pickup ?? formatShipping(t, offer));
-  const age = t('checked', {
-    age: formatTimeAgo(translateCommon, offer.seen_at, now),
-  });
+  const age = formatTimeAgo(translateCommon, offer.seen_at, now);
+  const checked = t('checked', { age });
   // A store can have both its regular offer and a deal.
   const dealLabel = offer.deal_id !== null && t('deal');
   const preferredLabel =
@@ -91,9 +95,9 @@ export function OfferRow({ offer, lowestCents, onPress }: OfferRowProps) {
         condition,
         channel,
         shipping,
-        age,
+        checked,
       )}
-      style={[styles.row, isLowest && styles.lowest]}
+      style={[styles.row, isHighlighted && styles.highlighted]}
     >
       <View style={!offer.in_stock && styles.dimmed}>
         <StoreAvatar store={offer.store} />
@@ -107,16 +111,10 @@ export function OfferRow({ offer, lowestCents, onPress }: OfferRowProps) {
             <Badge size="sm" tone="accent" icon="star" label={preferredLabel} />
           )}
           <Badge size="sm" label={channel} />
-          {dealLabel && <Badge size="sm" tone="accent" label={dealLabel} />}
           {condition && <Badge size="sm" label={condition} />}
         </View>
-        {shipping && (
-          <Text variant="footnote" color="textMuted">
-            {shipping}
-          </Text>
-        )}
-        <Text variant="caption" color="textMuted">
-          {age}
+        <Text variant="footnote" color="textMuted">
+          {shipping ? joinDetails(dealLabel, shipping, age) : checked}
         </Text>
       </View>
       <View style={styles.total}>
@@ -129,9 +127,6 @@ export function OfferRow({ offer, lowestCents, onPress }: OfferRowProps) {
           {rank}
         </Text>
       </View>
-      <View style={styles.chevron}>
-        <Icon name="chevron-right" size="sm" color="textMuted" />
-      </View>
     </Touchable>
   );
 }
@@ -142,26 +137,17 @@ const useStyles = createStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xxl,
-    paddingVertical: spacing.sm,
+    padding: spacing.md,
     borderWidth: sizes.border,
     borderColor: colors.transparent,
     borderBottomColor: colors.border,
   },
-  lowest: {
+  highlighted: {
     marginBottom: spacing.xxs,
     borderRadius: radii.md,
     borderColor: colors.success,
     borderBottomColor: colors.success,
     backgroundColor: colors.successSurface,
-  },
-  chevron: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    right: spacing.xs,
-    justifyContent: 'center',
   },
   dimmed: { opacity: opacities.disabled },
   // With large text the total wraps to a line of its own instead of squeezing this column.
@@ -171,6 +157,7 @@ const useStyles = createStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    marginBottom: spacing.xxs,
   },
   total: { marginLeft: 'auto', alignItems: 'flex-end' },
 }));

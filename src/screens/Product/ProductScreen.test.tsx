@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../__tests__/support/accounts';
 import { launchApp } from '../../../__tests__/support/app';
-import { createProduct } from '../../../__tests__/support/catalog';
+import { createProduct, createStore } from '../../../__tests__/support/catalog';
+import { createCoupon } from '../../../__tests__/support/local';
 import { DAY_MS } from '../../libs/utils/time';
 
 async function openProduct(offers) {
@@ -24,6 +26,18 @@ function openProductWithHistory() {
   ]);
 }
 
+async function openProductWithCoupons() {
+  for (const name of ['Alpha', 'Beta', 'Gamma']) {
+    const store = await createStore({ name });
+    await createCoupon(store.id, { description: `${name} coupon` });
+  }
+  await openProduct([
+    { store: 'Alpha', price_cents: 9000 },
+    { store: 'Beta', price_cents: 8000 },
+    { store: 'Gamma', price_cents: 7000 },
+  ]);
+}
+
 test('offers are ranked by total, with out-of-stock offers last', async () => {
   await openProduct([
     { store: 'ByteBarn', price_cents: 5000, in_stock: false },
@@ -35,7 +49,7 @@ test('offers are ranked by total, with out-of-stock offers last', async () => {
 
   expect(offers.map(offer => offer.props.accessibilityLabel)).toEqual([
     'Office Hub, $99.00, Lowest, Online, Free shipping, Checked just now',
-    'Voltmart, $105.00, +$6.00, Online, $90.00 + $15.00 shipping, Checked just now',
+    'Voltmart, $105.00, +$6.00, Online, Incl. $15.00 shipping, Checked just now',
     'ByteBarn, $50.00, Out of stock, Online, Checked just now',
   ]);
 });
@@ -58,6 +72,25 @@ test('a product with nothing in stock says so', async () => {
   expect(
     await screen.findByText('Out of stock at every store we track'),
   ).toBeOnTheScreen();
+});
+
+test('the coupons of the two cheapest stores are shown first', async () => {
+  await openProductWithCoupons();
+
+  const coupons = await screen.findAllByText(/^\w+ coupon$/);
+
+  expect(coupons.map(coupon => coupon.props.children)).toEqual([
+    'Gamma coupon',
+    'Beta coupon',
+  ]);
+});
+
+test('"Show all" reveals the other coupons', async () => {
+  await openProductWithCoupons();
+
+  await pressButton('Show all 3 coupons');
+
+  expect(screen.getByText('Alpha coupon')).toBeOnTheScreen();
 });
 
 test('a product first seen today has no chart', async () => {

@@ -63,7 +63,7 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
               <ShelfPriceCheck product={product} />
             )}
             <OfferList product={product} />
-            <RelatedCoupons productId={product.id} />
+            <RelatedCoupons product={product} />
           </ProductLayout>
         </>
       )}

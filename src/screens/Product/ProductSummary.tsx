@@ -13,8 +13,12 @@ export function ProductSummary({ product }: { product: ProductResponse }) {
   const { isWide } = useWindowLayout();
   return (
     <View style={styles.summary}>
-      {!isWide && (
-        <ProductImage url={product.image_url} size={sizes.thumbnailLarge} />
+      {!isWide && product.image_url !== null && (
+        <ProductImage
+          url={product.image_url}
+          category={product.category}
+          size={sizes.thumbnailLarge}
+        />
       )}
       <View style={styles.text}>
         <Text variant="footnote" color="textMuted" selectable>

@@ -20,11 +20,26 @@ export function FilterBar({ criteria, area, onChange }: FilterBarProps) {
   const { t } = useTranslation('search');
   const { t: translateCatalog } = useTranslation('catalog');
   const { t: translateLocal } = useTranslation('local');
+  const { t: translateCommon } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => {
     Keyboard.dismiss();
     setIsSheetOpen(true);
   };
+  const filters = [
+    {
+      name: t('filters.category'),
+      value:
+        criteria.category &&
+        translateCatalog(`categories.${criteria.category}`),
+      removal: { category: undefined },
+    },
+    {
+      name: t('filters.price'),
+      value: formatPriceRange(t, criteria),
+      removal: { min: undefined, max: undefined },
+    },
+  ];
   return (
     <>
       <ChipRow>
@@ -33,6 +48,22 @@ export function FilterBar({ criteria, area, onChange }: FilterBarProps) {
           trailingIcon="chevron-down"
           onPress={openSheet}
         />
+        {/* Set filters come first, so that they are visible without scrolling. */}
+        {filters.map(
+          ({ name, value, removal }) =>
+            value !== undefined && (
+              <Chip
+                key={name}
+                isSelected
+                label={value}
+                aria-label={translateCommon('actions.removeFilter', {
+                  name: value,
+                })}
+                trailingIcon="close"
+                onPress={() => onChange(removal)}
+              />
+            ),
+        )}
         <Chip
           role="checkbox"
           label={translateLocal('localOnly')}
@@ -43,21 +74,16 @@ export function FilterBar({ criteria, area, onChange }: FilterBarProps) {
           }}
         />
         {area && <AreaChip area={area} />}
-        <FilterChip
-          name={t('filters.category')}
-          value={
-            criteria.category &&
-            translateCatalog(`categories.${criteria.category}`)
-          }
-          onOpen={openSheet}
-          onRemove={() => onChange({ category: undefined })}
-        />
-        <FilterChip
-          name={t('filters.price')}
-          value={formatPriceRange(t, criteria)}
-          onOpen={openSheet}
-          onRemove={() => onChange({ min: undefined, max: undefined })}
-        />
+        {filters
+          .filter(({ value }) => value === undefined)
+          .map(({ name }) => (
+            <Chip
+              key={name}
+              label={name}
+              trailingIcon="chevron-down"
+              onPress={openSheet}
+            />
+          ))}
       </ChipRow>
       {isSheetOpen && (
         <FilterSheet
@@ -67,29 +93,5 @@ export function FilterBar({ criteria, area, onChange }: FilterBarProps) {
         />
       )}
     </>
-  );
-}
-
-interface FilterChipProps {
-  name: string;
-  value: string | undefined;
-  onOpen: () => void;
-  onRemove: () => void;
-}
-
-/** Opens the sheet while its filter is unset, and removes the filter once it is set. */
-function FilterChip({ name, value, onOpen, onRemove }: FilterChipProps) {
-  const { t } = useTranslation();
-  if (value === undefined) {
-    return <Chip label={name} trailingIcon="chevron-down" onPress={onOpen} />;
-  }
-  return (
-    <Chip
-      isSelected
-      label={value}
-      aria-label={t('actions.removeFilter', { name: value })}
-      trailingIcon="close"
-      onPress={onRemove}
-    />
   );
 }

@@ -14,9 +14,14 @@ export function ResultsHeader({
 }) {
   const styles = useStyles();
   const { t } = useTranslation(['search', 'catalog']);
+  const isLiteral =
+    !interpretation?.corrected_query &&
+    !interpretation?.is_partial_match &&
+    !interpretation?.inferred_category;
   return (
     <View style={styles.header}>
       <View aria-live="polite" style={styles.notes}>
+        {isLiteral && <Note text={t('totalsNote')} />}
         {!!interpretation?.corrected_query && (
           <Note
             text={t('correctedQuery')}
@@ -40,9 +45,11 @@ export function ResultsHeader({
 
 function Note({ text, emphasis }: { text: string; emphasis?: string }) {
   return (
-    <Text color="textMuted">
+    <Text variant="footnote" color="textMuted">
       {text}
-      {emphasis && <Text weight="bold">{` ${emphasis}`}</Text>}
+      {emphasis && (
+        <Text variant="footnote" weight="bold">{` ${emphasis}`}</Text>
+      )}
     </Text>
   );
 }

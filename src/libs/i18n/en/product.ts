@@ -7,9 +7,10 @@ export const product = {
   lowest: 'Lowest',
   difference: '+{{price}}',
   freeShipping: 'Free shipping',
-  paidShipping: '{{price}} + {{shipping}} shipping',
+  paidShipping: 'Incl. {{shipping}} shipping',
   unlistedShipping: 'Shipping not listed',
   checked: 'Checked {{age}}',
+  allCoupons: 'Show all {{count}} coupons',
   outOfStockEverywhere: 'Out of stock at every store we track',
   noOffersMessage:
     'None of the stores we track lists a price for this product.',

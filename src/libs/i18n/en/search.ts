@@ -6,6 +6,7 @@ export const search = {
     remove: 'Remove {{query}} from recent searches',
   },
   browse: 'Browse by category',
+  totalsNote: 'Prices include shipping',
   correctedQuery: 'Showing results for',
   partialMatch: 'No exact match. These are the closest results.',
   inferredCategory: 'Showing the category',
