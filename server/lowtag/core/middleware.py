@@ -8,6 +8,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from lowtag.core.problems import build_problem_response
 
 SECURITY_HEADERS = {
+    # Otherwise a browser keeps an account's responses on disk after a sign-out.
+    "Cache-Control": "no-store",
     "X-Content-Type-Options": "nosniff",
     "X-Frame-Options": "SAMEORIGIN",
     # An unsubscribe link holds a token, and a search's address can hold a ZIP code.

@@ -50,3 +50,7 @@ def test_page_keeps_its_own_policy(app, client):
         return HTMLResponse("", headers={"Content-Security-Policy": "default-src 'self'"})
 
     assert client.get("/page").headers["content-security-policy"] == "default-src 'self'"
+
+
+def test_api_response_is_not_stored_by_the_browser(client):
+    assert client.get("/account").headers["Cache-Control"] == "no-store"
