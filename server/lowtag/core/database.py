@@ -16,7 +16,7 @@ CONNECT_TIMEOUT_SECONDS = 5
 MAX_REQUEST_TRANSACTIONS = 10
 """For each API process. Further requests wait without a thread or a connection."""
 SPARE_CONNECTION_COUNT = 4
-"""For the token check and the rate limiter, which commit before they release their thread."""
+"""For the token check, the rate limiter and readiness, which commit within one thread."""
 
 SessionFactory = sessionmaker[Session]
 

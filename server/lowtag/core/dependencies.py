@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator, Iterator
 from datetime import datetime
 from typing import Annotated
 
-from fastapi import Depends, Request
+from fastapi import Depends, Request, params
 from sqlalchemy.orm import Session
 
 from lowtag.core.clock import Clock
@@ -12,16 +12,25 @@ from lowtag.core.database import MAX_REQUEST_TRANSACTIONS, SessionFactory
 from lowtag.core.settings import Settings
 
 
-async def acquire_transaction_permit() -> AsyncIterator[None]:
-    yield
+def limit_concurrency(max_request_count: int) -> params.Depends:
+    """Return a dependency that queues the requests of a process beyond `max_request_count`.
+
+    A route's `dependencies` run before its parameters, so a queued request holds no transaction.
+    """
+
+    async def hold_permit() -> AsyncIterator[None]:
+        yield
+
+    return params.Depends(hold_permit, scope="function", max_concurrency=max_request_count)
 
 
 # A request keeps its connection while it waits for a thread to serialize its response. Without
 # this limit, every thread could be waiting for one of those connections: a deadlock.
-TransactionPermit = Annotated[
-    None,
-    Depends(acquire_transaction_permit, scope="function", max_concurrency=MAX_REQUEST_TRANSACTIONS),
-]
+TransactionPermit = Annotated[None, limit_concurrency(MAX_REQUEST_TRANSACTIONS)]
+
+# For slow routes. Together they stay below MAX_REQUEST_TRANSACTIONS, so other routes still run.
+PASSWORD_CONCURRENCY_LIMIT = limit_concurrency(3)
+PAGE_FETCH_CONCURRENCY_LIMIT = limit_concurrency(3)
 
 
 def get_session(request: Request, _: TransactionPermit) -> Iterator[Session]:
