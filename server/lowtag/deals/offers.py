@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import exists, func, select, update
+from sqlalchemy import ColumnElement, exists, func, select, update
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.bulk import is_any_of
@@ -27,11 +27,16 @@ STORE_SHIPPING_CENTS = (
 )
 
 
+def build_offered_conditions(now: datetime) -> list[ColumnElement[bool]]:
+    """A deal whose price has changed is no offer, since a shopper can no longer get that price."""
+    return [*build_live_conditions(now), Deal.product_id.is_not(None), ~Deal.price_changed]
+
+
 def synchronize_offers(session: Session, deal_ids: Sequence[UUID], now: datetime) -> None:
-    """Write the offers of those deals that are live, and end every other offer of theirs."""
-    live_deals = session.execute(
+    """Write the offers of those deals that are offered, and end every other offer of theirs."""
+    offered_deals = session.execute(
         DEALS_QUERY.add_columns(STORE_SHIPPING_CENTS).where(
-            is_any_of(Deal.id, deal_ids), Deal.product_id.is_not(None), *build_live_conditions(now)
+            is_any_of(Deal.id, deal_ids), *build_offered_conditions(now)
         )
     )
     rows = [
@@ -47,7 +52,7 @@ def synchronize_offers(session: Session, deal_ids: Sequence[UUID], now: datetime
             url=deal.url,
             ends_at=deal.expires_at,
         )
-        for deal in live_deals
+        for deal in offered_deals
     ]
     results = write_offers(session, rows, now, OfferOrigin.DEAL) if rows else []
     is_obsolete = is_any_of(Offer.deal_id, deal_ids) & ~is_any_of(
@@ -77,9 +82,8 @@ def sweep_deals(session: Session, now: datetime) -> int:
     ).all()
     started_ids = session.scalars(
         select(Deal.id).where(
-            Deal.product_id.is_not(None),
+            *build_offered_conditions(now),
             ~exists().where(Offer.deal_id == Deal.id, Offer.in_stock),
-            *build_live_conditions(now),
         )
     ).all()
     deal_ids = [*ended_ids, *started_ids]

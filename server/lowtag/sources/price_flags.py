@@ -9,13 +9,15 @@ from lowtag.catalog.models import MAX_PRICE_CENTS, Offer, PricePoint
 from lowtag.catalog.writing import lock_catalog
 from lowtag.deals.feed import build_live_conditions
 from lowtag.deals.models import Deal
+from lowtag.deals.offers import synchronize_offers
 from lowtag.sources.models import PageCheck
 
 
-def flag_changed_deals(session: Session, now: datetime) -> None:
+def flag_changed_deals(session: Session, now: datetime, *conditions: ColumnElement[bool]) -> None:
     """Set or clear `price_changed` from what the store has shown since the deal's publication.
 
-    The deal's own page takes precedence over the store's offers of the deal's product.
+    The deal's own page takes precedence over the store's offers of the deal's product. A
+    deal's own offer is withdrawn or restored with its flag.
     """
     baseline_cents = select_baseline_price()
     page_limit_cents = case(
@@ -34,12 +36,15 @@ def flag_changed_deals(session: Session, now: datetime) -> None:
     )
     is_changed = func.coalesce(page_verdict, offer_verdict, false())
     lock_catalog(session)
-    session.execute(
+    deal_ids = session.scalars(
         update(Deal)
-        .where(*build_live_conditions(now), Deal.price_changed != is_changed)
+        .where(*conditions, *build_live_conditions(now), Deal.price_changed != is_changed)
         .values(price_changed=is_changed)
+        .returning(Deal.id)
         .execution_options(synchronize_session=False)
-    )
+    ).all()
+    if deal_ids:
+        synchronize_offers(session, deal_ids, now)
 
 
 def build_store_offer_conditions() -> list[ColumnElement[bool]]:
