@@ -1,12 +1,14 @@
 """The development fetcher, which reaches the demo source as every `.example` host."""
 
 import socket
+from collections.abc import Sequence
 from functools import partial
 from ipaddress import ip_address
 
 import httpx2
 
-from lowtag.fetching.addresses import IpAddress, is_public_address, resolve_host
+from dev.demo_source.server import create_demo_source
+from lowtag.fetching.addresses import IpAddress, Resolver, is_public_address, resolve_host
 from lowtag.fetching.client import Fetcher
 
 DEMO_SOURCE_PORT = 8010
@@ -19,8 +21,8 @@ def resolve_no_host(host: str) -> list[IpAddress]:
     raise socket.gaierror(f"Name resolution is disabled for {host}")
 
 
-def resolve_demo_host(host: str) -> list[IpAddress]:
-    return [DEMO_SOURCE_ADDRESS] if host.endswith(DEMO_DOMAIN_SUFFIX) else resolve_host(host)
+def resolve_demo_host(host: str, resolve_other: Resolver = resolve_host) -> Sequence[IpAddress]:
+    return [DEMO_SOURCE_ADDRESS] if host.endswith(DEMO_DOMAIN_SUFFIX) else resolve_other(host)
 
 
 def is_demo_or_public_address(address: IpAddress) -> bool:
@@ -42,3 +44,12 @@ class DemoTransport(httpx2.AsyncHTTPTransport):
 
 def create_demo_fetcher(port: int = DEMO_SOURCE_PORT) -> Fetcher:
     return Fetcher(resolve_demo_host, is_demo_or_public_address, partial(DemoTransport, port))
+
+
+def create_in_process_fetcher() -> Fetcher:
+    """Return a fetcher that calls the demo source directly. It opens no socket."""
+    return Fetcher(
+        partial(resolve_demo_host, resolve_other=resolve_no_host),
+        is_demo_or_public_address,
+        partial(httpx2.ASGITransport, create_demo_source()),
+    )

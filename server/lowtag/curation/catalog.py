@@ -13,15 +13,10 @@ from lowtag.catalog.links import normalize_https_url
 from lowtag.catalog.models import Product, Store, StoreLocation
 from lowtag.catalog.writing import lock_catalog
 from lowtag.core.errors import ConflictError, InvalidInputError, NotFoundError
-from lowtag.curation.schemas import CuratorProductFields, CuratorStoreFields
-from lowtag.deals.service import SERVER_RELATIVE_PATH
+from lowtag.curation.conflicts import require_expected_values
+from lowtag.curation.schemas import CuratorProductFields, CuratorStoreFields, StoreUpdate
+from lowtag.media.urls import normalize_image_url
 from lowtag.search.indexing import refresh_search_documents
-
-
-def normalize_image_url(url: str | None, field: str) -> str | None:
-    if not url:
-        return None
-    return url if SERVER_RELATIVE_PATH.fullmatch(url) else normalize_https_url(url, field)
 
 
 def get_store(session: Session, store_id: UUID) -> Store:
@@ -42,8 +37,10 @@ def create_store(session: Session, fields: CuratorStoreFields) -> Store:
     )
 
 
-def update_store(session: Session, store_id: UUID, fields: CuratorStoreFields) -> Store:
+def update_store(session: Session, store_id: UUID, fields: StoreUpdate) -> Store:
+    lock_catalog(session)
     store = get_store(session, store_id)
+    require_expected_values(store, fields.expected, "store_changed")
     name = stores.normalize_store_name(fields.name)
     store.name = name
     store.website_url = normalize_https_url(fields.website_url, "website_url")

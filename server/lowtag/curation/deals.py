@@ -11,13 +11,14 @@ from lowtag.catalog.models import PriceReview, Product, ReviewState, Store
 from lowtag.core.errors import ConflictError, NotFoundError
 from lowtag.core.pagination import decode_cursor, encode_cursor
 from lowtag.core.schemas import Page
-from lowtag.curation.schemas import CurationSummary, CuratorDeal, CuratorDealsQuery
+from lowtag.curation.schemas import CurationSummary, CuratorDeal, CuratorDealsQuery, DealUpdate
 from lowtag.deals import service
 from lowtag.deals.feed import IS_STORED_LIVE
 from lowtag.deals.models import Deal, DealState
 from lowtag.deals.rules import get_deal_state
 from lowtag.reports.queue import count_reported_targets
 from lowtag.sources.models import SourceItem
+from lowtag.sources.price_flags import flag_changed_deals
 
 CURATOR_DEALS_QUERY = (
     select(
@@ -84,13 +85,19 @@ def get_summary(session: Session, curator_id: UUID, now: datetime) -> CurationSu
     return CurationSummary(**row, report_count=count_reported_targets(session, now))
 
 
+def update_deal(session: Session, deal_id: UUID, update: DealUpdate, now: datetime) -> None:
+    """Apply the edit, and clear `price_changed` at once if the edit resolves it."""
+    service.update_deal(session, deal_id, update, update.version, now)
+    flag_changed_deals(session, now, Deal.id == deal_id)
+
+
 def publish_deal(
     session: Session, deal_id: UUID, version: int | None, curator_id: UUID, now: datetime
 ) -> None:
     """Publish the deal unless it changed since `version`. A source's draft gets its curator."""
     deal = service.lock_deal(session, deal_id)
-    if version is not None and deal.version != version:
-        raise ConflictError("deal_changed", f"The deal is at version {deal.version}, not {version}")
+    if version is not None:
+        service.require_version(deal, version)
     deal.curator_id = deal.curator_id or curator_id
     session.flush()
     service.publish_deal(session, deal_id, now)

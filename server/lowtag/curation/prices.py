@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel
-from sqlalchemy import Select, select, tuple_
+from sqlalchemy import Select, exists, select, tuple_
 from sqlalchemy.orm import Bundle, Session
 
 from lowtag.catalog.inputs import OfferInput, WriteStatus
@@ -21,10 +21,11 @@ from lowtag.catalog.models import (
 from lowtag.catalog.queries import OFFER_ORDER, STORE_BUNDLE
 from lowtag.catalog.service import build_product_not_found_error
 from lowtag.catalog.writing import RETAINED_COLUMNS, lock_catalog, write_offers
-from lowtag.core.errors import NotFoundError
+from lowtag.core.errors import ConflictError, NotFoundError
 from lowtag.core.pagination import decode_cursor, encode_cursor
 from lowtag.core.schemas import Page
 from lowtag.curation.catalog import get_store
+from lowtag.curation.conflicts import require_expected_values
 from lowtag.curation.schemas import (
     CuratorOffer,
     NewOffer,
@@ -61,9 +62,29 @@ def list_offers(session: Session, product_id: UUID) -> list[CuratorOffer]:
     return [CuratorOffer.model_validate(row) for row in session.execute(statement)]
 
 
+def get_offer(session: Session, offer_id: UUID) -> CuratorOffer:
+    statement = select_prices(Offer).where(Offer.id == offer_id, Offer.deal_id.is_(None))
+    row = session.execute(statement).first()
+    if row is None:
+        raise NotFoundError("offer_not_found", f"No store's own offer has the id {offer_id}")
+    return CuratorOffer.model_validate(row)
+
+
 def add_offer(session: Session, product_id: UUID, offer: NewOffer, now: datetime) -> None:
-    """Create the store's offer in this condition, or replace the one that it has."""
+    """Create the store's offer in this condition, unless it has one."""
+    lock_catalog(session)
     get_store(session, offer.store_id)
+    has_offer = exists().where(
+        Offer.product_id == product_id,
+        Offer.store_id == offer.store_id,
+        Offer.condition == offer.condition,
+        Offer.location_id.is_(None),
+        Offer.deal_id.is_(None),
+    )
+    if session.scalar(select(has_offer)):
+        raise ConflictError(
+            "offer_exists", "The store already has an offer in this condition", field="store_id"
+        )
     url = normalize_https_url(offer.url) if offer.url else None
     row = OfferInput(product_id=product_id, url=url, **offer.model_dump(exclude={"url"}))
     (result,) = write_offers(session, [row], now, OfferOrigin.CURATOR)
@@ -75,10 +96,8 @@ def correct_offer(
     session: Session, offer_id: UUID, correction: OfferCorrection, now: datetime
 ) -> None:
     lock_catalog(session)
-    statement = select(*RETAINED_COLUMNS).where(Offer.id == offer_id, Offer.deal_id.is_(None))
-    offer = session.execute(statement).mappings().first()
-    if offer is None:
-        raise NotFoundError("offer_not_found", f"No store's own offer has the id {offer_id}")
+    require_expected_values(get_offer(session, offer_id), correction.expected, "offer_changed")
+    offer = session.execute(select(*RETAINED_COLUMNS).where(Offer.id == offer_id)).mappings().one()
     row = OfferInput(**offer, **correction.model_dump())
     write_offers(session, [row], now, OfferOrigin.CURATOR)
 

@@ -25,6 +25,7 @@ from lowtag.curation.schemas import (
     OfferCorrection,
     PageQuery,
     PriceReviewResponse,
+    StoreUpdate,
 )
 from lowtag.deals import service as deal_service
 from lowtag.deals.schemas import DealFields
@@ -69,7 +70,7 @@ def update_deal(
     deal_id: UUID, update: DealUpdate, session: DatabaseSession, now: RequestTime
 ) -> CuratorDeal:
     """Change the fields that are sent. An outdated `version` gives 409 `deal_changed`."""
-    deal_service.update_deal(session, deal_id, update, update.version, now)
+    deals.update_deal(session, deal_id, update, now)
     return deals.get_deal(session, deal_id, now)
 
 
@@ -111,10 +112,14 @@ def create_store(fields: CuratorStoreFields, session: DatabaseSession) -> StoreR
     return StoreResponse.model_validate(catalog.create_store(session, fields))
 
 
+@router.get("/curator/stores/{store_id}")
+def get_curator_store(store_id: UUID, session: DatabaseSession) -> StoreResponse:
+    return StoreResponse.model_validate(catalog.get_store(session, store_id))
+
+
 @router.put("/curator/stores/{store_id}")
-def update_store(
-    store_id: UUID, fields: CuratorStoreFields, session: DatabaseSession
-) -> StoreResponse:
+def update_store(store_id: UUID, fields: StoreUpdate, session: DatabaseSession) -> StoreResponse:
+    """An outdated `expected` gives 409 `store_changed`."""
     return StoreResponse.model_validate(catalog.update_store(session, store_id, fields))
 
 
@@ -144,10 +149,16 @@ def add_offer(
     prices.add_offer(session, product_id, offer, now)
 
 
+@router.get("/curator/offers/{offer_id}")
+def get_curator_offer(offer_id: UUID, session: DatabaseSession) -> CuratorOffer:
+    return prices.get_offer(session, offer_id)
+
+
 @router.put("/curator/offers/{offer_id}", status_code=HTTPStatus.NO_CONTENT)
 def correct_offer(
     offer_id: UUID, correction: OfferCorrection, session: DatabaseSession, now: RequestTime
 ) -> None:
+    """An outdated `expected` gives 409 `offer_changed`."""
     prices.correct_offer(session, offer_id, correction, now)
 
 

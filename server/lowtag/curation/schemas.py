@@ -84,6 +84,10 @@ class CuratorStoreFields(RequestSchema):
     logo_url: TrimmedText | None = Field(default=None, max_length=2000)
 
 
+class StoreUpdate(CuratorStoreFields):
+    expected: CuratorStoreFields = Field(description="The values that the curator read.")
+
+
 class LocationLabel(ResponseSchema):
     id: UUID
     name: str
@@ -102,7 +106,7 @@ class CuratorProductFields(RequestSchema):
     image_url: TrimmedText | None = Field(default=None, max_length=2000)
 
 
-class OfferCorrection(RequestSchema):
+class OfferPrice(RequestSchema):
     price_cents: PriceCents
     shipping_cents: int | None = Field(
         ge=0, le=MAX_PRICE_CENTS, description="Null when shipping is not listed."
@@ -110,7 +114,11 @@ class OfferCorrection(RequestSchema):
     in_stock: bool
 
 
-class NewOffer(OfferCorrection):
+class OfferCorrection(OfferPrice):
+    expected: OfferPrice = Field(exclude=True, description="The values that the curator read.")
+
+
+class NewOffer(OfferPrice):
     store_id: UUID
     condition: Condition = Condition.NEW
     url: TrimmedText | None = Field(default=None, max_length=2000)

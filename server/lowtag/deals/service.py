@@ -1,6 +1,5 @@
 """What curators do to deals: create, update, publish, expire and feature."""
 
-import re
 from datetime import datetime
 from uuid import UUID
 
@@ -14,8 +13,8 @@ from lowtag.deals.models import Deal, DealState
 from lowtag.deals.offers import synchronize_offers
 from lowtag.deals.rules import get_deal_state
 from lowtag.deals.schemas import DealFields
+from lowtag.media.urls import normalize_image_url
 
-SERVER_RELATIVE_PATH = re.compile(r"(/[\w.-]+)+")
 REQUIRED_TO_PUBLISH = ("title", "store_id", "deal_price_cents")
 
 
@@ -35,10 +34,7 @@ def update_deal(
 ) -> Deal:
     """Apply the fields that are set, unless the deal changed since the curator read `version`."""
     deal = lock_deal(session, deal_id)
-    if deal.version != version:
-        raise ConflictError(
-            "deal_changed", f"The deal is at version {deal.version}, not {version}", field="version"
-        )
+    require_version(deal, version)
     # A deal that has ended returns to the feed only by being published again.
     deal.state = get_deal_state(deal.state, deal.expires_at, now)
     assign_fields(session, deal, fields.model_dump(exclude_unset=True), now)
@@ -63,6 +59,7 @@ def publish_deal(session: Session, deal_id: UUID, now: datetime) -> Deal:
             field="expires_at",
         )
     deal.state = DealState.LIVE
+    deal.price_changed = False
     deal.published_at = max(deal.starts_at, now)
     return save_edit(session, deal, now)
 
@@ -96,6 +93,13 @@ def lock_deal(session: Session, deal_id: UUID) -> Deal:
     return deal
 
 
+def require_version(deal: Deal, version: int) -> None:
+    if deal.version != version:
+        raise ConflictError(
+            "deal_changed", f"The deal is at version {deal.version}, not {version}", field="version"
+        )
+
+
 def save_edit(session: Session, deal: Deal, now: datetime) -> Deal:
     deal.version += 1
     session.flush()
@@ -125,10 +129,7 @@ def normalize_text_fields(deal: Deal) -> None:
     deal.coupon_code = deal.coupon_code or None
     deal.source_site = deal.source_site or None
     deal.url = normalize_https_url(deal.url) if deal.url else None
-    if not deal.image_url:
-        deal.image_url = None
-    elif not SERVER_RELATIVE_PATH.fullmatch(deal.image_url):
-        deal.image_url = normalize_https_url(deal.image_url, "image_url")
+    deal.image_url = normalize_image_url(deal.image_url, "image_url")
 
 
 def check_references(session: Session, deal: Deal) -> None:

@@ -22,7 +22,7 @@ from sqlalchemy.orm import Session
 from lowtag.alerts.models import Alert, is_enabled
 from lowtag.catalog.models import Offer, Store
 from lowtag.catalog.queries import STORE_BUNDLE
-from lowtag.core.errors import NotFoundError
+from lowtag.curation.catalog import get_store
 from lowtag.deals.feed import build_live_conditions
 from lowtag.deals.models import Deal
 from lowtag.fetching.models import CrawledHost
@@ -35,8 +35,7 @@ IS_ONLINE_LISTING = Offer.deal_id.is_(None) & ~Offer.local
 
 
 def set_recheck_enabled(session: Session, store_id: UUID, enabled: bool) -> None:
-    if session.get(Store, store_id) is None:
-        raise NotFoundError("store_not_found", f"No store has the id {store_id}")
+    get_store(session, store_id)
     if enabled:
         session.execute(insert(RecheckedStore).values(store_id=store_id).on_conflict_do_nothing())
     else:

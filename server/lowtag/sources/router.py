@@ -24,6 +24,7 @@ from lowtag.sources.schemas import (
     RunResponse,
     SourceFields,
     SourceResponse,
+    SourceUpdate,
     StoreRecheckResponse,
 )
 from lowtag.uploads.route import CuratorUploadRoute
@@ -58,8 +59,9 @@ def get_source(source_id: UUID, session: DatabaseSession) -> SourceResponse:
 
 @router.put("/sources/{source_id}")
 def update_source(
-    source_id: UUID, fields: SourceFields, session: DatabaseSession, now: RequestTime
+    source_id: UUID, fields: SourceUpdate, session: DatabaseSession, now: RequestTime
 ) -> SourceResponse:
+    """An outdated `expected` gives 409 `source_changed`."""
     service.update_source(session, source_id, fields, now)
     return service.get_source(session, source_id)
 

@@ -25,6 +25,10 @@ class SourceFields(RequestSchema):
     interval_minutes: int = Field(default=DEFAULT_INTERVAL_MINUTES, ge=1, le=MAX_INTERVAL_MINUTES)
 
 
+class SourceUpdate(SourceFields):
+    expected: SourceFields = Field(description="The values that the curator read.")
+
+
 class RunCounts(ResponseSchema):
     created_count: int
     updated_count: int = Field(description="For a deal feed, includes items merged into a draft.")

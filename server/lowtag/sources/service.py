@@ -14,9 +14,10 @@ from lowtag.catalog.bulk import is_any_of
 from lowtag.catalog.links import normalize_https_url
 from lowtag.catalog.models import Store
 from lowtag.core.errors import ConflictError, InvalidInputError, NotFoundError
+from lowtag.curation.conflicts import require_expected_values
 from lowtag.fetching.addresses import parse_web_url
 from lowtag.sources.models import Source, SourceItem, SourceKind, SourceRun
-from lowtag.sources.schemas import DealOrigin, SourceFields, SourceResponse
+from lowtag.sources.schemas import DealOrigin, SourceFields, SourceResponse, SourceUpdate
 
 MAX_LISTED_RUN_COUNT = 50
 
@@ -27,8 +28,9 @@ def create_source(session: Session, fields: SourceFields, now: datetime) -> Sour
     return source
 
 
-def update_source(session: Session, source_id: UUID, fields: SourceFields, now: datetime) -> None:
+def update_source(session: Session, source_id: UUID, fields: SourceUpdate, now: datetime) -> None:
     source = lock_source(session, source_id)
+    require_expected_values(source, fields.expected, "source_changed")
     if fields.kind is not source.kind:
         raise InvalidInputError("source_kind_fixed", f"kind must stay {source.kind}", field="kind")
     save_fields(session, source, fields, now)

@@ -7,6 +7,10 @@ pytestmark = pytest.mark.usefixtures("curator")
 STORE_FIELDS = {"name": "Voltmart", "website_url": "voltmart.example"}
 
 
+def update_record(client, path, read_values, **changes):
+    return client.put(path, json=read_values | changes | {"expected": read_values})
+
+
 def get_lowest_price(client, product):
     return client.get(f"/products/{product.id}").json()["lowest_price_cents"]
 
@@ -31,10 +35,21 @@ def test_store_is_created_with_its_logo(client):
 
 def test_store_cannot_take_another_stores_name(client, session):
     create_store(session, "VOLTMART")
+    path = f"/curator/stores/{create_store(session).id}"
 
-    response = client.put(f"/curator/stores/{create_store(session).id}", json=STORE_FIELDS)
+    response = update_record(client, path, client.get(path).json(), name="Voltmart")
 
     assert response.json()["code"] == "store_exists"
+
+
+def test_outdated_store_edit_is_refused(client, session):
+    path = f"/curator/stores/{create_store(session).id}"
+    store = client.get(path).json()
+    update_record(client, path, store, name="ByteBarn").raise_for_status()
+
+    response = update_record(client, path, store, alerts_supported=False)
+
+    assert (response.status_code, response.json()["code"]) == (409, "store_changed")
 
 
 def test_created_product_is_found_by_code_and_by_search(client):
@@ -72,12 +87,33 @@ def test_added_offer_sets_the_lowest_price(client, session):
     assert get_lowest_price(client, product) == 950
 
 
+def test_added_offer_does_not_replace_the_stores_offer(client, session):
+    offer = create_offer(session, create_product(session))
+    fields = {"store_id": str(offer.store_id), "price_cents": 900, "shipping_cents": 0}
+
+    response = client.post(
+        f"/curator/products/{offer.product_id}/offers", json=fields | {"in_stock": True}
+    )
+
+    assert response.json()["code"] == "offer_exists"
+
+
+def test_outdated_correction_is_refused(client, session):
+    path = f"/curator/offers/{create_offer(session, create_product(session)).id}"
+    offer = client.get(path).json()
+    update_record(client, path, offer, price_cents=500).raise_for_status()
+
+    response = update_record(client, path, offer, in_stock=False)
+
+    assert (response.status_code, response.json()["code"]) == (409, "offer_changed")
+
+
 def test_correction_changes_the_offer_and_keeps_its_link(client, session):
     product = create_product(session)
     offer = create_offer(session, product, store_sku="A1", url="https://store.example/a1")
-    correction = {"price_cents": 500, "shipping_cents": 0, "in_stock": True}
+    path = f"/curator/offers/{offer.id}"
 
-    client.put(f"/curator/offers/{offer.id}", json=correction)
+    update_record(client, path, client.get(path).json(), price_cents=500)
 
     (listed_offer,) = client.get(f"/curator/products/{product.id}/offers").json()["items"]
     assert (listed_offer["price_cents"], listed_offer["url"]) == (500, "https://store.example/a1")

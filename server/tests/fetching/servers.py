@@ -24,6 +24,7 @@ class Reply:
 class Handler(BaseHTTPRequestHandler):
     def do_GET(self):
         self.server.requests.append((self.path, self.headers))
+        self.server.has_request.set()
         reply = self.server.replies.get(self.path, Reply(status=404))
         etag = reply.headers.get("ETag")
         if etag and self.headers["If-None-Match"] == etag:
@@ -46,6 +47,7 @@ class Server(ThreadingHTTPServer):
         super().__init__((str(address), port), Handler)
         self.replies = {}
         self.requests = []
+        self.has_request = threading.Event()
         self.stopped = threading.Event()
 
     def build_url(self, path, host="shop.example", scheme="http"):

@@ -11,6 +11,7 @@ from tests.catalog.factories import create_store
 from tests.sources.factories import build_item, create_source, import_items
 
 FIELDS = {"name": "Dealwire", "kind": "deal_feed", "url": "dealwire.example/feed"}
+STORED_FIELDS = FIELDS | {"url": "https://dealwire.example/feed"}
 OFFERS_FILE = "id,title,price\n1,Kettle,25.00\n2,Toaster,10 - 20\n"
 
 
@@ -64,10 +65,19 @@ def test_new_url_ends_the_backoff(curator_client, session, execute_due_runs):
     source = create_source(session)
     execute_due_runs()
 
-    fields = FIELDS | {"url": "https://dealwire.example/rss"}
+    fields = FIELDS | {"url": "https://dealwire.example/rss", "expected": STORED_FIELDS}
     response = curator_client.put(f"/curator/sources/{source.id}", json=fields)
 
     assert response.json()["next_run_at"] == "2027-03-01T12:00:00Z"
+
+
+def test_outdated_edit_is_refused(curator_client, session):
+    source = create_source(session, name="Renamed")
+
+    fields = FIELDS | {"expected": STORED_FIELDS}
+    response = curator_client.put(f"/curator/sources/{source.id}", json=fields)
+
+    assert (response.status_code, response.json()["code"]) == (409, "source_changed")
 
 
 @pytest.mark.parametrize(

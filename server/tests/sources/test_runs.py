@@ -1,3 +1,4 @@
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import replace
 from datetime import timedelta
 
@@ -88,6 +89,25 @@ def test_failing_source_does_not_affect_another(session, source, execute_due_run
         "failed",
         "succeeded",
     ]
+
+
+@pytest.mark.usefixtures("source")
+def test_stalled_source_does_not_delay_another(session, server, runner, clock):
+    server.replies["/stalled"] = Reply(is_endless=True)
+    create_source(session, name="Stalled", url="https://stalled.example/stalled")
+    scheduling.claim_runs_to_dispatch(session, clock())
+    healthy_run, stalled_run = (item.active_run for item in service.list_sources(session))
+    session.commit()
+
+    with ThreadPoolExecutor() as executor:
+        executor.submit(runner.execute_run, stalled_run.id)
+        server.has_request.wait()
+        runner.execute_run(healthy_run.id)
+        states = [service.get_run(session, run.id).state for run in (healthy_run, stalled_run)]
+        session.commit()
+        server.stopped.set()
+
+    assert states == ["succeeded", "running"]
 
 
 def test_unexpected_error_finishes_the_run(session, source, runner, clock):

@@ -2,11 +2,9 @@ import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackButton } from '../../components/BackButton';
-import { Chip, ChipRow } from '../../components/Chip';
 import { ContentWidth } from '../../components/ContentWidth';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { joinDetails } from '../../libs/utils/text';
 import {
   CURATOR_SECTIONS,
   type CuratorScreenProps,
@@ -14,9 +12,9 @@ import {
 } from '../../types/curatorRoutes';
 import { CouponsSection } from './Coupons/CouponsSection';
 import { DealsSection } from './Deals/DealsSection';
-import { useSummary } from './hooks';
 import { ProductsSection } from './Products/ProductsSection';
 import { ReviewSection } from './Review/ReviewSection';
+import { SectionChips } from './SectionChips';
 import { SourcesSection } from './Sources/SourcesSection';
 import { StoresSection } from './Stores/StoresSection';
 
@@ -34,12 +32,6 @@ export function CuratorHomeScreen({
   navigation,
 }: CuratorScreenProps<'CuratorHome'>) {
   const { t } = useTranslation('curator');
-  const summary = useSummary();
-  const reviewCount =
-    summary &&
-    summary.price_review_count +
-      summary.flagged_deal_count +
-      summary.report_count;
   // A link can hold any text.
   const currentSection =
     CURATOR_SECTIONS.find(section => section === route.params?.section) ??
@@ -49,20 +41,10 @@ export function CuratorHomeScreen({
     <Screen>
       <ScreenHeader title={t('title')} left={<BackButton />} />
       <ContentWidth>
-        <ChipRow>
-          {CURATOR_SECTIONS.map(section => (
-            <Chip
-              key={section}
-              role="radio"
-              label={joinDetails(
-                t(`sections.${section}`),
-                section === 'review' && !!reviewCount && String(reviewCount),
-              )}
-              isSelected={section === currentSection}
-              onPress={() => navigation.setParams({ section })}
-            />
-          ))}
-        </ChipRow>
+        <SectionChips
+          currentSection={currentSection}
+          onSelect={section => navigation.setParams({ section })}
+        />
       </ContentWidth>
       <CurrentSection />
     </Screen>

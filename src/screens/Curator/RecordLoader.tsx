@@ -15,8 +15,7 @@ import { useCuratorNavigation } from './hooks';
 interface RecordLoaderProps<Data> {
   title: string;
   query: UseQueryResult<Data>;
-  /** Returns the screen, or undefined if `data` lacks the record. */
-  children: (data: Data) => ReactElement | undefined;
+  children: (data: Data) => ReactElement;
 }
 
 /** The loading, error and not-found states of a screen that shows one record. */
@@ -25,14 +24,14 @@ export function RecordLoader<Data>({
   query,
   children,
 }: RecordLoaderProps<Data>) {
-  const screen = query.data !== undefined && children(query.data);
+  if (query.data !== undefined) {
+    return children(query.data);
+  }
   return (
-    screen || (
-      <Screen>
-        <ScreenHeader title={title} left={<BackButton />} />
-        <Placeholder query={query} />
-      </Screen>
-    )
+    <Screen>
+      <ScreenHeader title={title} left={<BackButton />} />
+      <Placeholder query={query} />
+    </Screen>
   );
 }
 

@@ -13,21 +13,17 @@ import {
   createStore,
   writeOffer,
 } from '../../../__tests__/support/catalog';
-import { launchAsCurator } from '../../../__tests__/support/curator';
+import {
+  getJson,
+  launchAsCurator,
+  selectOption,
+} from '../../../__tests__/support/curator';
 import { KNOWN_UPC, scanCode } from '../../../__tests__/support/scanner';
 import { runCommand, server } from '../../../__tests__/support/server';
 
 const DEAL_FEED = `<rss version="2.0"><channel><item>
   <title>Slate 11 Tablet $119.00 at Voltmart</title><link>https://voltmart.example/slate</link>
 </item></channel></rss>`;
-
-async function selectOption(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
-async function getJson(path: string) {
-  return (await server.get(path)).data;
-}
 
 test('a shopper cannot open curator mode', async () => {
   await createDeal({ title: 'Feed deal' });

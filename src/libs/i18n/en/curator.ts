@@ -37,9 +37,11 @@ export const curator = {
     featured: 'Featured',
     image_url: 'Photo',
     in_stock: 'In stock',
+    kind: 'Sells',
     list_price_cents: 'List price',
     local: 'In store',
     location_id: 'Location',
+    logo_url: 'Logo',
     name: 'Name',
     note: 'Note for shoppers',
     part_number: 'Part number',
@@ -129,7 +131,7 @@ export const curator = {
     address: '{{address}}, {{city}}, {{state}} {{zip}}',
     featuredHint: 'Gets the Hot badge',
     flagMessage:
-      'The store now charges more or is out of stock. Update the price, or expire the deal.',
+      'The store now charges more or is out of stock, so this deal is left out of price comparisons. Update the price, or expire the deal.',
     expiredMessage:
       'To bring it back, pick a new last day or clear it, then publish again.',
     saveDraft: 'Save draft',
@@ -208,7 +210,6 @@ export const curator = {
     add: 'New store',
     edit: 'Edit store',
     saved: 'Store saved',
-    kind: 'Sells',
     kinds: { online: 'Online', local: 'In store', both: 'Online and in store' },
     noAlerts: 'No alerts',
     websiteHint: 'Links to this site are matched to the store.',
@@ -303,6 +304,8 @@ export const curator = {
     invalid_coupon_code: 'Use only plain letters, digits and punctuation.',
     product_exists: 'This product is already in the catalog.',
     store_exists: 'A store with this name already exists.',
+    offer_exists:
+      'This store already has a price in this condition. Go back and correct that one.',
     offer_not_found: 'This price no longer exists.',
     review_not_found: 'This price was already reviewed or replaced.',
     unreadable_image:

@@ -91,6 +91,11 @@ function DealEditor({ initialDeal }: { initialDeal?: CuratorDeal }) {
         control={control}
         name="url"
         label={t('fields.url')}
+        isFormBlank={() =>
+          !form
+            .getValues(['title', 'deal_price_cents', 'image_url'])
+            .some(Boolean)
+        }
         onPageRead={fillFromPage}
       />
       <MainFields form={form} />

@@ -17,9 +17,9 @@ import {
 } from '../../../api';
 import { useApiClient } from '../../../libs/hooks/useDependencies';
 import { formatPriceInput } from '../../../libs/utils/money';
-import { fillForm } from '../forms/fillForm';
 import { useFieldSchemas, type FieldSchemas } from '../forms/useFieldSchemas';
 import { useEditor, type SaveResult } from '../forms/useEditor';
+import { usePageFill } from '../forms/usePageFill';
 import { useVersionedRecord } from '../forms/useVersionedRecord';
 import { useRefreshCatalog } from '../hooks';
 
@@ -133,11 +133,10 @@ export function useDealForm(initialDeal: CuratorDeal | undefined) {
       editor.submitForm();
     }
   };
+  const fillPageValues = usePageFill(form);
   const fillFromPage = (page: ProductPageResponse): string => {
-    if (page.store_id && page.store_id !== form.getValues('store_id')) {
-      form.setValue('location_id', null, { shouldDirty: true });
-    }
-    fillForm(form, {
+    const previousStoreId = form.getValues('store_id');
+    fillPageValues({
       url: page.url,
       title: page.title,
       image_url: page.image_url,
@@ -148,6 +147,9 @@ export function useDealForm(initialDeal: CuratorDeal | undefined) {
       deal_price_cents: formatPriceInput(page.deal_price_cents),
       list_price_cents: formatPriceInput(page.list_price_cents),
     });
+    if (form.getValues('store_id') !== previousStoreId) {
+      form.setValue('location_id', null, { shouldDirty: true });
+    }
     const notices = [
       page.price_problem && t(`curator:page.${page.price_problem}`),
       page.in_stock === false && t('curator:page.outOfStock'),

@@ -1,22 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import {
-  addOffer,
-  correctOffer,
-  listProductOffers,
-  type Condition,
-  type CuratorOffer,
-} from '../../../api';
+import { getCuratorOffer, type CuratorOffer } from '../../../api';
 import { ListRow } from '../../../components/ListRow';
 import { StoreAvatar } from '../../../components/StoreAvatar';
 import { Text } from '../../../components/Text';
-import { useApiClient } from '../../../libs/hooks/useDependencies';
-import { formatPriceInput } from '../../../libs/utils/money';
 import { joinDetails } from '../../../libs/utils/text';
 import type { CuratorScreenProps } from '../../../types/curatorRoutes';
+import { ConflictSheet } from '../forms/ConflictSheet';
 import { EditorLayout, FieldPair } from '../forms/EditorLayout';
 import {
   ConditionField,
@@ -25,10 +15,9 @@ import {
   SwitchField,
   UrlField,
 } from '../forms/fields';
-import { useFieldSchemas } from '../forms/useFieldSchemas';
-import { useEditor } from '../forms/useEditor';
 import { useCuratorQuery } from '../hooks';
 import { RecordLoader } from '../RecordLoader';
+import { useOfferForm } from './useOfferForm';
 import { useLinkedProduct } from './useProductSearch';
 
 interface OfferEditorProps {
@@ -39,7 +28,7 @@ interface OfferEditorProps {
 export function OfferFormScreen({ route }: CuratorScreenProps<'OfferForm'>) {
   const { productId, offerId } = route.params;
   return offerId ? (
-    <SavedOfferEditor productId={productId} offerId={offerId} />
+    <SavedOfferEditor key={offerId} productId={productId} offerId={offerId} />
   ) : (
     <OfferEditor productId={productId} />
   );
@@ -53,56 +42,21 @@ function SavedOfferEditor({
   offerId: string;
 }) {
   const { t } = useTranslation('curator');
-  const query = useCuratorQuery(['offers', productId], options =>
-    listProductOffers({ ...options, path: { product_id: productId } }),
+  const query = useCuratorQuery(['offers', offerId], options =>
+    getCuratorOffer({ ...options, path: { offer_id: offerId } }),
   );
   return (
     <RecordLoader title={t('offers.edit')} query={query}>
-      {({ items }) => {
-        const offer = items.find(({ id }) => id === offerId);
-        return offer && <OfferEditor productId={productId} offer={offer} />;
-      }}
+      {offer => <OfferEditor productId={productId} offer={offer} />}
     </RecordLoader>
   );
-}
-
-function useOfferForm({ productId, offer }: OfferEditorProps) {
-  const { t } = useTranslation(['common', 'curator']);
-  const client = useApiClient();
-  const fields = useFieldSchemas();
-  const form = useForm({
-    resolver: zodResolver(
-      z.object({
-        store_id: fields.requiredChoice.pipe(z.string()),
-        condition: z.custom<Condition>(),
-        url: fields.optionalText,
-        price_cents: fields.requiredPrice.pipe(z.number()),
-        shipping_cents: fields.priceOrZero,
-        in_stock: z.boolean(),
-      }),
-    ),
-    defaultValues: {
-      store_id: offer?.store.id ?? null,
-      condition: offer?.condition ?? 'new',
-      url: '',
-      price_cents: formatPriceInput(offer?.price_cents),
-      shipping_cents: formatPriceInput(offer?.shipping_cents),
-      in_stock: offer?.in_stock ?? true,
-    },
-  });
-  const editor = useEditor(form, async body => {
-    await (offer
-      ? correctOffer({ client, path: { offer_id: offer.id }, body })
-      : addOffer({ client, path: { product_id: productId }, body }));
-    return { message: t('curator:offers.saved') };
-  });
-  return { control: form.control, editor };
 }
 
 function OfferEditor({ productId, offer }: OfferEditorProps) {
   const { t } = useTranslation(['curator', 'catalog']);
   const product = useLinkedProduct(productId);
-  const { control, editor } = useOfferForm({ productId, offer });
+  const { form, editor, versions } = useOfferForm(productId, offer);
+  const { control } = form;
   return (
     <EditorLayout
       title={t(offer ? 'offers.edit' : 'offers.add')}
@@ -148,6 +102,11 @@ function OfferEditor({ productId, offer }: OfferEditorProps) {
       <Text variant="footnote" color="textMuted">
         {t('offers.effect')}
       </Text>
+      <ConflictSheet
+        form={form}
+        conflict={versions.conflict}
+        onClose={versions.closeConflict}
+      />
     </EditorLayout>
   );
 }

@@ -13,11 +13,11 @@ import { useApiClient } from '../../../libs/hooks/useDependencies';
 import type { CuratorScreenProps } from '../../../types/curatorRoutes';
 import { EditorLayout, FieldPair } from '../forms/EditorLayout';
 import { CategoryField } from '../forms/fields';
-import { fillForm } from '../forms/fillForm';
 import { ImageField } from '../forms/ImageField';
 import { PageLinkField } from '../forms/PageLinkField';
 import { useFieldSchemas } from '../forms/useFieldSchemas';
 import { useEditor } from '../forms/useEditor';
+import { usePageFill } from '../forms/usePageFill';
 
 function useProductForm({
   route,
@@ -57,17 +57,19 @@ function useProductForm({
       openNextScreen: route.params?.shouldOpenOffers ? openOffers : undefined,
     };
   });
+  const fillPageValues = usePageFill(form);
   const fillFromPage = (page: ProductPageResponse) => {
     const { title, image_url, brand, part_number, upc, category } = page;
-    fillForm(form, { title, image_url, brand, part_number, upc, category });
+    fillPageValues({ title, image_url, brand, part_number, upc, category });
     return page.product_id ? t('curator:errors.product_exists') : '';
   };
-  return { control: form.control, editor, fillFromPage };
+  return { form, editor, fillFromPage };
 }
 
 export function ProductFormScreen(props: CuratorScreenProps<'ProductForm'>) {
   const { t } = useTranslation('curator');
-  const { control, editor, fillFromPage } = useProductForm(props);
+  const { form, editor, fillFromPage } = useProductForm(props);
+  const { control } = form;
   return (
     <EditorLayout
       title={t('products.add')}
@@ -80,6 +82,9 @@ export function ProductFormScreen(props: CuratorScreenProps<'ProductForm'>) {
         control={control}
         name="page_url"
         label={t('fields.url')}
+        isFormBlank={() =>
+          !form.getValues(['title', 'image_url']).some(Boolean)
+        }
         onPageRead={fillFromPage}
       />
       <FormTextField

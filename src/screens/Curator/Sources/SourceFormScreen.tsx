@@ -1,24 +1,22 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { createSource, updateSource, type SourceResponse } from '../../../api';
+import { getSource, type SourceResponse } from '../../../api';
 import { FormTextField } from '../../../components/FormTextField';
-import { useApiClient } from '../../../libs/hooks/useDependencies';
 import type { CuratorScreenProps } from '../../../types/curatorRoutes';
+import { ConflictSheet } from '../forms/ConflictSheet';
 import { EditorLayout } from '../forms/EditorLayout';
 import { StoreField, SwitchField, UrlField } from '../forms/fields';
 import { OptionField } from '../forms/OptionField';
-import { useFieldSchemas } from '../forms/useFieldSchemas';
-import { useEditor } from '../forms/useEditor';
-import { useCuratorNavigation } from '../hooks';
+import { useCuratorQuery } from '../hooks';
 import { RecordLoader } from '../RecordLoader';
-import { useSource } from './useSource';
+import {
+  DEFAULT_INTERVAL_MINUTES,
+  SOURCE_KINDS,
+  useSourceForm,
+} from './useSourceForm';
 import { useSourceLabels } from './useSourceLabels';
 
-const SOURCE_KINDS = ['deal_feed', 'merchant_feed'] as const;
-const DEFAULT_INTERVAL_MINUTES = 15;
 const INTERVAL_CHOICES_MINUTES = [
   5,
   DEFAULT_INTERVAL_MINUTES,
@@ -31,7 +29,7 @@ const INTERVAL_CHOICES_MINUTES = [
 export function SourceFormScreen({ route }: CuratorScreenProps<'SourceForm'>) {
   const sourceId = route.params?.sourceId;
   return sourceId ? (
-    <SavedSourceEditor sourceId={sourceId} />
+    <SavedSourceEditor key={sourceId} sourceId={sourceId} />
   ) : (
     <SourceEditor />
   );
@@ -39,57 +37,21 @@ export function SourceFormScreen({ route }: CuratorScreenProps<'SourceForm'>) {
 
 function SavedSourceEditor({ sourceId }: { sourceId: string }) {
   const { t } = useTranslation('sources');
+  const query = useCuratorQuery(['sources', sourceId, 'form'], options =>
+    getSource({ ...options, path: { source_id: sourceId } }),
+  );
   return (
-    <RecordLoader title={t('edit')} query={useSource(sourceId)}>
-      {({ source }) => <SourceEditor source={source} />}
+    <RecordLoader title={t('edit')} query={query}>
+      {source => <SourceEditor source={source} />}
     </RecordLoader>
   );
-}
-
-function useSourceForm(source: SourceResponse | undefined) {
-  const { t } = useTranslation(['common', 'sources']);
-  const client = useApiClient();
-  const navigation = useCuratorNavigation();
-  const { requiredText, optionalText, optionalChoice } = useFieldSchemas();
-  const form = useForm({
-    resolver: zodResolver(
-      z.object({
-        name: requiredText,
-        kind: z.enum(SOURCE_KINDS),
-        url: optionalText,
-        store_id: optionalChoice,
-        full_snapshot: z.boolean(),
-        interval_minutes: z.number(),
-      }),
-    ),
-    defaultValues: {
-      name: source?.name ?? '',
-      kind: source?.kind ?? 'deal_feed',
-      url: source?.url ?? '',
-      store_id: source?.store_id ?? null,
-      full_snapshot: source?.full_snapshot ?? false,
-      interval_minutes: source?.interval_minutes ?? DEFAULT_INTERVAL_MINUTES,
-    },
-  });
-  const editor = useEditor(form, async body => {
-    const message = t('sources:saved');
-    if (source) {
-      await updateSource({ client, path: { source_id: source.id }, body });
-      return { message };
-    }
-    const { data } = await createSource({ client, body });
-    return {
-      message,
-      openNextScreen: () => navigation.replace('Source', { sourceId: data.id }),
-    };
-  });
-  return { control: form.control, editor };
 }
 
 function SourceEditor({ source }: { source?: SourceResponse }) {
   const { t } = useTranslation(['common', 'sources', 'curator']);
   const { formatInterval } = useSourceLabels();
-  const { control, editor } = useSourceForm(source);
+  const { form, editor, versions } = useSourceForm(source);
+  const { control } = form;
   const [kind, interval] = useWatch({
     control,
     name: ['kind', 'interval_minutes'],
@@ -147,6 +109,16 @@ function SourceEditor({ source }: { source?: SourceResponse }) {
           />
         </>
       )}
+      <ConflictSheet
+        form={form}
+        conflict={versions.conflict}
+        labels={{
+          url: t('sources:url'),
+          interval_minutes: t('sources:interval.label'),
+          full_snapshot: t('sources:fullSnapshot'),
+        }}
+        onClose={versions.closeConflict}
+      />
     </EditorLayout>
   );
 }

@@ -131,7 +131,7 @@ function RunHistory({ runs }: { runs: RunResponse[] }) {
   const { describeRun } = useSourceLabels();
   const navigation = useCuratorNavigation();
   const now = useNow();
-  // Uploads are rare and their reports matter most, so scheduled runs never displace them.
+  // Uploads are rare and their reports matter most, so older ones are listed too.
   const visibleRuns = runs.filter(
     (run, index) => index < MAX_VISIBLE_RUN_COUNT || run.file_name,
   );

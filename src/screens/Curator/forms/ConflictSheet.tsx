@@ -19,6 +19,8 @@ import type { FieldChange } from './useVersionedRecord';
 interface ConflictSheetProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   conflict: FieldChange<Values>[] | null;
+  /** By field name, for fields whose label is not the one in `curator:fields`. */
+  labels?: Record<string, string>;
   onClose: () => void;
 }
 
@@ -26,6 +28,7 @@ interface ConflictSheetProps<Values extends FieldValues, Output> {
 export function ConflictSheet<Values extends FieldValues, Output>({
   form,
   conflict,
+  labels,
   onClose,
 }: ConflictSheetProps<Values, Output>) {
   const styles = useStyles();
@@ -45,7 +48,15 @@ export function ConflictSheet<Values extends FieldValues, Output>({
     >
       <Text color="textMuted">{t('conflict.message')}</Text>
       {conflict?.map(change => (
-        <ChangedField key={change.name} form={form} change={change} />
+        <ChangedField
+          key={change.name}
+          form={form}
+          change={change}
+          label={
+            labels?.[change.name] ??
+            t(`fields.${change.name as string}`, { defaultValue: '' })
+          }
+        />
       ))}
     </BottomSheet>
   );
@@ -54,11 +65,12 @@ export function ConflictSheet<Values extends FieldValues, Output>({
 function ChangedField<Values extends FieldValues, Output>({
   form,
   change: { name, ownValue, theirValue, isContested },
+  label: fieldLabel,
 }: Pick<ConflictSheetProps<Values, Output>, 'form'> & {
   change: FieldChange<Values>;
+  label: string;
 }) {
   const { t } = useTranslation('curator');
-  const fieldLabel = t(`fields.${name as string}`, { defaultValue: '' });
   const currentValue = useWatch({ control: form.control, name });
   const ownLabel = useValueLabel(name, ownValue);
   const theirLabel = useValueLabel(name, theirValue);
@@ -78,7 +90,7 @@ function ChangedField<Values extends FieldValues, Output>({
             label={label}
             detail={detail}
             leading={
-              name === 'image_url' && (
+              (name === 'image_url' || name === 'logo_url') && (
                 <ProductImage url={value} size={sizes.touchTarget} />
               )
             }

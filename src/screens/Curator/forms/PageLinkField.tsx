@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -13,16 +14,21 @@ import { createStyles, spacing } from '../../../libs/theme';
 import { getErrorCode, getErrorStatus } from '../../../services/http.service';
 import { UrlField, type FieldProps } from './fields';
 
+const WEB_ADDRESS = /^\s*https?:\/\/\S+\.\S+\s*$/i;
+
 interface PageLinkFieldProps<
   Values extends FieldValues,
   Output,
 > extends FieldProps<Values, Output, string> {
+  /** A pasted link fills a blank form at once. Replacing typed values takes the button. */
+  isFormBlank: () => boolean;
   /** Fills the form, and returns what the curator still has to check. */
   onPageRead: (page: ProductPageResponse) => string;
 }
 
 /** A product page's address, with a button that fills the form from that page. */
 export function PageLinkField<Values extends FieldValues, Output>({
+  isFormBlank,
   onPageRead,
   ...props
 }: PageLinkFieldProps<Values, Output>) {
@@ -41,6 +47,15 @@ export function PageLinkField<Values extends FieldValues, Output>({
       pageRead.mutate();
     }
   };
+  const previousUrl = useRef(url);
+  const handleUrlChange = useEffectEvent((newUrl: string) => {
+    const isPasted = previousUrl.current === '' && WEB_ADDRESS.test(newUrl);
+    previousUrl.current = newUrl;
+    if (isPasted && isFormBlank()) {
+      readPage();
+    }
+  });
+  useEffect(() => handleUrlChange(url), [url]);
   // With a response, `timeout` is the store's and not Lowtag's.
   const describeError = (error: unknown) =>
     getErrorStatus(error) === undefined

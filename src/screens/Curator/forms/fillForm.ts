@@ -5,10 +5,14 @@ import type {
   UseFormReturn,
 } from 'react-hook-form';
 
+export type FilledValues<Values> = {
+  [Name in keyof Values]?: Values[Name] | null;
+};
+
 /** Sets the fields that have a value in `values`, and leaves the rest as the curator typed them. */
 export function fillForm<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
-  values: { [Name in keyof Values]?: Values[Name] | null },
+  values: FilledValues<Values>,
 ): void {
   for (const [name, value] of Object.entries(values)) {
     if (value) {
