@@ -162,7 +162,8 @@ def record_outcome(run: SourceRun, outcome: RunOutcome) -> None:
 def find_report_error(report: ImportReport) -> tuple[str, str] | None:
     """Return the code and detail of a failure in a file that was read to its end."""
     if report.rejected_count and not report.accepted_count:
-        return "all_rows_rejected", "Every row was rejected"
+        first_row = report.rejected_rows[0]
+        return "all_rows_rejected", f"Line {first_row.line}: {first_row.cause}"
     if report.snapshot_error:
         return "snapshot_refused", report.snapshot_error
     return None

@@ -68,6 +68,15 @@ def test_feed_with_only_rejected_rows_keeps_failing(session, server, execute_due
     assert get_status(session, source).last_run.error_code == "all_rows_rejected"
 
 
+def test_feed_with_only_rejected_rows_names_the_first_cause(session, server, execute_due_runs):
+    source = create_merchant_source(session, server, "id,title,price\n1,Kettle,25.00 GBP\n")
+
+    execute_due_runs()
+
+    expected_detail = "Line 2: price '25.00 GBP' is not in USD"
+    assert get_status(session, source).last_run.error_detail == expected_detail
+
+
 def test_failure_shows_its_cause_and_honors_retry_after(
     session, server, source, execute_due_runs, clock
 ):

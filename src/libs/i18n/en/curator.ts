@@ -115,6 +115,7 @@ export const curator = {
     source: 'via {{site}}',
     starts: 'Starts {{date}}',
     complete: 'Finish',
+    update: 'Update',
     obstacles: {
       title: 'Needs a title',
       store: 'Needs a store',

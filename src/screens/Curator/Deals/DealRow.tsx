@@ -11,6 +11,7 @@ import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { ListPrice, Price } from '../../../components/Price';
 import { ProductImage } from '../../../components/ProductImage';
+import { useAdapters } from '../../../libs/hooks/useDependencies';
 import { useNow } from '../../../libs/hooks/useDevice';
 import { sizes } from '../../../libs/theme';
 import { formatPrice } from '../../../libs/utils/money';
@@ -22,7 +23,7 @@ import {
 } from '../../../libs/utils/time';
 import { ActionButton } from '../ActionButton';
 import { useCuratorNavigation } from '../hooks';
-import { LiveRecordActions } from '../lists/LiveRecordActions';
+import { ExpireButton, LiveRecordActions } from '../lists/LiveRecordActions';
 import { RecordRow } from '../lists/RecordRow';
 import { calculatePercentOff, findPublishingObstacle } from './rules';
 
@@ -59,6 +60,9 @@ export function DealRow({ deal }: { deal: CuratorDeal }) {
       actions={
         (isDraft && (
           <DraftActions deal={deal} onEdit={obstacle ? openForm : undefined} />
+        )) ||
+        (isLive && deal.price_changed && (
+          <FlaggedActions deal={deal} onEdit={openForm} />
         )) ||
         (isLive && <LiveActions deal={deal} />)
       }
@@ -147,6 +151,42 @@ function DraftActions({
           }}
         />
       )}
+    </>
+  );
+}
+
+function FlaggedActions({
+  deal,
+  onEdit,
+}: {
+  deal: CuratorDeal;
+  onEdit: () => void;
+}) {
+  const { t } = useTranslation('curator');
+  const { externalApps } = useAdapters();
+  const { url } = deal;
+  return (
+    <>
+      {url !== null && (
+        <Button
+          variant="text"
+          icon="open-in-new"
+          label={t('review.prices.check')}
+          onPress={() => externalApps.openUrl(url)}
+        />
+      )}
+      <ExpireButton
+        kind="deals"
+        sendExpiry={client =>
+          expireDeal({ client, path: { deal_id: deal.id } })
+        }
+      />
+      <Button
+        variant="text"
+        icon="pencil-outline"
+        label={t('deals.update')}
+        onPress={onEdit}
+      />
     </>
   );
 }

@@ -5,6 +5,7 @@ import {
   createDeal,
   createProduct,
   createStore,
+  writeOffer,
 } from '../../../../__tests__/support/catalog';
 import {
   createCurator,
@@ -65,6 +66,27 @@ test('a deal is published at the picked location', async () => {
   expect((await getJson('/deals?zip=10001')).items).toMatchObject([
     { local: true, location_id: expect.any(String) },
   ]);
+});
+
+test("a changed deal leaves the review queue at the store's new price", async () => {
+  const product = await createProduct({ offers: [{ price_cents: 11_900 }] });
+  const { id } = await createDeal({ product_id: product.id });
+  await writeOffer(product.id, { price_cents: 14_900 });
+  const curator = await createCurator();
+  // An edit recalculates the flag without waiting for the worker.
+  await server.patch(
+    `/deals/${id}`,
+    { version: 2 },
+    { headers: curator.headers },
+  );
+  await launchAsCurator('/app/curator?section=review', curator);
+  await selectOption(/^Changed/);
+
+  await pressButton('Update');
+  await fillField('Deal price', '149');
+  await pressButton('Save');
+
+  expect(await screen.findByText('No changed deals')).toBeOnTheScreen();
 });
 
 describe('a pasted product link', () => {

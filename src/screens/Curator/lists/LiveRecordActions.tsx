@@ -19,18 +19,7 @@ export function LiveRecordActions({
   const { t } = useTranslation('curator');
   return (
     <>
-      <ActionButton
-        icon="clock-remove-outline"
-        label={t('actions.expire')}
-        confirmation={{
-          ...t(`${kind}.expire.dialog`, { returnObjects: true }),
-          isDestructive: true,
-        }}
-        action={async client => {
-          await sendExpiry(client);
-          return t(`${kind}.expire.done`);
-        }}
-      />
+      <ExpireButton kind={kind} sendExpiry={sendExpiry} />
       <ActionButton
         icon={isFeatured ? 'star-off-outline' : 'star-outline'}
         label={t(isFeatured ? 'actions.unfeature' : 'actions.feature')}
@@ -40,5 +29,26 @@ export function LiveRecordActions({
         }}
       />
     </>
+  );
+}
+
+export function ExpireButton({
+  kind,
+  sendExpiry,
+}: Pick<LiveRecordActionsProps, 'kind' | 'sendExpiry'>) {
+  const { t } = useTranslation('curator');
+  return (
+    <ActionButton
+      icon="clock-remove-outline"
+      label={t('actions.expire')}
+      confirmation={{
+        ...t(`${kind}.expire.dialog`, { returnObjects: true }),
+        isDestructive: true,
+      }}
+      action={async client => {
+        await sendExpiry(client);
+        return t(`${kind}.expire.done`);
+      }}
+    />
   );
 }
