@@ -16,14 +16,13 @@ from pydantic import SecretStr
 
 from dev.api import create_dev_app
 from dev.database import open_temporary_database
-from dev.demo_source.fetching import resolve_no_host
+from dev.demo_source.fetching import create_in_process_fetcher
 from dev.harness.catalog import router as catalog_router
 from dev.harness.coupons import router as coupons_router
 from dev.harness.router import router as harness_router
 from dev.settings import DevSettings
 from dev.smtp_sink import ReceivedMail, start_smtp_sink
 from dev.worker_process import WorkerProcess
-from lowtag.fetching.client import Fetcher
 
 KEEP_ALIVE_TIMEOUT_SECONDS = 3600
 
@@ -37,7 +36,7 @@ async def serve_until_input_closes(media_directory: Path) -> None:
         public_url=f"http://127.0.0.1:{listener.getsockname()[1]}",
         media_directory=media_directory,
     )
-    app = create_dev_app(settings, Fetcher(resolve=resolve_no_host))
+    app = create_dev_app(settings, create_in_process_fetcher())
     app.state.mailbox = mailbox
     app.state.worker = WorkerProcess(settings)
     app.include_router(harness_router)

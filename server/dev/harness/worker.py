@@ -1,8 +1,7 @@
-"""The worker of a test server. It resolves no host, so a source cannot make a request."""
+"""The worker of a test server. Its sources reach only the demo source."""
 
-from dev.demo_source.fetching import resolve_no_host
+from dev.demo_source.fetching import create_in_process_fetcher
 from lowtag.core.settings import Settings
-from lowtag.fetching.client import Fetcher
 from lowtag.jobs.application import create_worker
 
-app = create_worker(Settings(), Fetcher(resolve_no_host))
+app = create_worker(Settings(), create_in_process_fetcher())
