@@ -5,7 +5,7 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
-import { AccessibilityInfo, Modal } from 'react-native';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
 
 import { createFakeAdapters } from '../../dev/fakes';
 import { createDependencies } from '../stores/dependencies';
@@ -61,6 +61,19 @@ test("Android's back button closes a sheet", () => {
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet inside a sheet is a second modal only on Android', () => {
+  renderComponent(
+    <BottomSheet isVisible title="Coupon" onClose={jest.fn()}>
+      <BottomSheet isVisible title="Go to store" onClose={jest.fn()} />
+    </BottomSheet>,
+  );
+
+  expect(screen.getByText('Go to store')).toBeOnTheScreen();
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(
+    Platform.OS === 'ios' ? 1 : 2,
+  );
 });
 
 test.each([
