@@ -9,27 +9,27 @@ export const privacy = {
   topics: {
     device: {
       title: 'On your device',
-      text: 'Your lists, settings, recent searches, chosen area and recently viewed prices are kept here so that Lowtag works offline. As a guest, your lists stay on this device. Uninstalling the app, or clearing this site’s data in your browser, removes them.',
+      text: 'Your sign-in, lists, settings, recent searches, chosen ZIP code and recently viewed prices are kept here so that Lowtag works offline. As a guest, your lists stay on this device. Uninstalling the app, or clearing this site’s data in your browser, removes them.',
     },
     account: {
       title: 'With an account',
-      text: 'We store your email address, a hash of your password, your lists and the purchases you note on them, your alerts, saved searches and preferences (including a home ZIP code, if you set one), and the deals and codes you report. Each signed-in device gets a random id, so that alerts reach it. We email you only for alerts you asked for and for confirmation or reset codes.',
+      text: 'We store your email address, a hash of your password, your lists and the purchases you note on them, your alerts, saved searches and preferences (including a home ZIP code, if you set one), the notifications we sent you and whether you read them, and the deals and codes you report. Curators see how many people reported something, not who. For each signed-in device we keep a random id and its kind (iOS, Android or web), so that alerts reach it. We email you only for alerts you asked for and for confirmation or reset codes.',
     },
     location: {
       title: 'Location and camera',
-      text: 'If you allow it, your approximate position is sent with requests for nearby offers. Our server doesn’t store it. The camera picture never leaves your device: only the scanned code is sent, to look up the product.',
+      text: 'If you allow it, your position, rounded to about 100 meters, is sent with requests for nearby offers. Neither your device nor our server saves it. The camera picture never leaves your device: only the scanned code is sent, to look up the product.',
     },
     requests: {
       title: 'Requests to our server',
-      text: 'Our server sees your IP address and what you search for while it answers. To slow down password guessing and abuse, it briefly counts attempts under a scrambled form of your IP or email address.',
+      text: 'Our server sees your IP address and what you search for while it answers, and doesn’t log them. To slow down password guessing and abuse, it counts attempts for up to a day under a scrambled form of your IP or email address.',
     },
     stores: {
       title: 'Stores',
-      text: 'Product pictures can load from a store’s own servers, which then see your IP address. When you go to a store, its privacy policy applies. Lowtag never stores your store logins or payment details.',
+      text: 'Product pictures can load from a store’s own servers, which then see your IP address. When you go to a store or open directions, that site’s or app’s privacy policy applies. Lowtag never stores your store logins or payment details.',
     },
     retention: {
       title: 'How long we keep it',
-      text: 'Your account stays until you delete it. Notifications, and the records of things you deleted, are removed after 90 days. A device that hasn’t been used for 90 days is signed out.',
+      text: 'Your account stays until you delete it. Notifications are removed after 90 days. A list, alert or search that you delete stays on our server for 90 days, so that your other devices delete it too. Backups hold deleted data until they are replaced. A device that hasn’t been used for 90 days is signed out.',
     },
   },
   deletion: {
