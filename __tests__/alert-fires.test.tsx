@@ -18,6 +18,7 @@ import {
 } from './support/alerts';
 import { createDevice, launchApp } from './support/app';
 import { createDeal, createProduct, writeOffer } from './support/catalog';
+import { createList } from './support/lists';
 import { server } from './support/server';
 
 jest.setTimeout(WORKER_TEST_TIMEOUT_MS);
@@ -126,6 +127,22 @@ test('background fetch shows a message while the app is in the background', asyn
   });
 });
 
+test('a message whose delivery failed is shown after the next sync cycle', async () => {
+  const { product, account, device } = await arrangeShopper();
+  await createAlerts(account, { product_id: product.id });
+  await launchRegisteredApp(device);
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest
+    .spyOn(device.notifications, 'showNotification')
+    .mockRejectedValueOnce(new Error('The display call failed.'));
+
+  await writeOffer(product.id, { price_cents: 28_900 });
+
+  await waitForWorker(() =>
+    expect(listShownTitles(device)).toEqual([FIRST_TITLE]),
+  );
+});
+
 test('viewing the history shows the notification and clears the unread badge', async () => {
   const { device } = await fireAlertWhileClosed(28_900);
   launchApp({ device });
@@ -164,6 +181,24 @@ test('email turned off offline stays off after a restart, so a drop sends only t
   const sentinelTitle = await fireSentinelAlert(account);
   await waitForWorker(async () =>
     expect(await listAlertSubjects()).toEqual([sentinelTitle]),
+  );
+});
+
+test('a watch started from a list notifies when the price falls below the price paid', async () => {
+  const { product, account, device } = await arrangeShopper();
+  const list = await createList({ items: [product], session: account, device });
+  await launchRegisteredApp(device, list.path);
+  fireEvent.press(await screen.findByRole('checkbox'));
+  await pressButton('Watch');
+  await pressButton('Watch the price');
+  await expectServerAlerts(account, [{ paid_price_cents: 32_000 }]);
+
+  await writeOffer(product.id, { price_cents: 27_000 });
+
+  await waitForWorker(() =>
+    expect(device.notifications.shownNotifications).toMatchObject([
+      { body: 'Voltmart has it for $50.00 less than you paid.' },
+    ]),
   );
 });
 

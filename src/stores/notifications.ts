@@ -16,8 +16,14 @@ function startPush({
   i18n,
   stores: { session, sync, syncService },
 }: Dependencies): Unsubscribe {
+  const subscribeToCycles = (listener: () => void) =>
+    sync.subscribe(({ hasFailed }) => !hasFailed && listener());
   const gateway =
-    adapters.pushGateway ?? createPushGateway(adapters, apiClient, syncService);
+    adapters.pushGateway ??
+    createPushGateway(adapters, apiClient, {
+      ...syncService,
+      subscribeToCycles,
+    });
   /** The user whose registration is in progress or complete. */
   let registeredUserId: string | null = null;
 
@@ -49,7 +55,7 @@ function startPush({
       }
       void registerDevice();
     }),
-    sync.subscribe(({ hasFailed }) => !hasFailed && registerDevice()),
+    subscribeToCycles(registerDevice),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

@@ -1,10 +1,23 @@
 import { registerDevice, unregisterDevice, type PushMessage } from '../../api';
 import type { Client } from '../../api/client';
-import type { Adapters, PushGateway, PushHandler } from '../../types/adapters';
+import type {
+  Adapters,
+  PushGateway,
+  PushHandler,
+  Unsubscribe,
+} from '../../types/adapters';
 import { createSessionStorage } from '../session.service';
 import { createMutex } from '../sync/mutex';
 import type { SyncService } from '../sync/sync.service';
 import { createPushInbox } from './inbox';
+
+interface SyncEvents extends Pick<
+  SyncService,
+  'subscribeToEvents' | 'subscribeToRevisions'
+> {
+  /** Reports each sync cycle that reached the server. */
+  subscribeToCycles(listener: () => void): Unsubscribe;
+}
 
 interface Registration {
   token: string;
@@ -12,7 +25,7 @@ interface Registration {
   headers: { Authorization: string };
 }
 
-/** The next revision or background run repeats a failed delivery. */
+/** The next sync cycle or background run repeats a failed delivery. */
 function logFailure(error: unknown): void {
   console.warn('Push delivery failed.', String(error));
 }
@@ -24,13 +37,14 @@ function logFailure(error: unknown): void {
 export function createPushGateway(
   adapters: Pick<Adapters, 'backgroundFetch' | 'storage' | 'tokenStorage'>,
   client: Client,
-  sync: Pick<SyncService, 'subscribeToEvents' | 'subscribeToRevisions'>,
+  sync: SyncEvents,
 ): PushGateway {
   const { backgroundFetch } = adapters;
   const inbox = createPushInbox(adapters, client);
   const handlers = new Set<PushHandler>();
   const runExclusive = createMutex();
   let registration: Registration | null = null;
+  let hasFetchFailed = false;
 
   async function deliverMessage(message: PushMessage) {
     // The background task can outlive the app's subscription, and must not skip the message then.
@@ -44,16 +58,23 @@ export function createPushGateway(
     return runExclusive(() => inbox.fetchMessages(deliverMessage));
   }
 
+  function fetchMissedMessages() {
+    hasFetchFailed = false;
+    if (registration) {
+      fetchMessages().catch(error => {
+        hasFetchFailed = true;
+        logFailure(error);
+      });
+    }
+  }
+
   sync.subscribeToEvents(({ type, data }) => {
     if (registration && type === 'notification') {
       deliverMessage(JSON.parse(data)).catch(logFailure);
     }
   });
-  sync.subscribeToRevisions(() => {
-    if (registration) {
-      fetchMessages().catch(logFailure);
-    }
-  });
+  sync.subscribeToRevisions(fetchMissedMessages);
+  sync.subscribeToCycles(() => hasFetchFailed && fetchMissedMessages());
 
   return {
     registerToken: (token, platform) =>
