@@ -26,8 +26,10 @@ export function waitForWorker<Result>(check: () => Result) {
 }
 
 /** Creates a product at 320.00 and an account that is signed in on a device. */
-export async function arrangeShopper() {
-  const product = await createProduct({ offers: [{ price_cents: 32_000 }] });
+export async function arrangeShopper(offerFields = {}) {
+  const product = await createProduct({
+    offers: [{ price_cents: 32_000, ...offerFields }],
+  });
   const account = await createAccount();
   const device = await createSignedInDevice(account);
   return { product, account, device, path: `/app/products/${product.id}` };

@@ -9,10 +9,17 @@ import {
 } from '../../../__tests__/support/alerts';
 import { launchApp } from '../../../__tests__/support/app';
 import { createList } from '../../../__tests__/support/lists';
+import { formatPriceInput } from '../../libs/utils/money';
 import { DAY_MS } from '../../libs/utils/time';
 
-async function checkOffItems({ hasAlert = false, otherItems = [] as {}[] }) {
-  const { product, account, device } = await arrangeShopper();
+async function checkOffItems({
+  hasAlert = false,
+  otherItems = [] as {}[],
+  shippingCents = 0,
+}) {
+  const { product, account, device } = await arrangeShopper({
+    shipping_cents: shippingCents,
+  });
   if (hasAlert) {
     await createAlerts(account, { product_id: product.id });
   }
@@ -36,6 +43,29 @@ test('a watch records the price paid and ends in 30 days', async () => {
   ]);
   const [{ ends_at }] = await listServerAlerts(account);
   expect((Date.parse(ends_at!) - Date.now()) / DAY_MS).toBeCloseTo(30, 1);
+});
+
+test('the suggested price paid excludes shipping', async () => {
+  await checkOffItems({ shippingCents: 999 });
+
+  await pressButton('Watch');
+
+  expect(
+    await screen.findByDisplayValue(formatPriceInput(32_000)),
+  ).toBeOnTheScreen();
+});
+
+test('the picker starts a watch for the chosen item', async () => {
+  const account = await checkOffItems({
+    otherItems: [{ title: 'Cable', offers: [{ price_cents: 1000 }] }],
+  });
+  await screen.findByText('Bought 2 items? Watch their prices');
+  await pressButton('Watch');
+
+  fireEvent.press(await screen.findByLabelText('Cable'));
+  await pressButton('Watch the price');
+
+  await expectServerAlerts(account, [{ paid_price_cents: 1000 }]);
 });
 
 test('checking off several items makes one offer and opens nothing', async () => {
