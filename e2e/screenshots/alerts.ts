@@ -77,15 +77,14 @@ async function checkOffItems(
     name: 'Home office',
     updated_at: getTimeFromNow(0),
   };
-  const items = deals
-    .slice(0, 3)
-    .map(({ product_id }) => ({
-      list_id: list.id,
-      product_id,
-      qty: 1,
-      checked: false,
-      updated_at: list.updated_at,
-    }));
+  const items = deals.slice(0, 3).map(({ product_id }) => ({
+    id: randomUUID(),
+    list_id: list.id,
+    product_id,
+    qty: 1,
+    checked: false,
+    updated_at: list.updated_at,
+  }));
   const options = { headers, failOnStatusCode: true };
   await page.request.put(`${api.url}/lists`, {
     ...options,
@@ -107,7 +106,7 @@ async function stubNotifications({ page, api }: Fixtures) {
   const deals = (await api.getJson('/deals')).items.slice(0, 4);
   const bodies = [
     'Your $125.00 target is reached at Voltmart.',
-    '$50.00 less than you paid at Office Hub. $659.98 with shipping.',
+    'Office Hub has it for $50.00 less than you paid. $659.98 with shipping.',
     'Down $102.00 at Circuit Bay. Refurbished.',
     'Matches your search “unlocked phone” at Voltmart.',
   ];
@@ -153,6 +152,29 @@ defineScreenshots('alert-sheet', {
     await typeTarget(fixtures, '74 95');
     await pressButton(fixtures.page, 'Save alert');
     await waitForText(fixtures.page, 'Enter a price like');
+  },
+  'email-code': async fixtures => {
+    await openSheet(fixtures);
+    await fixtures.page.getByRole('radio', { name: 'Push and email' }).click();
+    await pressButton(fixtures.page, 'Allow email and save');
+    await waitForText(fixtures.page, 'Confirm your email');
+  },
+  limit: async fixtures => {
+    const { page, api } = fixtures;
+    await createAlerts(fixtures, [{}]);
+    // The demo catalog has fewer products than the limit.
+    await editResponses(page, '/sync', ({ changes }) => {
+      if (changes?.alerts.length) {
+        changes.alerts = Array.from({ length: 100 }, () => ({
+          ...changes.alerts[0],
+          product_id: randomUUID(),
+        }));
+      }
+    });
+    await page.goto(`/app/products/${(await getDemoProduct(api)).id}`);
+    await pressButton(page, 'Alert me');
+    await waitForText(page, 'You have 100 active alerts');
+    await waitForText(page, '10% off');
   },
   'excluded-retailer': async ({ page, api }) => {
     const product = await getDemoProduct(api);
@@ -207,7 +229,36 @@ defineScreenshots('alerts', {
     await startSignedIn(page, api);
     await openAlerts(page, 'No alerts yet');
   },
+  outdated: async fixtures => {
+    await createAlerts(fixtures, [{}]);
+    await fixtures.api.failRequests('/alerts/statuses');
+    await openAlerts(fixtures.page, 'Prices may be outdated');
+  },
   guest: ({ page }) => openAlerts(page, 'Never miss a price drop'),
+  'deal-bar': async fixtures => {
+    const { deals } = await createAlerts(fixtures, [{}]);
+    await fixtures.page.goto(`/app/deals/${deals[0].id}`);
+    await waitForText(fixtures.page, 'Alert set');
+  },
+  searches: async ({ page, api }) => {
+    const { headers } = await startSignedIn(page, api);
+    const items = [
+      { query: 'oled tv', filters: { max: 90_000 }, notify: true },
+      { query: 'laptop', filters: { local: true } },
+    ].map(search => ({
+      ...search,
+      id: randomUUID(),
+      updated_at: getTimeFromNow(0),
+    }));
+    await page.request.put(`${api.url}/saved-searches`, {
+      headers,
+      data: { items },
+      failOnStatusCode: true,
+    });
+    await page.goto('/app/saved?segment=searches');
+    await page.getByRole('switch', { name: /laptop/ }).click();
+    await waitForText(page, 'Add your home ZIP code');
+  },
   'price-changed': async ({ page, api }) => {
     const { id } = await getDemoProduct(api);
     await page.goto(`/app/products/${id}?notifiedPriceCents=59900`);

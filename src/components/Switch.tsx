@@ -5,12 +5,17 @@ import { spacing, useTheme } from '../libs/theme';
 /** `label` is read by screen readers. */
 export function Switch({ label, ...props }: SwitchProps & { label: string }) {
   const { colors } = useTheme();
+  // react-native-web applies `thumbColor` only while the switch is off.
+  const thumbColors = {
+    thumbColor: colors.switchThumb,
+    activeThumbColor: colors.switchThumb,
+  };
   return (
     <NativeSwitch
       {...props}
+      {...thumbColors}
       aria-label={label}
       hitSlop={spacing.sm}
-      thumbColor={colors.switchThumb}
       trackColor={{ false: colors.borderStrong, true: colors.accentFill }}
     />
   );

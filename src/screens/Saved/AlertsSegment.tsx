@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import type { ProductSummary } from '../../api';
 import { AlertSheet } from '../../components/Alerts/AlertSheet';
 import { EmptyState } from '../../components/EmptyState';
+import { OutdatedBanner } from '../../components/OutdatedBanner';
 import { RefreshControl } from '../../components/RefreshControl';
 import { SyncPlaceholder } from '../../components/SyncPlaceholder';
 import { Text } from '../../components/Text';
@@ -20,7 +21,7 @@ import { useAlertsSegment } from './useAlertsSegment';
 
 export function AlertsSegment() {
   const styles = useStyles();
-  const { rows, pullToRefresh, enabledCount, hasPushAlerts } =
+  const { rows, pullToRefresh, enabledCount, hasPushAlerts, hasRefreshFailed } =
     useAlertsSegment();
   const [editedProduct, setEditedProduct] = useState<ProductSummary>();
 
@@ -29,6 +30,7 @@ export function AlertsSegment() {
   }
   return (
     <View style={styles.alerts}>
+      {hasRefreshFailed && <OutdatedBanner hasRefreshFailed />}
       {hasPushAlerts && <PushPermissionBanner />}
       <FlashList
         data={rows}

@@ -4,11 +4,11 @@ import { useQuery } from '@tanstack/react-query';
 import { listAlertStatuses } from '../../api';
 import { useAlerts } from '../../libs/hooks/useAlerts';
 import { useApiClient, useStores } from '../../libs/hooks/useDependencies';
-import { useNow } from '../../libs/hooks/useDevice';
+import { useIsOnline, useNow } from '../../libs/hooks/useDevice';
 import { useListProducts } from '../../libs/hooks/useLists';
 import { useRevisedQueryKey } from '../../libs/hooks/useNotifications';
 import { usePullToRefresh } from '../../libs/hooks/usePullToRefresh';
-import { useSynchronize } from '../../libs/hooks/useSync';
+import { useSynchronize, useSyncState } from '../../libs/hooks/useSync';
 import { isAlertEnabled } from '../../libs/utils/alerts';
 
 export function useAlertsSegment() {
@@ -18,6 +18,8 @@ export function useAlertsSegment() {
   const products = useListProducts();
   const synchronize = useSynchronize();
   const now = useNow();
+  const isOnline = useIsOnline();
+  const hasSyncFailed = useSyncState(state => state.hasFailed);
   const statuses = useQuery({
     queryKey: useRevisedQueryKey('alertStatuses'),
     enabled: useIsFocused() && alerts.length > 0,
@@ -40,6 +42,8 @@ export function useAlertsSegment() {
       product: products.get(alert.product_id),
       status: statuses.data?.get(alert.product_id),
     })),
+    /** The screen's `SyncBanner` reports the other two failures. */
+    hasRefreshFailed: statuses.isError && isOnline && !hasSyncFailed,
     enabledCount: enabledAlerts.length,
     hasPushAlerts: enabledAlerts.some(alert => alert.channel !== 'email'),
     pullToRefresh: usePullToRefresh(() =>

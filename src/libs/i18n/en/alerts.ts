@@ -109,6 +109,8 @@ export const alerts = {
     notify: 'Notify',
     label: 'Notify me of new deals for {{title}}',
     enabled: 'We’ll tell you about new deals, at most once a day',
+    needsHomeZip: 'Add your home ZIP code to hear about local deals',
+    addHomeZip: 'Add',
   },
   notified: {
     unchanged: 'Still {{price}} at {{store}}',
