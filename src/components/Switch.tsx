@@ -14,6 +14,8 @@ export function Switch({ label, ...props }: SwitchProps & { label: string }) {
     <NativeSwitch
       {...props}
       {...thumbColors}
+      accessible
+      accessibilityState={{ checked: props.value }}
       aria-label={label}
       hitSlop={spacing.sm}
       trackColor={{ false: colors.borderStrong, true: colors.accentFill }}
