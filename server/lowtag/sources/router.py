@@ -9,7 +9,12 @@ from fastapi.concurrency import run_in_threadpool
 
 from lowtag.accounts.dependencies import get_current_curator
 from lowtag.catalog.models import Store
-from lowtag.core.dependencies import AppSettings, DatabaseSession, RequestTime
+from lowtag.core.dependencies import (
+    PAGE_FETCH_CONCURRENCY_LIMIT,
+    AppSettings,
+    DatabaseSession,
+    RequestTime,
+)
 from lowtag.core.schemas import Collection
 from lowtag.fetching.client import MEGABYTE
 from lowtag.fetching.dependencies import AppFetcher
@@ -146,7 +151,7 @@ def set_store_recheck(
     return recheck_targets.list_store_rechecks(session, Store.id == store_id)[0]
 
 
-@router.post("/product-page")
+@router.post("/product-page", dependencies=[PAGE_FETCH_CONCURRENCY_LIMIT])
 def read_product_page(
     page: ProductPageRequest, session: DatabaseSession, fetcher: AppFetcher
 ) -> ProductPageResponse:
