@@ -19,7 +19,12 @@ from lowtag.accounts.schemas import (
     SignupRequest,
     UserResponse,
 )
-from lowtag.core.dependencies import AppSettings, DatabaseSession, RequestTime
+from lowtag.core.dependencies import (
+    PASSWORD_CONCURRENCY_LIMIT,
+    AppSettings,
+    DatabaseSession,
+    RequestTime,
+)
 from lowtag.core.settings import Settings
 from lowtag.mail.smtp import send_message_or_log_failure
 from lowtag.rate_limits.dependencies import RequestRateLimiter
@@ -39,7 +44,7 @@ def count_ip_attempt(request: Request, limiter: RequestRateLimiter, settings: Ap
     limiter.count_attempt(limit, request.client.host if request.client else "")
 
 
-IP_LIMITED = [Depends(count_ip_attempt)]
+IP_LIMITED = [Depends(count_ip_attempt), PASSWORD_CONCURRENCY_LIMIT]
 
 
 def count_code_attempt(limiter: RateLimiter, email: str) -> None:
@@ -126,7 +131,11 @@ def delete_account(user: CurrentUser, session: DatabaseSession) -> None:
     service.delete_user(session, user.id)
 
 
-@router.put("/account/password", status_code=HTTPStatus.NO_CONTENT)
+@router.put(
+    "/account/password",
+    status_code=HTTPStatus.NO_CONTENT,
+    dependencies=[PASSWORD_CONCURRENCY_LIMIT],
+)
 def change_password(
     body: PasswordChangeRequest,
     user: CurrentUser,
