@@ -6,15 +6,23 @@ import './styles.css';
 import { registerRootComponent } from 'expo';
 
 import { App } from '../src/App';
+import type { TopBanner } from '../src/navigation/WindowFrame';
 import { createBrowserAdapters } from './adapters';
 import { subscribeToSessionChanges } from './adapters/storage.adapter';
 import { AppLinkBanner } from './AppLinkBanner';
 import { pressFocusedControl } from './keyboard';
+import { useUnloadWarning } from './useUnloadWarning';
 
 const adapters = createBrowserAdapters();
 
+/** The only component of this entry point inside the navigator, which `useUnloadWarning` reads. */
+const Banner: TopBanner = ({ route }) => {
+  useUnloadWarning();
+  return <AppLinkBanner route={route} />;
+};
+
 function Root() {
-  return <App adapters={adapters} Banner={AppLinkBanner} />;
+  return <App adapters={adapters} Banner={Banner} />;
 }
 
 // All tabs share one stored session, and the stores read it only at start-up.

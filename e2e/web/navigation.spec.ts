@@ -1,10 +1,11 @@
-import { pressButton } from '../support/accounts';
+import { DEMO_CURATOR_EMAIL, pressButton } from '../support/accounts';
 import { getDemoDeal, getDemoProduct } from '../support/catalog';
 import {
   expect,
   expectAccessible,
   getField,
   getVisibleText,
+  submitCredentials,
   test,
 } from './support/fixtures';
 
@@ -59,6 +60,23 @@ test('a typed email address stays out of the URL', async ({ page }) => {
 
   await expect(page).toHaveURL('/app/sign-up');
   await expect(getField(page, 'Email')).toHaveValue('dana@mail.example');
+});
+
+test('closing the tab asks about an unsaved deal', async ({ page }) => {
+  await page.goto('/app/sign-in');
+  await submitCredentials(page, DEMO_CURATOR_EMAIL, 'Sign in');
+  await page.goto('/app/curator/deal-form');
+  // Browsers ask only after a user gesture, which `fill` is not.
+  await getField(page, 'Title').click();
+  await page.keyboard.type('Standing desk');
+
+  const [dialog] = await Promise.all([
+    page.waitForEvent('dialog'),
+    page.close({ runBeforeUnload: true }),
+  ]);
+  await dialog.dismiss();
+
+  await expect(getField(page, 'Title')).toHaveValue('Standing desk');
 });
 
 test.describe('an unknown deal', () => {
