@@ -21,6 +21,7 @@ import {
 import { formatPrice } from '../../libs/utils/money';
 import { joinDetails, joinLabel } from '../../libs/utils/text';
 import { formatTimeAgo } from '../../libs/utils/time';
+import { useIsNarrow } from './useIsNarrow';
 import { useOfferChannel } from './useOfferChannel';
 
 interface OfferRowProps {
@@ -67,6 +68,7 @@ export function OfferRow({
   const { t: translateStore } = useTranslation('store');
   const { t: translateCommon } = useTranslation();
   const now = useNow();
+  const isNarrow = useIsNarrow();
   const condition = useConditionLabel(offer.condition);
   const isLowest = offer.in_stock && offer.total_cents === lowestCents;
   const textColor = offer.in_stock ? 'text' : 'textMuted';
@@ -99,9 +101,11 @@ export function OfferRow({
       )}
       style={[styles.row, isHighlighted && styles.highlighted]}
     >
-      <View style={!offer.in_stock && styles.dimmed}>
-        <StoreAvatar store={offer.store} />
-      </View>
+      {!isNarrow && (
+        <View style={!offer.in_stock && styles.dimmed}>
+          <StoreAvatar store={offer.store} />
+        </View>
+      )}
       <View style={styles.details}>
         <View style={styles.store}>
           <Text variant="callout" weight="bold" color={textColor}>
@@ -151,7 +155,7 @@ const useStyles = createStyles(colors => ({
   },
   dimmed: { opacity: opacities.disabled },
   // With large text the total wraps to a line of its own instead of squeezing this column.
-  details: { flex: 1, minWidth: '35%' },
+  details: { flex: 1, minWidth: '42%' },
   store: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -7,17 +7,19 @@ import { Text } from '../../components/Text';
 import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { createStyles, sizes, spacing } from '../../libs/theme';
 import { joinDetails } from '../../libs/utils/text';
+import { useIsNarrow } from './useIsNarrow';
 
 export function ProductSummary({ product }: { product: ProductResponse }) {
   const styles = useStyles();
   const { isWide } = useWindowLayout();
+  const imageSize = useIsNarrow() ? sizes.thumbnail : sizes.thumbnailLarge;
   return (
     <View style={styles.summary}>
       {!isWide && product.image_url !== null && (
         <ProductImage
           url={product.image_url}
           category={product.category}
-          size={sizes.thumbnailLarge}
+          size={imageSize}
         />
       )}
       <View style={styles.text}>

@@ -58,8 +58,10 @@ const useStyles = createStyles(() => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
     paddingHorizontal: spacing.listGutter,
   },
-  notes: { flex: 1 },
+  // With large text the button wraps to a line of its own.
+  notes: { flex: 1, minWidth: '50%' },
 }));
