@@ -9,6 +9,7 @@ from prometheus_client.registry import Collector
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from lowtag.alerts.models import AlertEvaluation
 from lowtag.catalog.models import PriceChange
 from lowtag.notifications.models import Delivery, DeliveryChannel, Notification
 from lowtag.sources.models import PageCheck, Source
@@ -29,6 +30,12 @@ class BacklogCollector(Collector):
             "lowtag_price_change_age_seconds",
             "Age of the oldest price change that the worker has not read",
             self._calculate_age_seconds(oldest_time),
+        )
+        earliest_due_time = self.session.scalar(select(func.min(AlertEvaluation.due_at)))
+        yield GaugeMetricFamily(
+            "lowtag_alert_evaluation_age_seconds",
+            "Time since the earliest queued alert evaluation became due",
+            self._calculate_age_seconds(earliest_due_time),
         )
 
     def _collect_outbox(self) -> Iterator[Metric]:

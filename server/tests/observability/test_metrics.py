@@ -6,6 +6,7 @@ import pytest
 from prometheus_client.parser import text_string_to_metric_families
 from pydantic import SecretStr
 
+from lowtag.alerts.models import AlertEvaluation
 from lowtag.catalog.models import Condition
 from lowtag.notifications.models import NotificationKind
 from lowtag.notifications.outbox import NewNotification, create_notifications
@@ -56,6 +57,7 @@ def test_request_is_counted_under_its_route_template(client):
 def test_outbox_age_is_that_of_the_unsent_notification(client, session, clock):
     notification = NewNotification(
         user_id=create_user(session).id,
+        subscriber_index=0,
         kind=NotificationKind.PRICE_DROPPED,
         is_push=False,
         is_email=True,
@@ -71,6 +73,19 @@ def test_outbox_age_is_that_of_the_unsent_notification(client, session, clock):
     create_notifications(session, [notification], clock() - timedelta(seconds=90))
 
     assert read_metric(client, "lowtag_outbox_age_seconds", channel="email") == 90
+
+
+@pytest.mark.parametrize(("due_in_seconds", "expected_age"), [(-90, 90), (3600, 0)])
+def test_evaluation_age_counts_from_its_due_time(
+    client, session, clock, due_in_seconds, expected_age
+):
+    due_at = clock() + timedelta(seconds=due_in_seconds)
+    session.add(
+        AlertEvaluation(user_id=uuid4(), product_id=uuid4(), subscriber_index=0, due_at=due_at)
+    )
+    session.commit()
+
+    assert read_metric(client, "lowtag_alert_evaluation_age_seconds") == expected_age
 
 
 def test_source_reports_its_consecutive_failures(client, session):
