@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,6 +20,8 @@ interface FormLayoutProps extends PropsWithChildren {
   message: string;
   submitLabel: string;
   form: FormSubmit;
+  /** Links to other screens. In a wide window they follow the button. */
+  footer?: ReactNode;
 }
 
 /** On a phone, the button and the form's error are pinned, so they stay visible above the keyboard. */
@@ -29,6 +31,7 @@ export function FormLayout({
   message,
   submitLabel,
   form,
+  footer,
   children,
 }: FormLayoutProps) {
   const styles = useStyles();
@@ -69,6 +72,7 @@ export function FormLayout({
         </View>
         {children}
         {isWide && actionBar}
+        {footer}
       </ScreenContent>
       {!isWide && actionBar}
     </Screen>

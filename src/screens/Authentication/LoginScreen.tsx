@@ -21,6 +21,18 @@ export function LoginScreen({ navigation, route }: StackScreenProps<'Login'>) {
       message={t(`reasons.${reason ?? 'default'}`)}
       submitLabel={t('login.submit')}
       form={form}
+      footer={
+        <FormLink
+          prompt={t('login.registrationPrompt')}
+          label={t('login.register')}
+          onPress={() =>
+            navigation.replace('Registration', {
+              reason,
+              email: form.getValues('email'),
+            })
+          }
+        />
+      }
     >
       <SessionExpiryBanner />
       <EmailField
@@ -48,16 +60,6 @@ export function LoginScreen({ navigation, route }: StackScreenProps<'Login'>) {
           }
         />
       </View>
-      <FormLink
-        prompt={t('login.registrationPrompt')}
-        label={t('login.register')}
-        onPress={() =>
-          navigation.replace('Registration', {
-            reason,
-            email: form.getValues('email'),
-          })
-        }
-      />
     </FormLayout>
   );
 }

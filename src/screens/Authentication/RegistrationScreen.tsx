@@ -20,6 +20,22 @@ export function RegistrationScreen({
       message={t(`reasons.${reason ?? 'default'}`)}
       submitLabel={t('registration.submit')}
       form={form}
+      footer={
+        <>
+          {' '}
+          <FormLink
+            prompt={t('registration.loginPrompt')}
+            label={t('login.submit')}
+            onPress={() =>
+              navigation.replace('Login', {
+                reason,
+                email: form.getValues('email'),
+              })
+            }
+          />
+          <PrivacyLink />
+        </>
+      }
     >
       <EmailField
         control={form.control}
@@ -35,17 +51,6 @@ export function RegistrationScreen({
         label={t('fields.password')}
         onSubmitEditing={form.submitForm}
       />
-      <FormLink
-        prompt={t('registration.loginPrompt')}
-        label={t('login.submit')}
-        onPress={() =>
-          navigation.replace('Login', {
-            reason,
-            email: form.getValues('email'),
-          })
-        }
-      />
-      <PrivacyLink />
     </FormLayout>
   );
 }

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { createStyles, radii, sizes, spacing } from '../../libs/theme';
 import { CATEGORIES } from '../../libs/utils/categories';
 
@@ -17,6 +18,7 @@ export function CategoryGrid({
 }) {
   const styles = useStyles();
   const { t } = useTranslation(['search', 'catalog']);
+  const { isWide } = useWindowLayout();
   return (
     <Section title={t('browse')}>
       <View style={styles.grid}>
@@ -28,7 +30,7 @@ export function CategoryGrid({
               key={category}
               aria-label={label}
               onPress={() => onSelect(category)}
-              style={styles.tile}
+              style={[styles.tile, isWide && styles.wideTile]}
             >
               <Icon name={CATEGORY_ICONS[category]} color="accentText" />
               <Text weight="semibold">{label}</Text>
@@ -56,4 +58,5 @@ const useStyles = createStyles(colors => ({
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
+  wideTile: { flexBasis: '22%' },
 }));

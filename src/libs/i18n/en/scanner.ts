@@ -14,12 +14,12 @@ export const scanner = {
     denied: {
       title: 'Camera access is off',
       message:
-        'Allow it in Settings to scan, or type the number under the barcode.',
+        'Allow it in your settings to scan, or type the number under the barcode.',
     },
     'no-camera': {
       title: 'No camera found',
       message:
-        'It may be turned off in Settings. You can also type the number under the barcode.',
+        'It may be turned off in your settings. You can also type the number under the barcode.',
     },
     error: {
       title: 'The camera didn’t start',
