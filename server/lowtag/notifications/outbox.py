@@ -7,10 +7,10 @@ from typing import Any
 from uuid import UUID, uuid4
 
 import structlog
-from sqlalchemy import Select, bindparam, delete, insert, select, update
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, delete, insert, select, update
 from sqlalchemy.orm import Session
 
-from lowtag.catalog.bulk import build_row_source, is_any_of
+from lowtag.catalog.bulk import build_row_source
 from lowtag.catalog.models import Condition
 from lowtag.core.database import Model
 from lowtag.notifications.models import Delivery, DeliveryChannel, Notification, NotificationKind
@@ -19,6 +19,11 @@ from lowtag.sync.service import RecordRow
 FIRST_RETRY_DELAY_SECONDS = 5
 MAX_RETRY_DELAY_SECONDS = 300
 MAX_RETRY_DURATION = timedelta(days=3)
+# Built once, because it runs for each email.
+DELETE_DELIVERIES = delete(Delivery).where(
+    Delivery.channel == bindparam("channel"),
+    Delivery.notification_id == any_(bindparam("notification_ids", type_=ARRAY(Uuid))),
+)
 
 logger = structlog.get_logger()
 
@@ -93,9 +98,7 @@ def delete_deliveries(
     session: Session, channel: DeliveryChannel, notification_ids: Collection[UUID]
 ) -> None:
     session.connection().execute(
-        delete(Delivery).where(
-            Delivery.channel == channel, is_any_of(Delivery.notification_id, notification_ids)
-        )
+        DELETE_DELIVERIES, {"channel": channel, "notification_ids": list(notification_ids)}
     )
 
 
