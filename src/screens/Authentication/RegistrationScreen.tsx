@@ -22,7 +22,6 @@ export function RegistrationScreen({
       form={form}
       footer={
         <>
-          {' '}
           <FormLink
             prompt={t('registration.loginPrompt')}
             label={t('login.submit')}
