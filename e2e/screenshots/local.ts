@@ -31,7 +31,7 @@ async function enterZip(page: Page, zip: string) {
 
 async function openNearbyCoupons(page: Page) {
   await grantLocation(page);
-  await page.getByRole('tab', { name: 'Coupons' }).first().click();
+  await page.getByRole('tab', { name: 'Nearby coupons' }).click();
   await waitForText(page, 'BAY20');
 }
 

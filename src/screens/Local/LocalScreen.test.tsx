@@ -98,7 +98,7 @@ test('lists only the coupons within the radius', async () => {
   await createCoupon((await createLocalStore('Far', 30)).id, { code: 'FAR' });
   openLocal();
 
-  await press('tab', 'Coupons');
+  await press('tab', 'Nearby coupons');
 
   expect(await screen.findByText('NEAR')).toBeOnTheScreen();
   expect(screen.queryByText('FAR')).toBeNull();

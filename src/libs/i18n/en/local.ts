@@ -1,6 +1,6 @@
 export const local = {
   title: 'Local',
-  kinds: { deals: 'Deals', coupons: 'Coupons' },
+  kinds: { deals: 'Nearby deals', coupons: 'Nearby coupons' },
   distance: '{{miles}} mi',
   distanceName: '{{miles}} miles',
   directions: 'Directions',
