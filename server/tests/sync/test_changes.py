@@ -129,7 +129,7 @@ def test_a_stream_delivers_events_only_until_its_session_is_revoked(
     assert asyncio.run(asyncio.wait_for(receive_data(), 30)) == expected_data
 
 
-def test_a_rejected_commit_answers_500(app, client, session_factory):
+def test_a_rejected_commit_answers_503(app, client, session_factory):
     def reject_commit(session):
         if session.scalar(select(ShoppingList.id)):
             raise OperationalError("COMMIT", None, ConnectionError())
@@ -137,4 +137,4 @@ def test_a_rejected_commit_answers_500(app, client, session_factory):
     event.listen(session_factory, "before_commit", reject_commit)
     tolerant_client = TestClient(app, raise_server_exceptions=False, headers=client.headers)
 
-    assert put_records(tolerant_client, "/lists", build_list()).status_code == 500
+    assert put_records(tolerant_client, "/lists", build_list()).status_code == 503
