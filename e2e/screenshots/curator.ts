@@ -237,14 +237,12 @@ defineScreenshots('curator', {
   },
   'held-prices': async ({ page, api }) => {
     const product = await getDemoProduct(api);
-    const reviews = product.offers
-      .slice(0, 2)
-      .map((offer: object) => ({
-        ...offer,
-        product,
-        price_cents: 649,
-        median_price_cents: 69900,
-      }));
+    const reviews = product.offers.slice(0, 2).map((offer: object) => ({
+      ...offer,
+      product,
+      price_cents: 649,
+      median_price_cents: 69900,
+    }));
     await api.stubResponse('/curator/summary', SUMMARY);
     await api.stubResponse('/curator/price-reviews', toPage(reviews));
     await openAndWait('?section=review', 'usually $699.00')({ page, api });

@@ -48,7 +48,10 @@ def upgrade() -> None:
     # Free space in each page lets a price change within a bucket skip both indexes.
     op.execute("ALTER TABLE search_documents SET (fillfactor = 85)")
     for name, expression in [
-        ("search_documents_rank_idx", "prefix_terms(rank_bucket, words, codes, ranking_terms, price_term)"),
+        (
+            "search_documents_rank_idx",
+            "prefix_terms(rank_bucket, words, codes, ranking_terms, price_term)",
+        ),
         ("search_documents_price_idx", "prefix_terms(price_bucket, words, codes)"),
     ]:
         # With fastupdate, every index lookup would scan the entries of the latest import.

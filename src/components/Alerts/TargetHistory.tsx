@@ -63,11 +63,7 @@ export function TargetHistory({ preview }: { preview: AlertPreviewResult }) {
     return <Banner tone="neutral" icon="history" title={lowest} />;
   }
   return data.last_reached_at === null ? (
-    <Banner
-      icon="history"
-      title={t('history.neverReached')}
-      message={lowest}
-    />
+    <Banner icon="history" title={t('history.neverReached')} message={lowest} />
   ) : (
     <Banner
       tone="neutral"
