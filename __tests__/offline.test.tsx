@@ -131,7 +131,7 @@ test('a viewed product shows with its offers and history after an offline cold s
   });
   const path = `/app/products/${id}`;
   const { app, device } = launchApp({ path });
-  await waitUntilCached(device, 'history');
+  await waitUntilCached(device, '"history"');
   app.unmount();
   device.connectivity.setOnline(false);
 
