@@ -127,7 +127,9 @@ function useHasNewDeals(
     queryFn: async ({ signal }) =>
       (await countNewDeals({ client, signal, query: { ...query, since } })).data
         .count,
-    enabled: firstPage !== undefined && isFocused && isAppActive,
+    enabled: firstPage !== undefined,
+    // Unlike `enabled`, this cancels a pending count, which would be outdated on return.
+    subscribed: isFocused && isAppActive,
     staleTime: 0,
     refetchInterval: NEW_DEALS_POLL_INTERVAL_MS,
   });
