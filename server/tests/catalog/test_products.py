@@ -1,4 +1,4 @@
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 
@@ -62,8 +62,8 @@ def test_code_valid_as_upc_e_and_ean_8_finds_either(session, client, stored_code
         ("by-code/012345678906", 422, "invalid_code"),
         ("by-code/%00", 422, "invalid_code"),
         ("by-code/036000291452", 404, "product_not_found"),
-        (f"{uuid4()}", 404, "product_not_found"),
-        (f"{uuid4()}/history", 404, "product_not_found"),
+        (f"{UUID(int=1)}", 404, "product_not_found"),
+        (f"{UUID(int=1)}/history", 404, "product_not_found"),
     ],
     ids=["check digit", "NUL", "unknown code", "unknown id", "history of unknown id"],
 )

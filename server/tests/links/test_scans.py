@@ -1,5 +1,5 @@
 import socket
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 from hypothesis import given, strategies
@@ -169,7 +169,7 @@ def test_the_offer_url_query_can_use_its_index(session):
         "https://[broken",
         "https://brand.example/01/00012345678906",
         "https://brand.example/414/9520123456788",
-        f"lowtag://products/{uuid4()}",
+        f"lowtag://products/{UUID(int=1)}",
     ],
 )
 def test_a_qr_code_without_a_product_finds_nothing(client, value):

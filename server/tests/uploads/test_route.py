@@ -1,10 +1,10 @@
-from uuid import uuid4
+from uuid import UUID
 
 import pytest
 
 from tests.accounts.factories import create_user, sign_in
 
-UPLOAD_PATHS = ["/curator/images", f"/curator/sources/{uuid4()}/upload"]
+UPLOAD_PATHS = ["/curator/images", f"/curator/sources/{UUID(int=1)}/upload"]
 
 
 def upload_unreadable_body(client, path):
