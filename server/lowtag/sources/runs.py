@@ -29,7 +29,7 @@ MAX_DOWNLOAD_BYTES = {
 }
 DOWNLOAD_TIMEOUT_SECONDS = {SourceKind.DEAL_FEED: 30, SourceKind.MERCHANT_FEED: 600}
 MAX_VALIDATOR_AGE = timedelta(hours=6)
-"""An unchanged feed is imported again this often, for its sale dates and its offers' `seen_at`."""
+"""An unchanged feed is imported again this often, to refresh its offers' `seen_at`."""
 
 
 @dataclass
