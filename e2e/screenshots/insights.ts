@@ -177,7 +177,7 @@ defineScreenshots('insights', {
     await openPlan({ page, api }, 'Pickup');
     await pressButton(page, 'Choose your area');
     await page.getByRole('textbox', { name: 'ZIP code' }).fill('10001');
-    await page.getByRole('textbox', { name: 'ZIP code' }).press('Enter');
+    await pressButton(page, 'Use ZIP code');
     await waitForText(page, 'Not in stock nearby');
   },
   'plan-unavailable': async ({ page, api }) => {
