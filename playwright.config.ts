@@ -3,6 +3,9 @@ import { findChromium } from './e2e/support/chromium';
 import type { Options } from './e2e/support/fixtures';
 import { VARIANTS } from './e2e/support/variants';
 
+// The demo's daily deals end at the server's midnight, so the server shares the browser's zone.
+process.env.TZ = 'America/New_York';
+
 export default defineConfig<Options>({
   testDir: 'e2e',
   testIgnore: 'e2e/web/**',
@@ -19,7 +22,7 @@ export default defineConfig<Options>({
     hasTouch: true,
     isMobile: true,
     locale: 'en-US',
-    timezoneId: 'America/New_York',
+    timezoneId: process.env.TZ,
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
     launchOptions: {
