@@ -8,7 +8,8 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from lowtag.core.problems import build_problem_response
 
 SECURITY_HEADERS = {
-    # Otherwise a browser keeps an account's responses on disk after a sign-out.
+    # Otherwise an HTTP cache answers a repeated poll, and keeps an account's responses and a
+    # request's Geo-Position header on disk.
     "Cache-Control": "no-store",
     "X-Content-Type-Options": "nosniff",
     "X-Frame-Options": "SAMEORIGIN",

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import Depends, Header, Response
+from fastapi import Depends, Header
 
 from lowtag.core.errors import InvalidInputError
 from lowtag.local.areas import Point
@@ -17,11 +17,9 @@ GeoPositionHeader = Annotated[
 ]
 
 
-async def parse_position(response: Response, header: GeoPositionHeader = None) -> Point | None:
+async def parse_position(header: GeoPositionHeader = None) -> Point | None:
     if header is None:
         return None
-    # An HTTP cache, such as the one of iOS, writes the request's headers to disk.
-    response.headers["Cache-Control"] = "no-store"
     lat, lng = map(float, header.split(";"))
     if abs(lat) > 90 or abs(lng) > 180:
         raise InvalidInputError(

@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from typing import Annotated, Literal
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query
 from fastapi.responses import HTMLResponse
 
 from lowtag.accounts.dependencies import CurrentUser
@@ -49,12 +49,10 @@ def list_notifications(
 @router.get("/notifications/pushes")
 def list_push_messages(
     after: Annotated[SequenceNumber, Query()],
-    response: Response,
     user: CurrentUser,
     session: DatabaseSession,
 ) -> PushMessages:
     """The unread push messages after a cursor, oldest first, for background fetch."""
-    response.headers["Cache-Control"] = "no-store"
     return service.list_push_messages(session, user.id, after)
 
 

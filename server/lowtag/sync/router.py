@@ -3,7 +3,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
-from fastapi import APIRouter, FastAPI, Query, Request, Response
+from fastapi import APIRouter, FastAPI, Query, Request
 from fastapi.concurrency import run_in_threadpool
 from sse_starlette import EventSourceResponse, ServerSentEvent
 
@@ -35,14 +35,11 @@ router = APIRouter(tags=["sync"], lifespan=run_event_broker)
 
 @router.get("/sync")
 def get_changes(
-    response: Response,
     user: CurrentUser,
     session: DatabaseSession,
     now: RequestTime,
     since: Annotated[int, Query(ge=0)] = 0,
 ) -> changes.SyncResponse:
-    # Polls repeat one URL, which the platform's HTTP cache must never answer.
-    response.headers["Cache-Control"] = "no-store"
     return changes.get_changes(session, user, since, now)
 
 
