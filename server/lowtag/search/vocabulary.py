@@ -28,7 +28,8 @@ SELECT_WORD_COUNTS = text("""
 
 
 def add_word_counts(session: Session, changes: Counter[str]) -> None:
-    words = [word for word, change in changes.items() if change]
+    # In one order, concurrent transactions lock the rows without a deadlock.
+    words = sorted(word for word, change in changes.items() if change)
     parameters = {
         "words": " ".join(words),
         "changes": " ".join(str(changes[word]) for word in words),
