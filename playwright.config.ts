@@ -34,7 +34,7 @@ export default defineConfig<Options>({
     {
       name: 'checks',
       testMatch: ['*.spec.ts', 'screenshots/*.ts'],
-      use: VARIANTS.phone,
+      use: { ...VARIANTS.phone, deviceScaleFactor: 1 },
     },
     ...Object.entries(VARIANTS).map(([name, variant]) => ({
       name,

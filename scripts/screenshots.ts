@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [FILTER] [--variant phone|small|tablet|large-text]...
+// Usage: npm run screenshots -- [FILTER] [--variant phone|small|tablet|large-text]... [--workers COUNT]
 import { spawnSync } from 'node:child_process';
 import { existsSync, readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
@@ -28,6 +28,7 @@ async function captureScreenshots(): Promise<void> {
     allowPositionals: true,
     options: {
       variant: { type: 'string', multiple: true, default: ['phone'] },
+      workers: { type: 'string', default: '100%' },
     },
   });
   rmSync(SCREENSHOT_DIRECTORY, { recursive: true, force: true });
@@ -36,6 +37,7 @@ async function captureScreenshots(): Promise<void> {
     [
       'test',
       `--grep=${positionals.join('|') || '.'}`,
+      `--workers=${values.workers}`,
       ...values.variant.map(variant => `--project=${variant}`),
     ],
     { stdio: 'inherit' },

@@ -8,6 +8,8 @@ import { SCREENSHOT_DIRECTORY } from './variants';
 const COLOR_SCHEMES = ['light', 'dark'] as const;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const MAX_CAPTURE_COUNT = 6;
+// Stops CSS animations, such as a spinner's, so that two frames can be equal.
+const CAPTURE_OPTIONS = { animations: 'disabled' } as const;
 
 /** Brings the app into one state, and resolves once that state is visible. */
 type ArrangeState = (fixtures: { page: Page; api: Api }) => Promise<unknown>;
@@ -30,17 +32,17 @@ function scaleText(fontScale: number) {
   }
 }
 
-/** Captures until two frames are equal. A spinner never stops, hence the limit. */
+/** Captures until two frames are equal. */
 async function captureStableFrame(page: Page): Promise<Buffer> {
   await page.waitForFunction(() =>
     [...document.images].every(
       image => image.complete || image.loading === 'lazy',
     ),
   );
-  let frame = await page.screenshot();
+  let frame = await page.screenshot(CAPTURE_OPTIONS);
   for (let count = 1; count < MAX_CAPTURE_COUNT; count++) {
     const previousFrame = frame;
-    frame = await page.screenshot();
+    frame = await page.screenshot(CAPTURE_OPTIONS);
     if (frame.equals(previousFrame)) {
       break;
     }
@@ -52,7 +54,10 @@ export async function findAccessibilityViolations(
   page: Page,
 ): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
     .withTags(WCAG_TAGS)
+    // The default mode opens a second page to support cross-origin frames, which the app lacks.
+    .setLegacyMode()
     .analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(
