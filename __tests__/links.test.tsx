@@ -58,6 +58,16 @@ test.each(LINK_FORMS)(
   },
 );
 
+test('a notification pressed before the navigator is ready opens its link', async () => {
+  const device = createDevice();
+  const url = await createLink(device, 'products', 'public');
+  device.notifications.pressNotification({ url });
+
+  launchApp({ device });
+
+  await expectItemAboveFeed();
+});
+
 test('a link cannot open the store browser', async () => {
   const device = createDevice();
 

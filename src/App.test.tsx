@@ -4,6 +4,15 @@ import { createDevice, launchApp } from '../__tests__/support/app';
 import { createDeal } from '../__tests__/support/catalog';
 import { darkColors } from './libs/theme';
 
+async function createDarkDevice() {
+  const device = createDevice();
+  await device.storage.setItem(
+    'lowtag.appearance',
+    JSON.stringify({ version: 1, state: { appearance: 'dark' } }),
+  );
+  return device;
+}
+
 test('the splash screen is hidden once the first screen is shown', async () => {
   const { device } = launchApp();
 
@@ -13,17 +22,21 @@ test('the splash screen is hidden once the first screen is shown', async () => {
 });
 
 test('a stored dark appearance overrides a light system', async () => {
-  const device = createDevice();
-  await device.storage.setItem(
-    'lowtag.appearance',
-    JSON.stringify({ version: 1, state: { appearance: 'dark' } }),
-  );
+  const device = await createDarkDevice();
 
   launchApp({ device });
 
   expect(await screen.findByText('No deals right now')).toHaveStyle({
     color: darkColors.text,
   });
+});
+
+test('the system’s dialogs follow a stored appearance', async () => {
+  const { device } = launchApp({ device: await createDarkDevice() });
+
+  await screen.findByText('No deals right now');
+
+  expect(device.systemTheme.appearance).toBe('dark');
 });
 
 test('the app starts when stored data is unreadable', async () => {

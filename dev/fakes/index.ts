@@ -32,6 +32,7 @@ import {
   createFakeExternalApps,
   createFakePrinter,
   createFakeSharing,
+  createFakeSystemTheme,
 } from './system-ui.fake';
 
 export interface FakeAdapterOptions extends Partial<Configuration> {
@@ -69,6 +70,7 @@ export function createFakeAdapters({
     splashScreen: createFakeSplashScreen(),
     storage,
     storeBrowser: createFakeStoreBrowser(),
+    systemTheme: createFakeSystemTheme(),
     tokenStorage: createFakeTokenStorage(storage),
   } satisfies Adapters;
 }

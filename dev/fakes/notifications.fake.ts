@@ -1,4 +1,3 @@
-import { createEmitter } from '../../src/libs/utils/emitter';
 import type {
   BackgroundFetch,
   BackgroundTask,
@@ -14,7 +13,8 @@ export interface FakeNotifications extends Notifications {
 }
 
 export function createFakeNotifications(): FakeNotifications {
-  const presses = createEmitter<string>();
+  const listeners = new Set<(url: string) => void>();
+  const undeliveredUrls: string[] = [];
   const fake: FakeNotifications = {
     shownNotifications: [],
     initialUrl: null,
@@ -23,9 +23,23 @@ export function createFakeNotifications(): FakeNotifications {
         fake.shownNotifications.push(notification);
       }
     },
+    async clearNotifications() {
+      fake.shownNotifications = [];
+    },
     getInitialUrl: async () => fake.initialUrl,
-    subscribeToPresses: presses.subscribe,
-    pressNotification: ({ url }) => presses.emit(url),
+    subscribeToPresses(listener) {
+      undeliveredUrls.splice(0).forEach(url => listener(url));
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    pressNotification({ url }) {
+      if (listeners.size === 0) {
+        undeliveredUrls.push(url);
+      }
+      listeners.forEach(listener => listener(url));
+    },
   };
   return fake;
 }

@@ -1,4 +1,5 @@
 import type {
+  Appearance,
   Clipboard,
   Coordinates,
   ExternalApps,
@@ -7,6 +8,7 @@ import type {
   SharedLink,
   ShareResult,
   Sharing,
+  SystemTheme,
 } from '../../src/types/adapters';
 
 export interface FakeClipboard extends Clipboard {
@@ -73,6 +75,20 @@ export function createFakeExternalApps(): FakeExternalApps {
     },
     async openDirections(destination) {
       fake.destinations.push(destination);
+    },
+  };
+  return fake;
+}
+
+export interface FakeSystemTheme extends SystemTheme {
+  appearance: Appearance;
+}
+
+export function createFakeSystemTheme(): FakeSystemTheme {
+  const fake: FakeSystemTheme = {
+    appearance: 'system',
+    setAppearance(appearance) {
+      fake.appearance = appearance;
     },
   };
   return fake;

@@ -21,6 +21,7 @@ import { printer } from './printer.adapter';
 import { scanner } from './scanner.adapter';
 import { sharing } from './sharing.adapter';
 import { storeBrowser } from './store-browser.adapter';
+import { systemTheme } from './system-theme.adapter';
 import { tokenStorage } from './token-storage.adapter';
 
 /** Call it once, outside React: background launches render nothing. */
@@ -50,6 +51,7 @@ export function createNativeAdapters(): Adapters {
     splashScreen: { hide: () => BootSplash.hide({ fade: true }) },
     storage: AsyncStorage,
     storeBrowser,
+    systemTheme,
     tokenStorage,
   };
 }

@@ -8,6 +8,7 @@ jest.mock('@notifee/react-native', () => ({
   AndroidImportance: { HIGH: 4 },
   AndroidStyle: { BIGTEXT: 1 },
   EventType: { DISMISSED: 0, PRESS: 1 },
+  cancelDisplayedNotifications: jest.fn(),
   createChannel: jest.fn(),
   displayNotification: jest.fn(),
   getInitialNotification: jest.fn(),
@@ -71,6 +72,20 @@ describe('showNotification', () => {
       Platform.select({ ios: '<b>R&D', android: '&lt;b>R&amp;D' }),
     );
   });
+});
+
+test('clearing waits for a display that is in progress', async () => {
+  const notifications = createNotifications(createFakeStorage());
+  const calls = [];
+  notifee.displayNotification.mockImplementationOnce(() => calls.push('show'));
+  notifee.cancelDisplayedNotifications.mockImplementationOnce(() =>
+    calls.push('clear'),
+  );
+  notifications.showNotification(priceDrop);
+
+  await notifications.clearNotifications();
+
+  expect(calls).toEqual(['show', 'clear']);
 });
 
 describe('presses', () => {

@@ -93,6 +93,10 @@ export function createNotifications(storage: KeyValueStorage): Notifications {
       return result;
     },
 
+    // A display that is still in progress would otherwise stay in the tray.
+    clearNotifications: () =>
+      displayQueue.then(() => notifee.cancelDisplayedNotifications()),
+
     async getInitialUrl() {
       const initial = await notifee.getInitialNotification();
       return takeUndeliveredUrl() ?? getUrl(initial?.notification);

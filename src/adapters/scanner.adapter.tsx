@@ -48,6 +48,8 @@ function DeviceCamera({
       ref={camera}
       device={device}
       enableNativeTapToFocusGesture
+      // An iPhone Pro cannot focus up close, so a small barcode needs the zoom.
+      enableNativeZoomGesture
       isActive={props.isActive}
       onError={reportError}
       onStarted={() => setIsRunning(true)}

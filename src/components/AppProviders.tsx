@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { PropsWithChildren } from 'react';
+import { useEffect, type PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -24,6 +24,10 @@ export function AppProviders({
     state => state.appearance,
   );
   const scheme = appearance === 'system' ? systemScheme : appearance;
+  const { systemTheme } = dependencies.adapters;
+  useEffect(() => {
+    systemTheme.setAppearance(appearance);
+  }, [appearance, systemTheme]);
   return (
     <DependenciesContext value={dependencies}>
       <I18nextProvider i18n={dependencies.i18n}>

@@ -5,7 +5,7 @@ import {
   type Theme as NavigationTheme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useCallback, useMemo, type ComponentProps } from 'react';
+import { useCallback, useMemo, useState, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '../libs/hooks/useDependencies';
@@ -65,7 +65,11 @@ export function RootNavigator({ Banner }: { Banner?: TopBanner }) {
   const theme = useTheme();
   const isMotionReduced = useReducedMotion();
   const user = useUser();
-  const linking = useMemo(() => createLinking(adapters), [adapters]);
+  const [isReady, setIsReady] = useState(false);
+  const linking = useMemo(
+    () => createLinking(adapters, isReady),
+    [adapters, isReady],
+  );
   const navigationTheme = useMemo(() => toNavigationTheme(theme), [theme]);
   const renderFrame = useCallback(
     (frame: Omit<ComponentProps<typeof WindowFrame>, 'Banner'>) => (
@@ -82,12 +86,17 @@ export function RootNavigator({ Banner }: { Banner?: TopBanner }) {
       documentTitle={{
         formatter: options => joinDetails(options?.title, t('appName')),
       }}
-      onReady={() => adapters.splashScreen.hide()}
+      onReady={() => {
+        setIsReady(true);
+        void adapters.splashScreen.hide();
+      }}
     >
       <Stack.Navigator
         layout={renderFrame}
         screenOptions={{
           headerShown: false,
+          // On iOS 26 a swipe anywhere goes back by default, also one across the price chart.
+          fullScreenGestureEnabled: false,
           animation: isMotionReduced ? 'fade' : 'default',
         }}
       >

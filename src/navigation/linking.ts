@@ -22,16 +22,19 @@ function removeEmail(path: string): string {
   return path.replace(/([?&])email=[^&]*&?/, '$1').replace(/[?&]$/, '');
 }
 
-export function createLinking({
-  configuration,
-  incomingLinks,
-  notifications,
-}: Adapters): LinkingOptions<StackParameters> {
+export function createLinking(
+  { configuration, incomingLinks, notifications }: Adapters,
+  isNavigatorReady: boolean,
+): LinkingOptions<StackParameters> {
   return {
     prefixes: ['lowtag://', configuration.publicUrl],
     getInitialURL: async () =>
       (await notifications.getInitialUrl()) ?? incomingLinks.getInitialUrl(),
     subscribe(listener) {
+      // React Navigation subscribes before its navigator mounts, and drops a link until then.
+      if (!isNavigatorReady) {
+        return undefined;
+      }
       const unsubscribeLinks = incomingLinks.subscribe(listener);
       const unsubscribePresses = notifications.subscribeToPresses(listener);
       return () => {

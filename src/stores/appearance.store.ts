@@ -1,10 +1,8 @@
 import { createStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 
-import type { KeyValueStorage } from '../types/adapters';
+import type { Appearance, KeyValueStorage } from '../types/adapters';
 import { getPersistOptions, type PersistedStore } from './persistence';
-
-export type Appearance = 'system' | 'light' | 'dark';
 
 export interface AppearanceState {
   appearance: Appearance;

@@ -6,6 +6,7 @@ import type {
   IdGenerator,
   Lifecycle,
   SplashScreen,
+  SystemTheme,
 } from '../../src/types/adapters';
 
 /** Browsers run a hidden tab's timers at most once a minute. */
@@ -75,4 +76,11 @@ export const idGenerator: IdGenerator = {
 /** public/index.html holds the splash screen. */
 export const splashScreen: SplashScreen = {
   hide: async () => document.getElementById('splash')?.remove(),
+};
+
+export const systemTheme: SystemTheme = {
+  setAppearance(appearance) {
+    document.documentElement.style.colorScheme =
+      appearance === 'system' ? 'light dark' : appearance;
+  },
 };

@@ -8,6 +8,7 @@ import {
   idGenerator,
   lifecycle,
   splashScreen,
+  systemTheme,
 } from './device.adapter';
 import { documentPicker, imagePicker } from './file-picker.adapter';
 import { externalApps, incomingLinks, storeBrowser } from './links.adapter';
@@ -46,6 +47,7 @@ export function createBrowserAdapters(): Adapters {
     splashScreen,
     storage,
     storeBrowser,
+    systemTheme,
     tokenStorage,
   };
 }

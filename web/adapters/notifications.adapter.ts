@@ -42,6 +42,14 @@ export const notifications: Notifications = {
       }
     });
   },
+  async clearNotifications() {
+    // Browsers withhold service workers from plain HTTP and some private windows.
+    const registration =
+      await navigator.serviceWorker?.getRegistration(WORKER_URL);
+    // Safari on iOS has service workers but no notifications.
+    const shownNotifications = await registration?.getNotifications?.();
+    shownNotifications?.forEach(notification => notification.close());
+  },
   getInitialUrl: async () => null,
   subscribeToPresses: () => () => undefined,
 };

@@ -21,6 +21,7 @@ import type { Sharing } from './sharing';
 import type { SplashScreen } from './splash-screen';
 import type { KeyValueStorage } from './storage';
 import type { StoreBrowser } from './store-browser';
+import type { SystemTheme } from './system-theme';
 import type { TokenStorage } from './token-storage';
 
 export type * from './background-fetch';
@@ -47,6 +48,7 @@ export type * from './splash-screen';
 export type * from './storage';
 export type * from './store-browser';
 export type * from './subscription';
+export type * from './system-theme';
 export type * from './token-storage';
 
 /** Everything the app needs from its platform. An entry point supplies it. */
@@ -76,5 +78,6 @@ export interface Adapters {
   splashScreen: SplashScreen;
   storage: KeyValueStorage;
   storeBrowser: StoreBrowser;
+  systemTheme: SystemTheme;
   tokenStorage: TokenStorage;
 }
