@@ -1,4 +1,6 @@
 // Builds each platform's release bundle, checks its modules and compiles it with Hermes.
+// The options are those of the Xcode and Gradle release builds.
+import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
@@ -7,6 +9,7 @@ import { EXPO_ENVIRONMENT } from './support/expo';
 
 const OUTPUT_DIRECTORY = '.cache/bundles';
 const HERMESC_DIRECTORY = 'node_modules/hermes-compiler/hermesc';
+const MAX_BYTECODE_MEGABYTES = 6.5;
 
 /** Returns the paths of the bundled modules, relative to the repository. */
 function buildBundle(platform: string, bundlePath: string): string[] {
@@ -17,6 +20,7 @@ function buildBundle(platform: string, bundlePath: string): string[] {
       'export:embed',
       `--platform=${platform}`,
       '--dev=false',
+      '--minify=false',
       '--entry-file=index.js',
       `--bundle-output=${bundlePath}`,
       `--sourcemap-output=${sourceMapPath}`,
@@ -39,6 +43,7 @@ function compileBundle(bundlePath: string, bytecodePath: string): void {
     '-O',
     '-w',
     '-emit-binary',
+    '-output-source-map',
     '-out',
     bytecodePath,
     bundlePath,
@@ -60,8 +65,12 @@ for (const platform of ['ios', 'android']) {
   assertReleaseModules(platform, modules);
 
   compileBundle(bundlePath, bytecodePath);
-  const megabytes = (statSync(bytecodePath).size / 1e6).toFixed(1);
+  const megabytes = statSync(bytecodePath).size / 1e6;
   console.log(
-    `${platform}: ${modules.length} modules, ${megabytes} MB of Hermes bytecode`,
+    `${platform}: ${modules.length} modules, ${megabytes.toFixed(1)} MB of Hermes bytecode`,
+  );
+  assert(
+    megabytes <= MAX_BYTECODE_MEGABYTES,
+    `${bytecodePath} exceeds ${MAX_BYTECODE_MEGABYTES} MB`,
   );
 }

@@ -17,5 +17,8 @@ CLI_PATH="$("$NODE_BINARY" --print "require.resolve('@expo/cli', { paths: [requi
 export PROJECT_ROOT CLI_PATH
 export ENTRY_FILE="$PROJECT_ROOT/index.js"
 export BUNDLE_COMMAND=export:embed
+# With a source map, Hermes leaves the debug information out of the app's bytecode.
+export SOURCEMAP_FILE="$SRCROOT/build/main.jsbundle.map"
+mkdir -p "$SRCROOT/build"
 
 "$REACT_NATIVE_PATH/scripts/react-native-xcode.sh"
