@@ -13,6 +13,7 @@ from lowtag.application import Application
 from lowtag.catalog.router import router as catalog_router
 from lowtag.core.clock import Clock, get_system_time
 from lowtag.core.database import create_request_engine, create_session_factory
+from lowtag.core.executor import QueryExecutor
 from lowtag.core.problems import Problem, add_problem_handlers
 from lowtag.core.settings import Settings
 from lowtag.coupons.router import router as coupons_router
@@ -38,6 +39,8 @@ from lowtag.sync.router import router as sync_router
 from lowtag.web.router import router as web_router
 
 MAX_BODY_BYTES = 1024 * 1024
+PRIMARY_THREAD_COUNT = 3
+REPLICA_THREAD_COUNT = 5
 
 logger = structlog.wrap_logger(logging.getLogger(__name__))
 
@@ -75,20 +78,18 @@ def create_app(
     if settings is None:
         settings = Settings()
         configure_logging(settings.log_level)
-    engine = create_request_engine(settings.database_url, settings.statement_timeout_seconds)
-    replica_engine = (
-        create_request_engine(settings.database_replica_url, settings.statement_timeout_seconds)
-        if settings.database_replica_url
-        else None
-    )
+    timeout_seconds = settings.statement_timeout_seconds
+    replica_url = settings.database_replica_url or settings.database_url
+    engine = create_request_engine(settings.database_url, timeout_seconds)
+    primary_executor = QueryExecutor(settings.database_url, timeout_seconds, PRIMARY_THREAD_COUNT)
+    replica_executor = QueryExecutor(replica_url, timeout_seconds, REPLICA_THREAD_COUNT)
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[None]:
         logger.info("api_started")
         yield
-        engine.dispose()
-        if replica_engine:
-            replica_engine.dispose()
+        for open_engine in (engine, primary_executor.engine, replica_executor.engine):
+            open_engine.dispose()
         logger.info("api_stopped")
 
     app = Application(
@@ -103,7 +104,8 @@ def create_app(
     app.state.clock = clock
     app.state.fetcher = fetcher or Fetcher()
     app.state.session_factory = create_session_factory(engine)
-    app.state.replica_session_factory = replica_engine and create_session_factory(replica_engine)
+    app.state.primary_executor = primary_executor
+    app.state.replica_executor = replica_executor
     add_problem_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -82,7 +82,8 @@ def session(session_factory):
 @pytest.fixture
 def app(settings, clock, session_factory):
     app = create_app(settings, clock, Fetcher(resolve=resolve_no_host))
-    app.state.session_factory = session_factory
+    for owner in (app.state, app.state.primary_executor, app.state.replica_executor):
+        owner.session_factory = session_factory
     return app
 
 

@@ -15,8 +15,8 @@ from lowtag.core.settings import DatabaseSettings
 CONNECT_TIMEOUT_SECONDS = 5
 MAX_REQUEST_TRANSACTIONS = 10
 """For each API process. Further requests wait without a thread or a connection."""
-SPARE_CONNECTION_COUNT = 4
-"""For the token check, the rate limiter and readiness, which commit within one thread."""
+SPARE_CONNECTION_COUNT = 2
+"""For the rate limiter and readiness, which commit within one thread."""
 
 SessionFactory = sessionmaker[Session]
 
@@ -46,30 +46,46 @@ class Model(DeclarativeBase):
 
 def create_database_engine(settings: DatabaseSettings) -> Engine:
     """For the worker, migrations and commands, whose statements have no timeout."""
-    return _create_engine(settings.database_url, statement_timeout_ms=0, pool_size=5, overflow=10)
+    return _create_engine(
+        settings.database_url, 0, pool_size=5, max_overflow=10, pool_pre_ping=True
+    )
 
 
 def create_request_engine(database_url: SecretStr, statement_timeout_seconds: float) -> Engine:
     return _create_engine(
         database_url,
-        statement_timeout_ms=round(statement_timeout_seconds * 1000),
+        statement_timeout_seconds,
         pool_size=MAX_REQUEST_TRANSACTIONS + SPARE_CONNECTION_COUNT,
-        overflow=0,
+        max_overflow=0,
+        # Replaces the pooled connections that a restart of PostgreSQL has closed.
+        pool_pre_ping=True,
+    )
+
+
+def create_autocommit_engine(
+    database_url: SecretStr, statement_timeout_seconds: float, connection_count: int
+) -> Engine:
+    return _create_engine(
+        database_url,
+        statement_timeout_seconds,
+        isolation_level="AUTOCOMMIT",
+        pool_size=connection_count,
+        max_overflow=0,
+        # The connection that was used last has its plans and pages in the CPU's cache.
+        pool_use_lifo=True,
     )
 
 
 def _create_engine(
-    database_url: SecretStr, *, statement_timeout_ms: int, pool_size: int, overflow: int
+    database_url: SecretStr, statement_timeout_seconds: float, **pool_options: object
 ) -> Engine:
+    statement_timeout_ms = round(statement_timeout_seconds * 1000)
     return create_engine(
         database_url.get_secret_value(),
         hide_parameters=True,
         # Faster than `json.loads`; each row of the feed and of a search has a JSON column.
         json_deserializer=from_json,
-        pool_size=pool_size,
-        max_overflow=overflow,
-        # Replaces the pooled connections that a restart of PostgreSQL has closed.
-        pool_pre_ping=True,
+        **pool_options,
         connect_args={
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             # JIT compilation takes longer than any of this server's queries.

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 
 from lowtag.core.clock import Clock
 from lowtag.core.database import MAX_REQUEST_TRANSACTIONS, SessionFactory
+from lowtag.core.executor import QueryExecutor
 from lowtag.core.settings import Settings
 
 
@@ -41,9 +42,19 @@ def get_session(request: Request, _: TransactionPermit) -> Iterator[Session]:
 
 def get_replica_session(request: Request, _: TransactionPermit) -> Iterator[Session]:
     state = request.app.state
-    session_factory: SessionFactory = state.replica_session_factory or state.session_factory
+    session_factory: SessionFactory = state.replica_executor.session_factory
     with session_factory.begin() as session:
         yield session
+
+
+async def get_primary_executor(request: Request) -> QueryExecutor:
+    executor: QueryExecutor = request.app.state.primary_executor
+    return executor
+
+
+async def get_replica_executor(request: Request) -> QueryExecutor:
+    executor: QueryExecutor = request.app.state.replica_executor
+    return executor
 
 
 async def get_settings(request: Request) -> Settings:
@@ -60,5 +71,9 @@ async def get_request_time(request: Request) -> datetime:
 DatabaseSession = Annotated[Session, Depends(get_session, scope="function")]
 # For routes that only read and can lag. It is the primary's session if no replica is configured.
 ReplicaSession = Annotated[Session, Depends(get_replica_session, scope="function")]
+# For the token check and the poll, which must see the latest commit and never wait for a search.
+PrimaryExecutor = Annotated[QueryExecutor, Depends(get_primary_executor)]
+# For reads that can lag. It connects to the primary if no replica is configured.
+ReplicaExecutor = Annotated[QueryExecutor, Depends(get_replica_executor)]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 RequestTime = Annotated[datetime, Depends(get_request_time)]

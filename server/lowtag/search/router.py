@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from lowtag.core.dependencies import ReplicaSession, RequestTime
+from lowtag.core.dependencies import ReplicaExecutor, RequestTime
 from lowtag.local.dependencies import ShopperPosition
 from lowtag.search import service
 from lowtag.search.schemas import SearchPage, SearchRequest
@@ -11,10 +11,10 @@ router = APIRouter(tags=["search"])
 
 
 @router.get("/products/search")
-def search_products(
-    session: ReplicaSession,
+async def search_products(
+    executor: ReplicaExecutor,
     request: Annotated[SearchRequest, Query()],
     position: ShopperPosition,
     now: RequestTime,
 ) -> SearchPage:
-    return service.search_products(session, request, now, position)
+    return await executor.run_query(service.search_products, request, now, position)

@@ -4,10 +4,11 @@ import pytest
 from fastapi.testclient import TestClient
 from pydantic import SecretStr
 from sqlalchemy import func, select, text
+from sqlalchemy.orm import Session
 
 from dev.database import open_temporary_database
 from lowtag.core.database import create_database_engine, create_session_factory
-from lowtag.core.dependencies import DatabaseSession
+from lowtag.core.dependencies import DatabaseSession, ReplicaExecutor
 from lowtag.core.settings import DatabaseSettings
 from lowtag.main import create_app
 from tests.catalog.factories import create_product
@@ -26,6 +27,10 @@ def pooled_client(settings):
         session.execute(select(func.pg_sleep(delay_seconds)))
         return session.scalar(select(func.pg_backend_pid()))
 
+    @app.get("/executor-backend")
+    async def get_executor_backend_id(executor: ReplicaExecutor) -> int:
+        return await executor.run_query(Session.scalar, select(func.pg_backend_pid()))
+
     with TestClient(app) as client:
         yield client
 
@@ -42,11 +47,12 @@ def test_imports_and_migrations_have_no_statement_timeout(session):
     assert session.scalar(text("SHOW statement_timeout")) == "0"
 
 
-def test_request_succeeds_after_the_server_closed_its_connection(pooled_client, session):
-    backend_id = pooled_client.get("/backend").json()
+@pytest.mark.parametrize("path", ["/backend", "/executor-backend"])
+def test_request_succeeds_after_the_server_closed_its_connection(pooled_client, session, path):
+    backend_id = pooled_client.get(path).json()
     assert session.scalar(select(func.pg_terminate_backend(backend_id, 30_000)))
 
-    assert pooled_client.get("/backend").status_code == 200
+    assert pooled_client.get(path).status_code == 200
 
 
 def test_more_requests_than_threads_and_connections_all_succeed(pooled_client):
