@@ -26,6 +26,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import QueryableAttribute, Session
+from sqlalchemy.types import TypeEngine
 
 from lowtag.core.database import Model
 
@@ -54,9 +55,13 @@ def disable_prepared_statements(session: Session) -> Iterator[None]:
         connection.prepare_threshold = threshold
 
 
+def build_array(values: Iterable[object], item_type: TypeEngine[Any]) -> ColumnElement[Any]:
+    return literal(list(values), ARRAY(item_type))
+
+
 def is_any_of(column: QueryableAttribute[Any], values: Iterable[object]) -> ColumnElement[bool]:
     """`column IN values` with a single array parameter, however many values there are."""
-    return column == any_(literal(list(values), ARRAY(column.type)))
+    return column == any_(build_array(values, column.type))
 
 
 def load_records(

@@ -55,6 +55,11 @@ class OfferInput:
     next_price_ends_at: datetime | None = None
     """When `price_cents` applies again."""
 
+    line: int | None = None
+    """The line of an undated row in its file. Of several rows for one offer, the last counts."""
+    row_hash: int | None = None
+    """Lets `confirm_repeated_rows` recognize the same row in a later file."""
+
 
 class WriteStatus(enum.StrEnum):
     CREATED = "created"

@@ -179,6 +179,8 @@ class Offer(OfferColumns, Model):
     """When the deal ends. From then on the offer is in no comparison."""
     row_hash: Mapped[int | None] = mapped_column(BigInteger)
     """The hash of the undated imported row that the offer equals. Any other write clears it."""
+    row_line: Mapped[int | None]
+    """The line at which an import last found that row repeated."""
 
     # The schedule of a sale, as in `OfferInput`. `apply_scheduled_prices` carries it out.
     next_price_at: Mapped[datetime | None]

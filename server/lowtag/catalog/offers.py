@@ -18,6 +18,8 @@ from lowtag.catalog.timelines import Timeline, save_timelines
 from lowtag.insights.rating import RecentStep
 
 REVIEWED_ORIGINS = (OfferOrigin.IMPORT, OfferOrigin.RECHECK)
+LISTING_FIELDS = ("id", "seen_at", "listed_at", "row_hash", "row_line")
+"""What is saved of an offer that a row names without changing it."""
 
 
 class OfferBatch:
@@ -98,7 +100,7 @@ class OfferBatch:
         if offer is not None:
             observation.result.offer_id = offer.id
             offer.listed_at = max(offer.listed_at, self.now)
-            offer.row_hash = None
+            offer.row_hash = offer.row_line = None
             self.listed_offers[offer.id] = offer
         state = get_observed_state(observation, offer)
         if state is None:
@@ -142,7 +144,7 @@ class OfferBatch:
             created_at=self.now,
             listed_at=self.now,
             ends_at=row.ends_at,
-            row_hash=observation.row_hash,
+            row_hash=row.row_hash,
         )
         offer.set_schedule(row)
         self.offers[observation.key].append(offer)
@@ -170,7 +172,7 @@ class OfferBatch:
         offer.local = row.local
         offer.ends_at = row.ends_at
         offer.seen_at = observation.seen_at
-        offer.row_hash = observation.row_hash
+        offer.row_hash = row.row_hash
         if state != previous_state or offer.get_details() != previous_details:
             self.changed_offers[offer.id] = offer
             self.states_before_change.setdefault(offer.id, previous_state)
@@ -191,7 +193,7 @@ class OfferBatch:
             self.session,
             Offer,
             [
-                {name: getattr(offer, name) for name in ("id", "seen_at", "listed_at", "row_hash")}
+                {name: getattr(offer, name) for name in LISTING_FIELDS}
                 for offer in self.listed_offers.values()
                 if offer.id not in self.changed_offers
             ],

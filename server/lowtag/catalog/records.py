@@ -35,7 +35,6 @@ class Observation:
     key: OfferKey
     seen_at: datetime
     is_dated: bool
-    row_hash: int | None
     result: WriteResult
 
 
@@ -86,6 +85,7 @@ class OfferRecord(PriceRecord):
     deal_id: UUID | None
     ends_at: datetime | None
     row_hash: int | None
+    row_line: int | None = None
     next_price_at: datetime | None = None
     next_price_cents: int | None = None
     next_price_ends_at: datetime | None = None

@@ -1,40 +1,70 @@
 """Confirms the offers of rows that repeat an earlier import, without matching the rows again."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import datetime
-from hashlib import blake2b
+from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import func, update
+from sqlalchemy import BigInteger, Integer, func, or_, select, update
 from sqlalchemy.orm import Session
 
-from lowtag.catalog.bulk import is_any_of
+from lowtag.catalog.bulk import build_array, disable_prepared_statements, is_any_of
 from lowtag.catalog.inputs import OfferInput, WriteResult, WriteStatus
+from lowtag.catalog.matching import ProductMatcher
 from lowtag.catalog.models import Offer
-
-ROW_ADAPTER = TypeAdapter(OfferInput)
-
-
-def hash_row(row: OfferInput) -> int:
-    digest = blake2b(ROW_ADAPTER.dump_json(row), digest_size=8).digest()
-    return int.from_bytes(digest, signed=True)
 
 
 def confirm_repeated_rows(
-    session: Session, hashes_by_index: Mapping[int, int], now: datetime
-) -> dict[int, WriteResult]:
-    """Refresh each offer whose `row_hash` is among the hashes; return the results by row index."""
-    if not hashes_by_index:
-        return {}
-    offers = session.connection().execute(
-        update(Offer)
-        .where(is_any_of(Offer.row_hash, hashes_by_index.values()), Offer.seen_at <= now)
-        .values(seen_at=now, listed_at=func.greatest(Offer.listed_at, now))
-        .returning(Offer.row_hash, Offer.product_id, Offer.id)
+    session: Session, lines_by_hash: Mapping[int, int], now: datetime
+) -> dict[int, UUID]:
+    """Refresh each offer whose `row_hash` is in `lines_by_hash`, and return their ids by hash.
+
+    The caller holds the catalog's lock.
+    """
+    rows = (
+        func.unnest(
+            build_array(lines_by_hash, BigInteger()), build_array(lines_by_hash.values(), Integer())
+        )
+        .table_valued("hash", "line")
+        .render_derived()
     )
-    ids_by_hash = {row_hash: (product_id, offer_id) for row_hash, product_id, offer_id in offers}
-    return {
-        index: WriteResult(WriteStatus.UNCHANGED, *ids_by_hash[row_hash])
-        for index, row_hash in hashes_by_index.items()
-        if row_hash in ids_by_hash
+    # Once a sale has started or ended, the same cells state another price.
+    is_current = or_(Offer.next_price_at.is_(None), Offer.next_price_at > now)
+    statement = (
+        update(Offer)
+        .where(Offer.row_hash == rows.c.hash, Offer.seen_at <= now, is_current)
+        .values(seen_at=now, listed_at=func.greatest(Offer.listed_at, now), row_line=rows.c.line)
+        .returning(rows.c.hash, Offer.id)
+    )
+    with disable_prepared_statements(session):
+        return dict(session.connection().execute(statement).all())
+
+
+def find_superseded_rows(
+    session: Session, rows: Sequence[OfferInput], matcher: ProductMatcher, now: datetime
+) -> dict[int, WriteResult]:
+    """Return, by index, the results of the rows whose offer a later line has confirmed at `now`."""
+    rows_by_index = {index: row for index, row in enumerate(rows) if row.line is not None}
+    if not rows_by_index:
+        return {}
+    columns = Offer.__table__.c["store_id", "location_id", "condition", "store_sku", "product_id"]
+    statement = select(*columns, Offer.id, Offer.row_line).where(
+        is_any_of(Offer.product_id, matcher.products),
+        Offer.seen_at == now,
+        Offer.row_line.is_not(None),
+    )
+    offers = {
+        (offer.store_id, offer.location_id, offer.condition, identifier): offer
+        for offer in session.execute(statement)
+        for identifier in (offer.store_sku, offer.product_id)
     }
+    results = {}
+    for index, row in rows_by_index.items():
+        product = matcher.find_by_identifier(row)
+        if product is None:
+            continue
+        offer = offers.get(
+            (row.store_id, row.location_id, row.condition, row.store_sku or product.id)
+        )
+        if offer is not None and offer.row_line > row.line:
+            results[index] = WriteResult(WriteStatus.UNCHANGED, offer.product_id, offer.id)
+    return results

@@ -15,7 +15,7 @@ from lowtag.catalog.models import Offer, OfferOrigin, Product, Store, StoreKind
 from lowtag.catalog.offers import OfferBatch
 from lowtag.catalog.queries import select_compared_offers
 from lowtag.catalog.records import Observation, OfferKey
-from lowtag.catalog.repeats import confirm_repeated_rows, hash_row
+from lowtag.catalog.repeats import find_superseded_rows
 from lowtag.insights.rating import RecentStep
 from lowtag.search.indexing import refresh_search_documents
 
@@ -61,35 +61,22 @@ def mark_local_rows(session: Session, rows: Sequence[OfferInput]) -> list[OfferI
 def write_batch(
     session: Session, rows: Sequence[OfferInput], now: datetime, origin: OfferOrigin
 ) -> list[WriteResult]:
-    rejections = {
+    results = {
         index: WriteResult(WriteStatus.REJECTED, cause=cause)
         for index, row in enumerate(rows)
         if (cause := find_input_error(row))
     }
-    row_hashes = {
-        index: hash_row(row)
-        for index, row in enumerate(rows)
-        if origin is OfferOrigin.IMPORT and row.seen_at is None and index not in rejections
-    }
-    repeats = confirm_repeated_rows(session, row_hashes, now)
-    results = rejections | repeats
-    new_indexes = [index for index in range(len(rows)) if index not in results]
-
     matcher = ProductMatcher(session)
-    matcher.load_candidates([rows[index] for index in new_indexes])
-    # The last row for an offer counts, so a repeated row is applied if a new one can precede it.
-    contested_indexes = [
-        index for index, result in repeats.items() if result.product_id in matcher.products
-    ]
-    matcher.load_candidates([rows[index] for index in contested_indexes])
-    applied_indexes = sorted(new_indexes + contested_indexes)
+    matcher.load_candidates([row for index, row in enumerate(rows) if index not in results])
+    results = find_superseded_rows(session, rows, matcher, now) | results
+    applied_indexes = [index for index in range(len(rows)) if index not in results]
     # Rows with a title go first, because they create the products that the others refer to.
     for index in sorted(applied_indexes, key=lambda index: not rows[index].title):
         results[index] = matcher.match_row(rows[index])
     matcher.save_changes()
 
     observations = [
-        build_observation(rows[index], row_hashes.get(index), product_id, results[index], now)
+        build_observation(rows[index], product_id, results[index], now)
         for index in applied_indexes
         if (product_id := results[index].product_id)
     ]
@@ -108,11 +95,11 @@ def write_batch(
 
 
 def build_observation(
-    row: OfferInput, row_hash: int | None, product_id: UUID, result: WriteResult, now: datetime
+    row: OfferInput, product_id: UUID, result: WriteResult, now: datetime
 ) -> Observation:
     key = OfferKey(product_id, row.store_id, row.location_id, row.condition, row.deal_id)
     seen_at = now if row.seen_at is None else min(row.seen_at, now)
-    return Observation(row, key, seen_at, is_dated=seen_at < now, row_hash=row_hash, result=result)
+    return Observation(row, key, seen_at, is_dated=seen_at < now, result=result)
 
 
 def update_offer_summaries(

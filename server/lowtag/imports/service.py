@@ -1,9 +1,10 @@
 """Imports a store's offers or locations from a file. Commands, tasks and routes call these."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from contextlib import closing
 from dataclasses import dataclass
 from datetime import datetime
+from tempfile import TemporaryFile
 from typing import BinaryIO
 from uuid import UUID
 
@@ -11,18 +12,16 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from lowtag.catalog.availability import (
-    SnapshotResult,
-    finish_snapshot,
-    mark_offers_listed,
-    preview_snapshot,
-)
-from lowtag.catalog.inputs import WriteStatus
+from lowtag.catalog.availability import finish_snapshot, mark_offers_listed, preview_snapshot
+from lowtag.catalog.inputs import OfferInput, WriteStatus
 from lowtag.catalog.models import Store, StoreLocation
-from lowtag.catalog.writing import BATCH_SIZE, write_offers
+from lowtag.catalog.repeats import confirm_repeated_rows
+from lowtag.catalog.writing import lock_catalog, write_offers
+from lowtag.imports.batches import append_to_spool, read_spool, split_into_batches
 from lowtag.imports.columns import LOCATION_SCHEMA, OFFER_SCHEMA, Record
-from lowtag.imports.errors import InvalidValueError, UnreadableFileError, quote_value
+from lowtag.imports.errors import InvalidValueError, quote_value
 from lowtag.imports.files import read_records
+from lowtag.imports.hashing import build_hash_prefix, hash_values
 from lowtag.imports.location_rows import LocationRow, parse_location
 from lowtag.imports.merchants import (
     list_merchant_keys,
@@ -54,42 +53,131 @@ def import_offers(
 ) -> ImportReport:
     """Import the seekable `file` as `store`'s offers, or raise `UnreadableFileError`.
 
+    The first pass reads the whole file, confirms the rows that repeat an earlier import and spools
+    the others to disk. The second parses and writes those, so an unreadable file changes no price.
+
     Commits `session` after each batch, which releases the catalog's lock. A row that is written
     twice changes nothing, so an interrupted import is completed by running it again.
-    `on_progress` receives the number of bytes read from `file`.
+    After each batch, `on_progress` receives about how many bytes of `file` are imported.
     """
-    report = ImportReport()
-    store_id = store.id
-    records = _read_store_records(file, store, report)
-    parser = OfferRowParser(store_id, _get_location_ids(session, store), now, report)
-    end_transaction = session.rollback if options.dry_run else session.commit
-    previewed_offer_ids: set[UUID] = set()
+    run = OfferImport(session, store, now, options)
+    read_count = 0
+
+    def finish_batch() -> None:
+        run.end_transaction()
+        if on_progress:
+            done_count = run.report.accepted_count + run.report.rejected_count
+            on_progress(file.tell() * done_count // read_count)
+
     try:
-        for batch in _split_into_batches(records):
-            listed_offer_ids = _import_batch(session, batch, parser, options)
-            end_transaction()
-            if options.full_snapshot and options.dry_run:
-                previewed_offer_ids.update(listed_offer_ids)
-            if on_progress:
-                on_progress(file.tell())
+        with TemporaryFile() as spool:
+            for batch in split_into_batches(_read_store_records(file, store, run.report)):
+                read_count += len(batch)
+                append_to_spool(spool, run.confirm_records(batch))
+                finish_batch()
+            for batch in split_into_batches(read_spool(spool)):
+                run.write_records(batch)
+                finish_batch()
         if options.full_snapshot:
-            snapshot = (
-                preview_snapshot(session, store_id, now, previewed_offer_ids, options.force)
-                if options.dry_run
-                else finish_snapshot(session, store_id, now, now, options.force)
-            )
-            _report_snapshot(report, snapshot)
-            end_transaction()
-    except UnreadableFileError as error:
-        if options.dry_run or report.accepted_count == 0:
-            raise
-        detail = f"{error.detail}; {report.accepted_count:,} earlier rows were saved"
-        raise UnreadableFileError(detail) from error
+            run.apply_snapshot()
+            run.end_transaction()
     finally:
         session.rollback()
-    report.rejected_rows.sort()
-    report.warnings.sort()
-    return report
+    run.report.rejected_rows.sort()
+    run.report.warnings.sort()
+    return run.report
+
+
+class OfferImport:
+    """The steps of `import_offers`, and the state that they share."""
+
+    def __init__(
+        self, session: Session, store: Store, now: datetime, options: ImportOptions
+    ) -> None:
+        self.session = session
+        self.store_id = store.id
+        self.now = now
+        self.options = options
+        self.report = ImportReport()
+        self.hash_prefix = build_hash_prefix(store)
+        self.parser = OfferRowParser(store.id, _get_location_ids(session, store), now, self.report)
+        self.end_transaction = session.rollback if options.dry_run else session.commit
+        self.previewed_offer_ids: set[UUID] = set()
+
+    def confirm_records(self, records: list[Record]) -> list[Record]:
+        """Confirm the offers of the records that repeat an earlier import; return the others."""
+        lines_by_hash = {}
+        hashes = []
+        for record in records:
+            row_hash = None if record.fault else hash_values(self.hash_prefix, record.values)
+            hashes.append(row_hash)
+            if row_hash is not None:
+                lines_by_hash[row_hash] = record.line
+        lock_catalog(self.session)
+        offer_ids = confirm_repeated_rows(self.session, lines_by_hash, self.now)
+        self.add_listed_offers(offer_ids.values())
+        new_records = [
+            record
+            for record, row_hash in zip(records, hashes, strict=True)
+            if row_hash not in offer_ids
+        ]
+        self.report.unchanged_count += len(records) - len(new_records)
+        return new_records
+
+    def write_records(self, records: list[Record]) -> None:
+        lines, rows, rejected_rows = [], [], []
+        for record in records:
+            row, is_valid = self.parse_record(record)
+            if is_valid:
+                lines.append(record.line)
+                rows.append(row)
+            else:
+                rejected_rows.append(row)
+        results = write_offers(self.session, rows, self.now)
+        for line, row, result in zip(lines, rows, results, strict=True):
+            self.report.add_result(line, result)
+            if result.status is WriteStatus.REJECTED:
+                rejected_rows.append(row)
+        self.add_listed_offers(result.offer_id for result in results if result.offer_id)
+        if self.options.full_snapshot and rejected_rows:
+            self.add_listed_offers(
+                mark_offers_listed(self.session, self.store_id, rejected_rows, self.now)
+            )
+
+    def parse_record(self, record: Record) -> tuple[OfferInput, bool]:
+        """Return the row and whether it is valid. An invalid row only identifies its item."""
+        warning_count = self.report.warning_count
+        row = self.parser.parse_identity(record)
+        try:
+            self.parser.add_details(row, record)
+        except InvalidValueError as error:
+            self.report.add_rejection(record.line, str(error))
+            return row, False
+        if row.seen_at is None:
+            row.line = record.line
+            # A row with a warning is parsed by each import, so that each reports the warning.
+            if self.report.warning_count == warning_count:
+                row.row_hash = hash_values(self.hash_prefix, record.values)
+        return row, True
+
+    def add_listed_offers(self, offer_ids: Iterable[UUID]) -> None:
+        """A dry run rolls `Offer.listed_at` back, so its snapshot needs the ids."""
+        if self.options.full_snapshot and self.options.dry_run:
+            self.previewed_offer_ids.update(offer_ids)
+
+    def apply_snapshot(self) -> None:
+        session, now, force = self.session, self.now, self.options.force
+        if self.options.dry_run:
+            result = preview_snapshot(session, self.store_id, now, self.previewed_offer_ids, force)
+        else:
+            result = finish_snapshot(session, self.store_id, now, now, force)
+        if result.applied:
+            self.report.marked_out_of_stock_count = result.missing_count
+        else:
+            self.report.snapshot_error = (
+                f"the file omits {result.missing_count:,} of {result.in_stock_count:,} offers in "
+                "stock, so none was marked out of stock; if it is complete, repeat with --force"
+            )
 
 
 def _read_store_records(file: BinaryIO, store: Store, report: ImportReport) -> Iterator[Record]:
@@ -104,63 +192,9 @@ def _read_store_records(file: BinaryIO, store: Store, report: ImportReport) -> I
             report.skipped_count += 1
 
 
-def _split_into_batches(records: Iterator[Record]) -> Iterator[list[Record]]:
-    """Keep adjacent rows of one item together, so that only the last of two prices is written."""
-    batch: list[Record] = []
-    for record in records:
-        if len(batch) >= 2 * BATCH_SIZE or (
-            len(batch) >= BATCH_SIZE and _get_identity(record) != _get_identity(batch[-1])
-        ):
-            yield batch
-            batch = []
-        batch.append(record)
-    if batch:
-        yield batch
-
-
-def _get_identity(record: Record) -> list[str | None]:
-    return [record.values.get(field) for field in ("id", "gtin", "part_number", "title")]
-
-
 def _get_location_ids(session: Session, store: Store) -> dict[str, UUID]:
     query = select(StoreLocation.store_code, StoreLocation.id)
     return dict(session.execute(query.where(StoreLocation.store_id == store.id)).all())
-
-
-def _import_batch(
-    session: Session, records: list[Record], parser: OfferRowParser, options: ImportOptions
-) -> list[UUID]:
-    """Write `records`, and return the ids of the offers that they name."""
-    lines, rows, rejected_rows = [], [], []
-    for record in records:
-        row = parser.parse_identity(record)
-        try:
-            parser.add_details(row, record)
-        except InvalidValueError as error:
-            parser.report.add_rejection(record.line, str(error))
-            rejected_rows.append(row)
-        else:
-            lines.append(record.line)
-            rows.append(row)
-    results = write_offers(session, rows, parser.now)
-    for line, row, result in zip(lines, rows, results, strict=True):
-        parser.report.add_result(line, result)
-        if result.status is WriteStatus.REJECTED:
-            rejected_rows.append(row)
-    offer_ids = [result.offer_id for result in results if result.offer_id]
-    if options.full_snapshot and rejected_rows:
-        offer_ids += mark_offers_listed(session, parser.store_id, rejected_rows, parser.now)
-    return offer_ids
-
-
-def _report_snapshot(report: ImportReport, result: SnapshotResult) -> None:
-    if result.applied:
-        report.marked_out_of_stock_count = result.missing_count
-    else:
-        report.snapshot_error = (
-            f"the file omits {result.missing_count:,} of {result.in_stock_count:,} offers in "
-            "stock, so none was marked out of stock; if it is complete, repeat with --force"
-        )
 
 
 def import_locations(session: Session, file: BinaryIO, store: Store) -> ImportReport:

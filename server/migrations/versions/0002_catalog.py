@@ -111,6 +111,7 @@ def upgrade() -> None:
         sa.Column("deal_id", sa.Uuid(), nullable=True),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("row_hash", sa.BigInteger(), nullable=True),
+        sa.Column("row_line", sa.Integer(), nullable=True),
         sa.Column("next_price_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("next_price_cents", sa.Integer(), nullable=True),
         sa.Column("next_price_ends_at", sa.DateTime(timezone=True), nullable=True),

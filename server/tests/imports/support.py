@@ -1,12 +1,17 @@
-"""Builders of in-memory files."""
+"""Builders of in-memory files, and reads of what they import."""
 
 import io
 import zipfile
 from xml.sax.saxutils import escape
 
+from sqlalchemy import select
+
+from lowtag.catalog.models import Offer, PricePoint, Product
 from lowtag.imports.columns import OFFER_SCHEMA
 from lowtag.imports.files import read_records
+from tests.catalog.assertions import count_rows
 
+HEADER = "id,title,price\n"
 SPREADSHEET_NAMESPACE = "http://schemas.openxmlformats.org/spreadsheetml/2006/main"
 RELATIONSHIP_NAMESPACE = "http://schemas.openxmlformats.org/officeDocument/2006/relationships"
 PACKAGE_NAMESPACE = "http://schemas.openxmlformats.org/package/2006/relationships"
@@ -22,6 +27,18 @@ def list_records(content):
 
 def list_values(content):
     return [record.values for record in list_records(content)]
+
+
+def build_catalog(row_count):
+    return HEADER + "".join(f"A{index},Kettle {index},20\n" for index in range(row_count))
+
+
+def get_row_counts(session):
+    return [count_rows(session, model) for model in (Product, Offer, PricePoint)]
+
+
+def list_column(session, column):
+    return session.scalars(select(column).order_by(column)).all()
 
 
 def build_rss(*items):
