@@ -8,11 +8,13 @@ from lowtag.saved_searches.models import SavedSearch
 from lowtag.saved_searches.schemas import SavedSearchInput
 from lowtag.sync.service import RecordKind, RecordLimit, advance_revision, save_records
 
+MAX_SAVED_SEARCH_COUNT = 50
+
 SAVED_SEARCHES = RecordKind(
     SavedSearch,
     key_columns=("id",),
     order_columns=("created_at",),
-    limit=RecordLimit(50, "saved_search_limit_reached"),
+    limit=RecordLimit(MAX_SAVED_SEARCH_COUNT, "saved_search_limit_reached"),
 )
 
 
