@@ -3,7 +3,7 @@
 import hashlib
 import uuid
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import datetime
 
 from sqlalchemy import func, select
@@ -34,6 +34,12 @@ class TargetList:
 
     def has_room_for(self, product_ids: set[uuid.UUID]) -> bool:
         return len(product_ids.union(self.items_by_product_id)) <= MAX_ITEM_COUNT
+
+
+@dataclass
+class MergeResult:
+    account_list_ids: dict[uuid.UUID, uuid.UUID] = field(default_factory=dict)
+    unmerged_list_ids: list[uuid.UUID] = field(default_factory=list)
 
 
 def build_target(account_list: ListResponse) -> TargetList:
@@ -73,8 +79,7 @@ def merge_items(
 
 def merge_guest_lists(
     session: Session, user_id: uuid.UUID, guest_lists: Sequence[ListInput], now: datetime
-) -> list[uuid.UUID]:
-    """Return the ids of the guest lists that the list limit kept out."""
+) -> MergeResult:
     revision = advance_revision(session, user_id)
     guest_lists = [each for each in guest_lists if each.deleted_at is None]
     targets = [build_target(account_list) for account_list in list_lists(session, user_id)]
@@ -89,20 +94,24 @@ def merge_guest_lists(
     latest_time = session.scalar(select(func.max(ListItem.updated_at)).filter_by(user_id=user_id))
     stamp = {"updated_at": build_winning_time(latest_time, now)}
 
-    new_lists, unmerged_list_ids = [], []
+    result = MergeResult()
+    new_lists = []
     changed_items: ItemsByKey = {}
     for guest_list in guest_lists:
         content_hash = hashlib.sha256(guest_list.model_dump_json().encode()).hexdigest()
+        target = find_target(guest_list, targets, len(guest_lists) == 1)
+        if target is not None:
+            result.account_list_ids[guest_list.id] = target.id
         if content_hash in merged_hashes:
             continue
-        target = find_target(guest_list, targets, len(guest_lists) == 1)
         if target is None and len(targets) >= MAX_LIST_COUNT:
-            unmerged_list_ids.append(guest_list.id)
+            result.unmerged_list_ids.append(guest_list.id)
             continue
         if target is None:
             # The guest's id is kept if possible, so a screen that shows the list stays valid.
             list_id = uuid.uuid4() if guest_list.id in used_ids else guest_list.id
             target = TargetList(list_id, guest_list.name, {})
+            result.account_list_ids[guest_list.id] = target.id
             used_ids.add(target.id)
             targets.append(target)
             new_lists.append(build_list_values(guest_list) | stamp | {"id": target.id})
@@ -113,4 +122,4 @@ def merge_guest_lists(
     write_records(session, LISTS, user_id, revision, new_lists)
     items = [item | stamp for item in changed_items.values()]
     write_records(session, LIST_ITEMS, user_id, revision, items)
-    return unmerged_list_ids
+    return result

@@ -43,9 +43,11 @@ def save_list_items(
 def merge_guest_lists(
     body: ListsRequest, user: CurrentUser, session: DatabaseSession, now: RequestTime
 ) -> MergeResponse:
-    unmerged_list_ids = merge.merge_guest_lists(session, user.id, body.items, now)
+    result = merge.merge_guest_lists(session, user.id, body.items, now)
     return MergeResponse(
-        items=service.list_lists(session, user.id), unmerged_list_ids=unmerged_list_ids
+        items=service.list_lists(session, user.id),
+        account_list_ids=result.account_list_ids,
+        unmerged_list_ids=result.unmerged_list_ids,
     )
 
 

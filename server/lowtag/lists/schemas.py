@@ -70,6 +70,9 @@ class ListResponse(ListRecord):
 
 class MergeResponse(ResponseSchema):
     items: list[ListResponse]
+    account_list_ids: dict[uuid.UUID, uuid.UUID] = Field(
+        description="The list that holds each merged guest list, by the guest list's id."
+    )
     unmerged_list_ids: list[uuid.UUID] = Field(description="Guest lists that exceed the limit.")
 
 
@@ -82,6 +85,7 @@ class ProductSummary(ResponseSchema):
     category: Category
     image_url: str | None
     lowest_price_cents: int | None
+    lowest_shipping_cents: int | None = Field(description="Included in `lowest_price_cents`.")
     lowest_condition: Condition | None
     lowest_local: bool | None
     lowest_store: StoreResponse | None

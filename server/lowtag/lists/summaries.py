@@ -27,6 +27,7 @@ def list_product_summaries(
             Product.image_url,
             Product.recent_steps,
             offers.c.total_cents.label("lowest_price_cents"),
+            offers.c.shipping_cents.label("lowest_shipping_cents"),
             offers.c.condition.label("lowest_condition"),
             offers.c.local.label("lowest_local"),
             STORE_BUNDLE,

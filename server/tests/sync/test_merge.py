@@ -41,6 +41,16 @@ def test_lists_pair_by_trimmed_case_folded_name(client, session, product):
     assert get_quantities(client) == {"Gifts": [1, 2]}
 
 
+@pytest.mark.parametrize("request_count", [1, 2])
+def test_the_response_names_the_paired_list(client, request_count):
+    account_list, guest_list = build_list("Gifts"), build_list("Gifts")
+    put_records(client, "/lists", account_list)
+
+    responses = [merge_lists(client, guest_list) for _ in range(request_count)]
+
+    assert responses[-1]["account_list_ids"] == {guest_list["id"]: account_list["id"]}
+
+
 def test_a_shared_product_does_not_pair_one_of_several_lists(client, product):
     put_records(client, "/lists", build_list("A", items=[build_item(product)]), build_list("B"))
 

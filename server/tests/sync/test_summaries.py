@@ -15,6 +15,14 @@ def test_a_guest_gets_the_lowest_total_and_its_store(client, session, product):
     assert (summary["lowest_price_cents"], summary["lowest_store"]["name"]) == (9900, "Voltline")
 
 
+def test_a_summary_gives_the_shipping_within_its_total(client, session, product):
+    create_offer(session, product, price_cents=9000, shipping_cents=1500)
+
+    (summary,) = get_summaries(client, product)
+
+    assert (summary["lowest_price_cents"], summary["lowest_shipping_cents"]) == (10500, 1500)
+
+
 def test_a_product_that_is_out_of_stock_has_no_price(client, session, product):
     create_offer(session, product, in_stock=False)
 
