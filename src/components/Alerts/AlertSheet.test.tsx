@@ -12,6 +12,7 @@ import {
 } from '../../../__tests__/support/alerts';
 import { launchApp } from '../../../__tests__/support/app';
 import { createProduct } from '../../../__tests__/support/catalog';
+import { formatPriceInput } from '../../libs/utils/money';
 import { DAY_MS } from '../../libs/utils/time';
 
 const TARGET_LABEL = 'Alert me at or below';
@@ -46,6 +47,14 @@ test.each([
   await pressButton('Save alert');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('the suggested target is below the price, not only below the total', async () => {
+  await openSheet(await arrangeShopper({ shipping_cents: 5000 }));
+
+  expect(await screen.findByLabelText(TARGET_LABEL)).toHaveDisplayValue(
+    formatPriceInput(30_400),
+  );
 });
 
 test('"Any drop" with "New only" saves an alert without a target', async () => {

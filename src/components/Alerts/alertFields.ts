@@ -5,6 +5,7 @@ import type { AlertChannel, AlertRecord, ProductSummary } from '../../api';
 import { suggestTarget } from '../../libs/utils/alerts';
 import { formatPriceInput } from '../../libs/utils/money';
 import { createPriceFieldSchema } from '../../libs/utils/priceField';
+import { getPriceBeforeShipping } from '../../libs/utils/productSummary';
 import type { AlertSettings } from '../../stores/alerts.actions';
 
 const DEFAULT_DISCOUNT_PERCENT = 5;
@@ -53,7 +54,7 @@ export function getAlertValues(alert: AlertRecord): AlertValues {
 }
 
 export function getNewAlertValues(product: ProductSummary): AlertValues {
-  const cents = product.lowest_price_cents;
+  const cents = getPriceBeforeShipping(product);
   return {
     // With nothing in stock, "any drop" also reports the restock.
     mode: cents === null ? 'drop' : 'target',
@@ -68,7 +69,7 @@ export function getNewAlertValues(product: ProductSummary): AlertValues {
 export function getNewWatchValues(product: ProductSummary): AlertValues {
   return {
     mode: 'paid',
-    price: formatPriceInput(product.lowest_price_cents),
+    price: formatPriceInput(getPriceBeforeShipping(product)),
     channel: 'push',
     // A store does not refund the difference to a used item's price.
     newOnly: product.lowest_condition === 'new',

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -99,19 +99,6 @@ export function useAlertForm({
   };
 
   const preview = useAlertPreview(product.id, values);
-  // A watch starts at the lowest total but compares prices, so shipping would count as a drop.
-  const offer = isNewWatch ? preview.data?.offer : undefined;
-  useEffect(() => {
-    if (
-      offer &&
-      !form.getFieldState('price').isDirty &&
-      form.getValues('price') === formatPriceInput(offer.total_cents)
-    ) {
-      const defaultValue = formatPriceInput(offer.price_cents);
-      form.resetField('price', { defaultValue });
-    }
-  }, [form, offer]);
-
   const isLimitReached = useSyncState(({ partitions }) =>
     selectIsAlertLimitReached(partitions, product.id, openedAt),
   );

@@ -20,6 +20,7 @@ export function summarizeDeal(deal: DealResponse): ProductSummary | null {
     category: deal.category,
     image_url: deal.image_url,
     lowest_price_cents: isLive ? deal.deal_price_cents : null,
+    lowest_shipping_cents: null,
     lowest_condition: isLive ? deal.condition : null,
     lowest_local: isLive ? deal.local : null,
     lowest_store: isLive ? deal.store : null,
@@ -41,6 +42,7 @@ export function summarizeProduct(
     category,
     image_url,
     lowest_price_cents,
+    lowest_shipping_cents: lowestOffer?.shipping_cents ?? null,
     lowest_condition: lowestOffer?.condition ?? null,
     lowest_local: lowestOffer?.local ?? null,
     lowest_store: lowestOffer?.store ?? null,
@@ -49,4 +51,12 @@ export function summarizeProduct(
         ? product.price_rating
         : null,
   };
+}
+
+/** The lowest total without its shipping, which is the amount that a target or a watch compares. */
+export function getPriceBeforeShipping({
+  lowest_price_cents: totalCents,
+  lowest_shipping_cents: shippingCents,
+}: ProductSummary): number | null {
+  return totalCents && totalCents - (shippingCents ?? 0);
 }

@@ -14,6 +14,7 @@ import { useNow } from '../../libs/hooks/useDevice';
 import { createStyles, sizes, spacing } from '../../libs/theme';
 import { isAlertEnabled } from '../../libs/utils/alerts';
 import { formatPrice } from '../../libs/utils/money';
+import { getPriceBeforeShipping } from '../../libs/utils/productSummary';
 import { joinDetails, joinLabel } from '../../libs/utils/text';
 import { formatExpiry, formatTimeAgo } from '../../libs/utils/time';
 import { AlertControls } from './AlertControls';
@@ -27,17 +28,19 @@ interface AlertRowProps {
   onEdit: (product: ProductSummary) => void;
 }
 
-/** The amount that the alert compares. Without a status, the last known lowest total. */
+/** The amount that the alert compares. Without a status, the last known one. */
 function getCurrentOffer({ alert, product, status }: AlertRowProps) {
-  if (!status) {
+  const comparesTotal = !alert.target_price_cents && !alert.paid_price_cents;
+  if (!status && product) {
     return {
-      cents: product?.lowest_price_cents ?? null,
-      store: product?.lowest_store?.name,
-      condition: product?.lowest_condition ?? null,
+      cents: comparesTotal
+        ? product.lowest_price_cents
+        : getPriceBeforeShipping(product),
+      store: product.lowest_store?.name,
+      condition: product.lowest_condition,
     };
   }
-  const { offer } = status;
-  const comparesTotal = !alert.target_price_cents && !alert.paid_price_cents;
+  const offer = status?.offer ?? null;
   return {
     cents: offer && (comparesTotal ? offer.total_cents : offer.price_cents),
     store: offer?.store_name,
