@@ -18,7 +18,7 @@ import {
 } from './support/alerts';
 import { createDevice, launchApp } from './support/app';
 import { createDeal, createProduct, writeOffer } from './support/catalog';
-import { createList } from './support/lists';
+import { createList, waitUntilCached } from './support/lists';
 import { server } from './support/server';
 
 jest.setTimeout(WORKER_TEST_TIMEOUT_MS);
@@ -154,6 +154,18 @@ test('viewing the history shows the notification and clears the unread badge', a
   expect(
     await screen.findByRole('button', { name: 'Notifications' }),
   ).toBeOnTheScreen();
+});
+
+test('a viewed history shows after an offline launch', async () => {
+  const { device } = await fireAlertWhileClosed(28_900);
+  const { app } = launchApp({ device, path: '/app/notifications' });
+  await waitUntilCached(device, 'Now $289.00');
+  app.unmount();
+  device.connectivity.setOnline(false);
+
+  launchApp({ device, path: '/app/notifications' });
+
+  expect(await screen.findByText(/^Now \$289.00/)).toBeOnTheScreen();
 });
 
 test('email turned off offline stays off after a restart, so a drop sends only the push', async () => {

@@ -59,6 +59,17 @@ test('signing out unregisters the token and hides a late message', async () => {
   expect(listShownTitles(device)).toEqual([]);
 });
 
+test('signing out removes the shown notifications', async () => {
+  const { device } = await arrangeShopper();
+  const { pushGateway } = await launchWithFakeGateway(device, '/app/account');
+  await pushGateway.replayMessage(MESSAGE);
+  expect(listShownTitles(device)).toEqual([MESSAGE.title]);
+
+  await signOut();
+
+  expect(listShownTitles(device)).toEqual([]);
+});
+
 test('signing out offline stops background fetch', async () => {
   const { device } = await arrangeShopper();
   await launchRegisteredApp(device, '/app/account');

@@ -5,6 +5,7 @@ import {
   type InfiniteData,
   type Query,
   type QueryClient,
+  type QueryKey,
 } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
@@ -14,6 +15,7 @@ import {
 
 import { DAY_MS } from '../libs/utils/time';
 import type { KeyValueStorage, Unsubscribe } from '../types/adapters';
+import { REVISED_QUERY_KEY } from './query.service';
 
 export const CATALOG_CACHE_KEY = 'lowtag.catalogCache';
 /** Increment it when the data of a cached query changes shape. Another version is discarded. */
@@ -24,9 +26,15 @@ export const MAX_FEED_PAGE_COUNT = 5;
 const MAX_AGE_MS = 14 * DAY_MS;
 
 const FEED_KEY = ['deals', 'feed'];
-const CACHED_KEY_PREFIXES = [FEED_KEY, ['deals', 'detail'], ['products']];
-/** Stored for offline use like the catalog, but it reveals what a user's list holds. */
-const LIST_OFFERS_KEY = ['products', 'listOffers'];
+const NOTIFICATIONS_KEY = [REVISED_QUERY_KEY, 'notifications'];
+const PAGED_KEY_PREFIXES = [FEED_KEY, NOTIFICATIONS_KEY];
+const CACHED_KEY_PREFIXES = [
+  ...PAGED_KEY_PREFIXES,
+  ['deals', 'detail'],
+  ['products'],
+];
+/** Stored for offline use like the catalog, but private to a user. */
+const PRIVATE_KEY_PREFIXES = [NOTIFICATIONS_KEY, ['products', 'listOffers']];
 const UNFILTERED_FEED_HASH = hashKey([...FEED_KEY, {}]);
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
@@ -40,18 +48,21 @@ export interface CatalogCache {
   resetUserQueries(): void;
 }
 
+function hasKeyPrefix(queryKey: QueryKey, prefixes: QueryKey[]): boolean {
+  return prefixes.some(prefix => partialMatchKey(queryKey, prefix));
+}
+
 /** A query keeps its data when a refresh fails, so its status is not a criterion. */
 function isCachedQuery({ queryKey, state }: Query): boolean {
   return (
-    state.data !== undefined &&
-    CACHED_KEY_PREFIXES.some(prefix => partialMatchKey(queryKey, prefix))
+    state.data !== undefined && hasKeyPrefix(queryKey, CACHED_KEY_PREFIXES)
   );
 }
 
 function isUserQuery({ queryKey }: Query): boolean {
   return (
-    partialMatchKey(queryKey, LIST_OFFERS_KEY) ||
-    !CACHED_KEY_PREFIXES.some(prefix => partialMatchKey(queryKey, prefix))
+    hasKeyPrefix(queryKey, PRIVATE_KEY_PREFIXES) ||
+    !hasKeyPrefix(queryKey, CACHED_KEY_PREFIXES)
   );
 }
 
@@ -69,7 +80,7 @@ function toStoredQuery(query: StoredQuery): StoredQuery {
     ...query,
     state: {
       ...query.state,
-      data: partialMatchKey(query.queryKey, FEED_KEY)
+      data: hasKeyPrefix(query.queryKey, PAGED_KEY_PREFIXES)
         ? truncatePages(data as InfiniteData<unknown>)
         : data,
       status: 'success',
@@ -103,7 +114,7 @@ function serializeClient(client: PersistedClient): string {
   return JSON.stringify(stored);
 }
 
-/** Keeps feed pages, deals, products and price history under one key, apart from the user's records. */
+/** Keeps feed pages, deals, products and notifications under one key, apart from the user's records. */
 export function createCatalogCache(
   queryClient: QueryClient,
   storage: KeyValueStorage,

@@ -2,6 +2,9 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { MINUTE_MS } from '../libs/utils/time';
 
+/** Prefixes the keys of the queries that any new sync revision can make outdated. */
+export const REVISED_QUERY_KEY = 'revised';
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {

@@ -3,11 +3,9 @@ import {
   getInstallationId,
   showPushMessage,
 } from '../services/push/push.service';
+import { REVISED_QUERY_KEY } from '../services/query.service';
 import type { Unsubscribe } from '../types/adapters';
 import type { Dependencies } from './dependencies';
-
-/** Prefixes the keys of the queries that any new sync revision can make outdated. */
-export const REVISED_QUERY_KEY = 'revised';
 
 /** Keeps the device registered while a user is signed in, and shows that user's messages. */
 function startPush({
@@ -52,6 +50,7 @@ function startPush({
       if (previous.user && previous.user.id !== user?.id) {
         registeredUserId = null;
         void gateway.unregister();
+        void adapters.notifications.clearNotifications();
       }
       void registerDevice();
     }),

@@ -6,13 +6,13 @@ import {
   markNotificationsRead,
   type MarkReadRequest,
 } from '../../api';
-import { REVISED_QUERY_KEY } from '../../stores/notifications';
+import { REVISED_QUERY_KEY } from '../../services/query.service';
 import { useApiClient } from './useDependencies';
 import { useUser } from './useSession';
 
 /** The key of one of the user's queries. Each new sync revision refetches it. */
 export function useRevisedQueryKey(name: string): unknown[] {
-  return [REVISED_QUERY_KEY, useUser()?.id, name];
+  return [REVISED_QUERY_KEY, name, useUser()?.id];
 }
 
 /** Returns 0 for a guest. */
