@@ -48,6 +48,15 @@ test('a guest’s deleted list leaves nothing in storage', async () => {
   expect(await listStoredEditKeys(device)).toEqual([]);
 });
 
+test('a guest’s repeated edits of one list take one stored edit', async () => {
+  const device = await launchDevice();
+  const listId = await device.createList('Desk');
+
+  await device.renameList(listId, 'Office');
+
+  expect(await listStoredEditKeys(device)).toHaveLength(1);
+});
+
 test('the 51st list is refused on the device', async () => {
   const device = await launchDevice();
   for (let index = 0; index < 50; index += 1) {
@@ -154,6 +163,7 @@ test('signing out offline hides the account’s lists, also after a restart', as
 test.each([
   [['curator', 'list', 'drafts'], undefined],
   [['products', 'listOffers', 'list'], undefined],
+  [['revised', 'notifications', 'user'], undefined],
   [['products', 'product'], 'data'],
 ])('after sign-out the query %j holds %p', async (queryKey, expectedData) => {
   const device = await launchSignedInDevice(await createAccount());

@@ -133,7 +133,6 @@ async function simulateSeed(
   const acceptedWrites: AxiosResponse[] = [];
   const queuedEdits = new Set<string>();
   const pollResponses = new Map<string | undefined, AxiosResponse>();
-  const noticeCodes: string[] = [];
 
   const recordingNetwork: Network = async (config, send) => {
     const response = await workingNetwork(config, send);
@@ -198,7 +197,6 @@ async function simulateSeed(
     await makeRandomEdit(device, products, step, choose);
     await device.synchronize();
     if (event === 'restart') {
-      noticeCodes.push(...device.getStatus().notices.map(({ code }) => code));
       devices[index] = await launchDevice(device.adapters, device.network);
     }
   }
@@ -206,21 +204,26 @@ async function simulateSeed(
   for (const device of [...devices, ...devices]) {
     device.network = recordingNetwork;
     await device.synchronize();
-    noticeCodes.push(...device.getStatus().notices.map(({ code }) => code));
   }
 
   const acceptedChanges = acceptedWrites.map(parseChange);
   const deliveredEdits = new Set(acceptedChanges.map(describeChange));
   const expectedView = describeExpectedView(acceptedChanges);
+  const deletedPaths = acceptedChanges
+    .filter(({ kind, record }) => kind === 'lists' && record.deleted_at)
+    .map(getRecordPath);
   expect({
     seed,
-    noticeCodes,
+    // Only a deleted list, whose items another device edited, is a reason for a notice.
+    unexpectedNotices: devices
+      .flatMap(device => device.getStatus().notices)
+      .filter(notice => !deletedPaths.includes(notice.id)),
     lostEdits: [...queuedEdits].filter(edit => !deliveredEdits.has(edit)),
     pendingEditCounts: devices.map(each => each.getStatus().pendingEditCount),
     views: devices.map(describeView),
   }).toEqual({
     seed,
-    noticeCodes: [],
+    unexpectedNotices: [],
     lostEdits: [],
     pendingEditCounts: [0, 0, 0],
     views: [expectedView, expectedView, expectedView],

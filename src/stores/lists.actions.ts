@@ -8,7 +8,7 @@ import type { IdGenerator } from '../types/adapters';
 import type { ListProductsState } from './lists.products.store';
 
 export const MAX_LIST_COUNT = 50;
-export const MAX_LIST_NAME_LENGTH = 60;
+const MAX_LIST_NAME_LENGTH = 60;
 export const MAX_ITEM_COUNT = 500;
 export const MAX_QUANTITY = 99;
 
@@ -37,14 +37,6 @@ export function selectList(
   listId: string,
 ): ListRecord | undefined {
   return selectRecords(partitions, 'lists').find(list => list.id === listId);
-}
-
-export function selectListedProductIds(partitions: Partitions): Set<string> {
-  return new Set(
-    selectRecords(partitions, 'lists')
-      .flatMap(list => selectRecords(partitions, 'list_items', list.id))
-      .map(item => item.product_id),
-  );
 }
 
 function selectItem(

@@ -11,6 +11,7 @@ const IDS_PER_REQUEST = 500;
 export interface ListProductsState {
   /** The last known summary of each product on a list, by id. */
   products: ReadonlyMap<string, ProductSummary>;
+  hasLoaded: boolean;
   /** Reads the stored summaries of `productIds` and removes all others. */
   loadProducts: (productIds: ReadonlySet<string>) => Promise<void>;
   saveProducts: (summaries: readonly ProductSummary[]) => Promise<void>;
@@ -48,10 +49,14 @@ export function createListProductsStore(
 
     return {
       products: new Map(),
+      hasLoaded: false,
       async loadProducts(productIds) {
         const stored = (await shards.readAllValues()).flat();
         const used = stored.filter(({ id }) => productIds.has(id));
-        set({ products: new Map(used.map(product => [product.id, product])) });
+        set({
+          products: new Map(used.map(product => [product.id, product])),
+          hasLoaded: true,
+        });
         await writeShards(stored.filter(({ id }) => !productIds.has(id)));
       },
       async saveProducts(summaries) {

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Client } from '../api/client';
 import { createSessionStorage } from '../services/session.service';
-import { selectRecords, type Partitions } from '../services/sync/partitions';
+import { NO_PARTITIONS, type Partitions } from '../services/sync/partitions';
 import {
   createSyncService,
   INITIAL_SYNC_STATUS,
@@ -11,7 +11,7 @@ import {
 import type { Adapters, Unsubscribe } from '../types/adapters';
 import { createAlertActions } from './alerts.actions';
 import type { DeviceState } from './device.store';
-import { createListActions, selectListedProductIds } from './lists.actions';
+import { createListActions } from './lists.actions';
 import { createListProductsStore } from './lists.products.store';
 import { createPreferenceActions } from './preferences.actions';
 import { createSavedSearchActions } from './savedSearches.actions';
@@ -45,12 +45,16 @@ export function createSyncedStores(adapters: Adapters, client: Client) {
 
 export type SyncedStores = ReturnType<typeof createSyncedStores>;
 
-/** The products that lists and alerts show offline. */
-function selectSavedProductIds(partitions: Partitions): Set<string> {
-  return new Set([
-    ...selectListedProductIds(partitions),
-    ...selectRecords(partitions, 'alerts').map(alert => alert.product_id),
-  ]);
+/** The products that lists and alerts show offline. A partition unchanged since `previous` is skipped. */
+function listSavedProductIds(
+  partitions: Partitions,
+  previous = NO_PARTITIONS,
+): string[] {
+  return [...partitions]
+    .filter(([name, partition]) => previous.get(name) !== partition)
+    .flatMap(([, { records }]) => records)
+    .filter(record => 'product_id' in record)
+    .map(record => record.product_id);
 }
 
 export async function hydrateSyncedStores({
@@ -59,27 +63,46 @@ export async function hydrateSyncedStores({
   listProducts,
 }: SyncedStores): Promise<void> {
   await session.getState().restoreSession();
-  const productIds = selectSavedProductIds(sync.getState().partitions);
-  await listProducts.getState().loadProducts(productIds);
+  const productIds = listSavedProductIds(sync.getState().partitions);
+  await listProducts.getState().loadProducts(new Set(productIds));
 }
 
 /** Fetches the products of items and alerts from other devices, so that they show offline too. */
-function prefetchListProducts({ sync, listProducts }: SyncedStores) {
+function prefetchListProducts({
+  sync,
+  listProducts,
+}: SyncedStores): Unsubscribe {
   const requestedIds = new Set<string>();
-  return sync.subscribe((status, previous) => {
-    const hasRecovered = previous.hasFailed && !status.hasFailed;
-    if (status.partitions === previous.partitions && !hasRecovered) {
+
+  function fetchMissingProducts(previous?: Partitions) {
+    const { hasLoaded, products, fetchProducts } = listProducts.getState();
+    // Until the stored summaries are read, every product would count as missing.
+    if (!hasLoaded) {
       return;
     }
-    const { products, fetchProducts } = listProducts.getState();
-    const missingIds = [...selectSavedProductIds(status.partitions)].filter(
-      id => !products.has(id) && !requestedIds.has(id),
+    const missingIds = new Set(
+      listSavedProductIds(sync.getState().partitions, previous).filter(
+        id => !products.has(id) && !requestedIds.has(id),
+      ),
     );
     missingIds.forEach(id => requestedIds.add(id));
-    fetchProducts(missingIds).catch(() =>
+    fetchProducts([...missingIds]).catch(() =>
       missingIds.forEach(id => requestedIds.delete(id)),
     );
-  });
+  }
+
+  const subscriptions = [
+    listProducts.subscribe((_, previous) => {
+      if (!previous.hasLoaded) {
+        fetchMissingProducts();
+      }
+    }),
+    sync.subscribe((status, previous) => {
+      const hasRecovered = previous.hasFailed && !status.hasFailed;
+      fetchMissingProducts(hasRecovered ? undefined : previous.partitions);
+    }),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }
 
 /** Syncs while the app is in the foreground and online, until the returned function is called. */

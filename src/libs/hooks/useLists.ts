@@ -15,6 +15,11 @@ export function useLists(): readonly ListRecord[] {
   return useSyncState(({ partitions }) => selectRecords(partitions, 'lists'));
 }
 
+/** Follows a guest's list into the account's list that it was merged with at sign-in. */
+export function useMergedListId(listId: string): string {
+  return useSyncState(({ accountListIds }) => accountListIds[listId] ?? listId);
+}
+
 export function useList(listId: string): ListRecord | undefined {
   return useSyncState(({ partitions }) => selectList(partitions, listId));
 }

@@ -20,7 +20,8 @@ export function useRequireAccount(): (
   const isSignedIn = useUser() !== null;
   // Limits and duplicate checks need the account's records.
   const isSyncSettled = useSyncState(
-    ({ hasLoaded, hasFailed }) => hasLoaded || hasFailed,
+    ({ hasLoaded, isMergePending, hasFailed }) =>
+      (hasLoaded && !isMergePending) || hasFailed,
   );
   const pendingAction = useRef<(() => void) | null>(null);
 

@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SearchField } from '../../components/SearchField';
-import { useList } from '../../libs/hooks/useLists';
+import { useList, useMergedListId } from '../../libs/hooks/useLists';
 import type { StackScreenProps } from '../../types/routes';
 import { FoundItems } from './FoundItems';
 import { MissingList } from './MissingList';
@@ -14,7 +14,7 @@ import { useItemSearch } from './useItemSearch';
 /** A search whose results are added to one list, without leaving the screen. */
 export function FindItemScreen({ route }: StackScreenProps<'FindItem'>) {
   const { t } = useTranslation(['lists', 'catalog']);
-  const list = useList(route.params.listId);
+  const list = useList(useMergedListId(route.params.listId));
   const { text, setText, query, results } = useItemSearch(route.params.query);
 
   if (!list) {

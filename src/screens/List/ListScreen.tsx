@@ -1,11 +1,15 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useList, useListItems } from '../../libs/hooks/useLists';
+import {
+  useList,
+  useListItems,
+  useMergedListId,
+} from '../../libs/hooks/useLists';
 import { createStyles, spacing } from '../../libs/theme';
 import type { StackScreenProps } from '../../types/routes';
 import { ListActionBar } from './ListActionBar';
@@ -15,14 +19,20 @@ import { MissingList } from './MissingList';
 import { useWatchOffer } from './useWatchOffer';
 import { WatchOffer } from './WatchOffer';
 
-export function ListScreen({ route }: StackScreenProps<'List'>) {
+export function ListScreen({ route, navigation }: StackScreenProps<'List'>) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { listId } = route.params;
+  const listId = useMergedListId(route.params.listId);
   const list = useList(listId);
   const hasItems = useListItems(listId).length > 0;
   const watchOffer = useWatchOffer(listId);
   const [isRemoving, setIsRemoving] = useState(false);
+  // The address of a merged list must survive a reload of the web version.
+  useEffect(() => {
+    if (listId !== route.params.listId) {
+      navigation.setParams({ listId });
+    }
+  }, [listId, navigation, route.params.listId]);
 
   if (!list) {
     return <MissingList />;

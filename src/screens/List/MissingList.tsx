@@ -11,7 +11,9 @@ import { useSyncState } from '../../libs/hooks/useSync';
 export function MissingList() {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
-  const hasLoaded = useSyncState(state => state.hasLoaded);
+  const hasLoaded = useSyncState(
+    state => state.hasLoaded && !state.isMergePending,
+  );
   const showLists = () =>
     navigation.navigate(
       'Tabs',

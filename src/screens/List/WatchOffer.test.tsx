@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '../../../__tests__/support/accounts';
+import {
+  createAccount,
+  fillField,
+  pressButton,
+  submitLogin,
+} from '../../../__tests__/support/accounts';
 import {
   arrangeShopper,
   createAlerts,
@@ -8,7 +13,8 @@ import {
   listServerAlerts,
 } from '../../../__tests__/support/alerts';
 import { launchApp } from '../../../__tests__/support/app';
-import { createList } from '../../../__tests__/support/lists';
+import { createProduct } from '../../../__tests__/support/catalog';
+import { createList, setOnline } from '../../../__tests__/support/lists';
 import { formatPriceInput } from '../../libs/utils/money';
 import { DAY_MS } from '../../libs/utils/time';
 
@@ -28,11 +34,11 @@ async function checkOffItems({
   launchApp({ device, path });
   const checkboxes = await screen.findAllByRole('checkbox');
   checkboxes.forEach(checkbox => fireEvent.press(checkbox));
-  return account;
+  return { account, device };
 }
 
 test('a watch records the price paid and ends in 30 days', async () => {
-  const account = await checkOffItems({});
+  const { account } = await checkOffItems({});
 
   await pressButton('Watch');
   await fillField('Price you paid', '310');
@@ -45,8 +51,9 @@ test('a watch records the price paid and ends in 30 days', async () => {
   expect((Date.parse(ends_at!) - Date.now()) / DAY_MS).toBeCloseTo(30, 1);
 });
 
-test('the suggested price paid excludes shipping', async () => {
-  await checkOffItems({ shippingCents: 999 });
+test('the suggested price paid excludes shipping, offline too', async () => {
+  const { device } = await checkOffItems({ shippingCents: 999 });
+  setOnline(device, false);
 
   await pressButton('Watch');
 
@@ -56,7 +63,7 @@ test('the suggested price paid excludes shipping', async () => {
 });
 
 test('the picker starts a watch for the chosen item', async () => {
-  const account = await checkOffItems({
+  const { account } = await checkOffItems({
     otherItems: [{ title: 'Cable', offers: [{ price_cents: 1000 }] }],
   });
   await screen.findByText('Bought 2 items? Watch their prices');
@@ -80,11 +87,23 @@ test.each([
   ['Replace it', { target_price_cents: null, paid_price_cents: 32_000 }],
   ['Keep my alert', { target_price_cents: 30_000, paid_price_cents: null }],
 ])('"%s" decides what happens to an existing alert', async (name, expected) => {
-  const account = await checkOffItems({ hasAlert: true });
+  const { account } = await checkOffItems({ hasAlert: true });
   await pressButton('Watch');
   await pressButton('Watch the price');
 
   await pressButton(name);
 
   await expectServerAlerts(account, [expected]);
+});
+
+test('a guest who signs in finds the sheet open on the merged list', async () => {
+  const items = [await createProduct()];
+  await createList({ name: 'Home', items, session: await createAccount() });
+  launchApp(await createList({ items }));
+  fireEvent.press(await screen.findByRole('checkbox'));
+  await pressButton('Watch');
+
+  await submitLogin();
+
+  expect(await screen.findByLabelText('Price you paid')).toBeOnTheScreen();
 });

@@ -49,9 +49,7 @@ export function useWatchOffer(listId: string): WatchOfferState {
     .filter(item => item.checked && seenUncheckedIds.has(item.product_id))
     .filter(item => !watchedIds.has(item.product_id))
     .flatMap(item => summaries.get(item.product_id) ?? []);
-  // `items` is briefly empty while a guest's list is merged.
-  const isPickerEmpty = items.length > 0 && products.length === 0;
-  if (isPicking && isPickerEmpty && !selectedProduct) {
+  if (isPicking && products.length === 0 && !selectedProduct) {
     setIsPicking(false);
   }
 

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { fillField, pressButton } from '../../../__tests__/support/accounts';
-import { launchApp } from '../../../__tests__/support/app';
+import { createDevice, launchApp } from '../../../__tests__/support/app';
 import { createList } from '../../../__tests__/support/lists';
+import { startProxy } from '../../../__tests__/support/proxy';
 import { launchDevice } from '../../../__tests__/sync/device';
 import { MAX_LIST_COUNT } from '../../stores/lists.actions';
 
@@ -40,6 +41,19 @@ test('a renamed list shows its new name', async () => {
   await pressButton('Save');
 
   expect(await screen.findByLabelText('Gifts, 1 item')).toBeOnTheScreen();
+});
+
+test('a launch does not request the products that the device has stored', async () => {
+  const { device } = await createList({ items: [{}] });
+  const urls: string[] = [];
+  const apiUrl = await startProxy(url => {
+    urls.push(url);
+  });
+
+  launchApp({ device: createDevice({ apiUrl, storage: device.storage }) });
+
+  await screen.findByText('No deals right now');
+  expect(urls).not.toContain('/products/summaries');
 });
 
 test('cancelling a deletion keeps the list', async () => {

@@ -1,7 +1,13 @@
-import { getChanges, type UserResponse } from '../../api';
+import { getChanges, type SyncResponse, type UserResponse } from '../../api';
 import type { Clock } from '../../types/adapters';
 import { getErrorCode, getErrorStatus } from '../http.service';
-import { filterEditsByList, sendGuestLists } from './guestMerge';
+import {
+  filterEditsByList,
+  findEditsOfSameList,
+  isOverridingDeletion,
+  type Edit,
+} from './edits';
+import { sendGuestLists } from './guestMerge';
 import { getKind, type RequestOptions } from './kinds';
 import type { RunExclusive } from './mutex';
 import { selectRecords } from './partitions';
@@ -18,7 +24,7 @@ interface CycleOptions {
   /** Runs a task that changes a replica. */
   runUpdate: RunExclusive;
   onUserReceived(user: UserResponse): Promise<void>;
-  onListsUnmerged(listCount: number): void;
+  onMergeEnd(accountListIds: Record<string, string>): void;
 }
 
 function isRefusal(error: unknown): boolean {
@@ -26,6 +32,10 @@ function isRefusal(error: unknown): boolean {
   return (
     status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status)
   );
+}
+
+export function countLists(replica: Replica): number {
+  return selectRecords(replica.getView(), 'lists').length;
 }
 
 /** Returns a function that pulls, replays the queue and merges guest lists, or else rejects. */
@@ -36,12 +46,25 @@ export function createCycle({
   requestOptions,
   runUpdate,
   onUserReceived,
-  onListsUnmerged,
+  onMergeEnd,
 }: CycleOptions): () => Promise<void> {
   /** Accepted edits stay queued until a pull includes them, so that the screen never reverts. */
   const acceptedIds = new Set<string>();
   /** The number of account lists when the last merge ended; only fewer can make room. */
   let listCountAfterMerge = Infinity;
+  let accountListIds: Record<string, string> = {};
+
+  /** The server accepts an edit of a deleted list's item, so no refusal reports it. */
+  async function reportDeletedLists({ changes }: SyncResponse) {
+    for (const record of changes?.lists ?? []) {
+      if (isOverridingDeletion(record, account.getEdits())) {
+        await account.addNotice(
+          { kind: 'lists', record, label: record.name },
+          'record_deleted',
+        );
+      }
+    }
+  }
 
   async function pullChanges() {
     const sentAtMs = clock.now();
@@ -51,6 +74,7 @@ export function createCycle({
     });
     const roundTrip = { sentAtMs, receivedAtMs: clock.now() };
     await runUpdate(async () => {
+      await reportDeletedLists(data);
       for (const edit of await account.receiveResponse(data, roundTrip)) {
         if (!edit.record.deleted_at && !acceptedIds.has(edit.id)) {
           await account.addNotice(edit, 'record_deleted');
@@ -64,8 +88,23 @@ export function createCycle({
     await onUserReceived(data.user);
   }
 
+  async function dropEdit(edit: Edit, code: string) {
+    // The later edits of a list that was never created would each be refused too.
+    const droppedEdits =
+      code === 'list_limit_reached'
+        ? findEditsOfSameList(account.getEdits(), edit)
+        : [edit];
+    // In this order, an interruption never drops an edit without its notice.
+    await account.addNotice(edit, code);
+    await account.removeEdits(droppedEdits);
+  }
+
   async function pushEdits() {
     for (const edit of account.getEdits()) {
+      // An earlier refusal can have dropped it.
+      if (!account.getEdits().includes(edit)) {
+        continue;
+      }
       try {
         await getKind(edit.kind).sendRecord(edit.record, requestOptions);
         acceptedIds.add(edit.id);
@@ -73,27 +112,22 @@ export function createCycle({
         if (!isRefusal(error)) {
           throw error;
         }
-        await runUpdate(async () => {
-          // In this order, an interruption never drops an edit without its notice.
-          await account.addNotice(edit, getErrorCode(error));
-          await account.removeEdits([edit]);
-        });
+        await runUpdate(() => dropEdit(edit, getErrorCode(error)));
       }
     }
     await pullChanges();
   }
 
-  function countLists(replica: Replica): number {
-    return selectRecords(replica.getView(), 'lists').length;
-  }
-
   async function mergeGuestLists() {
     const guestEdits = guest.getEdits();
     try {
-      const mergedIds = await sendGuestLists(guest.getView(), requestOptions);
+      const result = await sendGuestLists(guest.getView(), requestOptions);
+      accountListIds = { ...accountListIds, ...result.accountListIds };
       await pullChanges();
       await runUpdate(() =>
-        guest.removeEdits(filterEditsByList(guestEdits, mergedIds)),
+        guest.removeEdits(
+          filterEditsByList(guestEdits, result.acknowledgedIds),
+        ),
       );
     } catch (error) {
       if (!isRefusal(error)) {
@@ -101,7 +135,7 @@ export function createCycle({
       }
     }
     listCountAfterMerge = countLists(account);
-    onListsUnmerged(countLists(guest));
+    onMergeEnd(accountListIds);
   }
 
   return async () => {

@@ -1,38 +1,34 @@
 import { mergeGuestLists } from '../../api';
-import { getKind, type RequestOptions } from './kinds';
+import type { RequestOptions } from './kinds';
 import { selectRecords, type Partitions } from './partitions';
-import type { Edit } from './replica';
 
 /** Five full lists stay below the server's limit on the size of a request. */
 const LISTS_PER_REQUEST = 5;
 
-/** Sends the guest's lists and returns the ids of those that the server merged. */
+export interface MergeResult {
+  /** The guest lists that the server has, and the device no longer needs. */
+  acknowledgedIds: string[];
+  /** The account's list that holds each guest list, by the guest list's id. */
+  accountListIds: Record<string, string>;
+}
+
 export async function sendGuestLists(
   guestView: Partitions,
   options: RequestOptions,
-): Promise<Set<string>> {
+): Promise<MergeResult> {
   const lists = selectRecords(guestView, 'lists').map(list => ({
     ...list,
     items: [...selectRecords(guestView, 'list_items', list.id)],
   }));
-  const mergedIds = new Set(lists.map(list => list.id));
+  const acknowledgedIds = new Set(lists.map(list => list.id));
+  const accountListIds = {};
   for (let index = 0; index < lists.length; index += LISTS_PER_REQUEST) {
     const { data } = await mergeGuestLists({
       ...options,
       body: { items: lists.slice(index, index + LISTS_PER_REQUEST) },
     });
-    data.unmerged_list_ids.forEach(id => mergedIds.delete(id));
+    data.unmerged_list_ids.forEach(id => acknowledgedIds.delete(id));
+    Object.assign(accountListIds, data.account_list_ids);
   }
-  return mergedIds;
-}
-
-/** Returns the edits of these lists and of their items. */
-export function filterEditsByList(
-  edits: readonly Edit[],
-  listIds: ReadonlySet<string>,
-): Edit[] {
-  return edits.filter(({ kind, record }) => {
-    const { getKey, getListId = getKey } = getKind(kind);
-    return listIds.has(getListId(record));
-  });
+  return { acknowledgedIds: [...acknowledgedIds], accountListIds };
 }

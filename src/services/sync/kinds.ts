@@ -18,6 +18,11 @@ export interface Change<Kind extends KindName = KindName> {
   record: SyncedRecord<Kind>;
 }
 
+export interface LabeledChange extends Change {
+  /** Names the record in a notice: a list's name, a product's title, a query. */
+  label: string;
+}
+
 export interface RequestOptions {
   client: Client;
   headers: { Authorization: string };
@@ -33,7 +38,7 @@ interface RecordKind<Value> {
   sendRecord(record: Value, options: RequestOptions): Promise<unknown>;
 }
 
-export const KINDS: { [Kind in KindName]: RecordKind<SyncedRecord<Kind>> } = {
+const KINDS: { [Kind in KindName]: RecordKind<SyncedRecord<Kind>> } = {
   lists: {
     getKey: list => list.id,
     getCreationTime: list => list.created_at,

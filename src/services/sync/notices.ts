@@ -1,16 +1,17 @@
 import type { KeyValueStorage } from '../../types/adapters';
-import type { KindName } from './kinds';
+import type { KindName, LabeledChange } from './kinds';
+import { getRecordPath } from './partitions';
 import { createVersionedStorage } from './versionedStorage';
 
-/** Reports an edit that was dropped. */
+/** Reports the dropped edits of one record. */
 export interface SyncNotice {
-  /** The id of the dropped edit. */
+  /** The record's path. */
   id: string;
   kind: KindName;
   label: string;
   /** The problem document's code, or `record_deleted`. */
   code: string;
-  /** The dropped edit's position in the queue. */
+  /** Orders the notices. */
   sequence: number;
 }
 
@@ -29,10 +30,11 @@ export async function openNotices(storage: KeyValueStorage, ownerId: string) {
     /** Oldest first. */
     getNotices: () => notices,
 
-    async addNotice(
-      { id, kind, label, sequence }: Omit<SyncNotice, 'code'>,
-      code: string,
-    ): Promise<void> {
+    /** Replaces an earlier notice of the same record. */
+    async addNotice(change: LabeledChange, code: string): Promise<void> {
+      const id = getRecordPath(change);
+      const sequence = (notices.at(-1)?.sequence ?? 0) + 1;
+      const { kind, label } = change;
       const notice = { id, kind, label, code, sequence };
       await storedNotices.writeValue(id, notice);
       notices = [...notices.filter(other => other.id !== id), notice];

@@ -1,11 +1,14 @@
 import type { SyncResponse } from '../../api';
 import type { Adapters } from '../../types/adapters';
-import type { Change } from './kinds';
+import {
+  findEditsOfMissingRecords,
+  findRedundantEdits,
+  type Edit,
+} from './edits';
+import type { LabeledChange } from './kinds';
 import { openNotices } from './notices';
 import {
   applyChanges,
-  getRecordPath,
-  listRecordPaths,
   NO_PARTITIONS,
   preserveIdentity,
   type Partitions,
@@ -21,17 +24,6 @@ import { createVersionedStorage, type Format } from './versionedStorage';
 /** Edits cannot be fetched again, so each new version needs an entry in `migrations`. */
 const EDIT_FORMAT: Format = { version: 1, migrations: {} };
 const CLOCK_OFFSET_TOLERANCE_MS = 1000;
-
-export interface LabeledChange extends Change {
-  /** Names the record in a notice: a list's name, a product's title, a query. */
-  label: string;
-}
-
-export interface Edit extends LabeledChange {
-  id: string;
-  /** Orders the queue. */
-  sequence: number;
-}
 
 /** `time` is the edit's `updated_at`. Returning null makes no edit. */
 export type BuildChange = (
@@ -89,16 +81,18 @@ export async function openReplica(
     );
   }
 
-  async function removeEdits(removedEdits: readonly Edit[]) {
+  /** Resolves to the edits that remain. */
+  async function removeStoredEdits(removedEdits: readonly Edit[]) {
     const removedIds = new Set(removedEdits.map(edit => edit.id));
     for (const id of removedIds) {
       await storedEdits.removeValue(id);
     }
-    if (removedIds.size > 0) {
-      setState(
-        server,
-        edits.filter(edit => !removedIds.has(edit.id)),
-      );
+    return edits.filter(edit => !removedIds.has(edit.id));
+  }
+
+  async function removeEdits(removedEdits: readonly Edit[]) {
+    if (removedEdits.length > 0) {
+      setState(server, await removeStoredEdits(removedEdits));
     }
   }
 
@@ -152,18 +146,10 @@ export async function openReplica(
       }
     },
 
-    /** For a guest, whose edits are never sent: removes those that no longer affect the view. */
+    /** For a guest, whose edits are never sent: removes those that the last edit made redundant. */
     async compactEdits(): Promise<void> {
-      const latestEdits = new Map(
-        edits.map(edit => [getRecordPath(edit), edit]),
-      );
-      const livePaths = listRecordPaths(view);
-      await removeEdits(
-        edits.filter(edit => {
-          const path = getRecordPath(edit);
-          return latestEdits.get(path) !== edit || !livePaths.has(path);
-        }),
-      );
+      // The view stays as it is, and rebuilding it would take time for every stored item.
+      edits = await removeStoredEdits(findRedundantEdits(edits));
     },
 
     /** Returns the edits that were dropped because a snapshot no longer holds their record. */
@@ -190,17 +176,4 @@ export async function openReplica(
       return obsoleteEdits;
     },
   };
-}
-
-function findEditsOfMissingRecords(
-  edits: readonly Edit[],
-  previous: Partitions,
-  next: Partitions,
-): Edit[] {
-  const previousPaths = listRecordPaths(previous);
-  const nextPaths = listRecordPaths(next);
-  return edits.filter(edit => {
-    const path = getRecordPath(edit);
-    return previousPaths.has(path) && !nextPaths.has(path);
-  });
 }

@@ -102,9 +102,11 @@ export function createServerStateCache(
       const { partitionRevisions, ...state } = manifest;
       const partitions = new Map<string, Partition>();
       let isConsistent = true;
-      for (const [name, revision] of Object.entries(partitionRevisions)) {
-        const stored = await storedPartitions.readValue(name);
-        isConsistent &&= stored?.revision === revision;
+      const names = Object.keys(partitionRevisions);
+      const values = await Promise.all(names.map(storedPartitions.readValue));
+      for (const [index, name] of names.entries()) {
+        const stored = values[index];
+        isConsistent &&= stored?.revision === partitionRevisions[name];
         if (stored) {
           partitions.set(name, stored.partition);
         }

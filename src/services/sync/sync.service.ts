@@ -2,7 +2,7 @@ import type { UserResponse } from '../../api';
 import type { Client } from '../../api/client';
 import { createEmitter } from '../../libs/utils/emitter';
 import type { ServerEvent, Unsubscribe } from '../../types/adapters';
-import { createCycle } from './cycle';
+import { countLists, createCycle } from './cycle';
 import { createMutex, type RunExclusive } from './mutex';
 import type { SyncNotice } from './notices';
 import { NO_PARTITIONS, type Partitions } from './partitions';
@@ -29,6 +29,10 @@ export interface SyncStatus {
   hasLoaded: boolean;
   /** Whether the last cycle failed. */
   hasFailed: boolean;
+  /** Whether the guest's lists have yet to be sent to the account. */
+  isMergePending: boolean;
+  /** The account's list that holds each merged guest list, by the guest list's id. */
+  accountListIds: Readonly<Record<string, string>>;
   /** Guest lists that the account could not take. They stay on the device. */
   unmergedListCount: number;
   /** The account's dropped edits, oldest first. Each stays until it is dismissed. */
@@ -40,6 +44,8 @@ export const INITIAL_SYNC_STATUS: SyncStatus = {
   pendingEditCount: 0,
   hasLoaded: false,
   hasFailed: false,
+  isMergePending: false,
+  accountListIds: {},
   unmergedListCount: 0,
   notices: [],
 };
@@ -121,8 +127,12 @@ export function createSyncService(
       requestOptions: { client, headers, signal },
       runUpdate,
       onUserReceived,
-      onListsUnmerged: unmergedListCount =>
-        onStatusChange({ unmergedListCount }),
+      onMergeEnd: accountListIds =>
+        onStatusChange({
+          isMergePending: false,
+          accountListIds,
+          unmergedListCount: countLists(guest),
+        }),
     });
     const scheduler = createScheduler(adapters, {
       token,
@@ -161,7 +171,12 @@ export function createSyncService(
           connection = createConnection(account, credentials.token);
           connection.scheduler.setEnabled(isEnabled);
         }
-        onStatusChange({ hasFailed: false, unmergedListCount: 0 });
+        onStatusChange({
+          hasFailed: false,
+          isMergePending: credentials !== null && countLists(guest) > 0,
+          accountListIds: {},
+          unmergedListCount: 0,
+        });
         publishRecords();
       }),
 
