@@ -27,7 +27,7 @@ test('check 11: a deal that a curator expires leaves the feed on refresh', async
   );
 
   await waitFor(() =>
-    expect(shopperApp.queryByText('Slate 11 Tablet')).toBeNull(),
+    expect(shopperApp.queryByText('Slate 11 Tablet')).not.toBeOnTheScreen(),
   );
 });
 

@@ -5,6 +5,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React's development build records a stack for every element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 // Screens wait for a real server, which shares the processor with the other test workers.
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -13,6 +13,7 @@ from sqlalchemy.orm import sessionmaker
 
 from dev.database import open_temporary_database
 from dev.demo_source.fetching import resolve_no_host
+from dev.passwords import use_minimum_hash_cost
 from lowtag.core.database import Model, create_database_engine, create_session_factory
 from lowtag.core.settings import DatabaseSettings, Settings
 from lowtag.fetching.client import Fetcher
@@ -20,6 +21,7 @@ from lowtag.main import create_app
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
+use_minimum_hash_cost()
 
 
 class FakeClock:

@@ -3,7 +3,7 @@
 import random
 from collections import defaultdict
 from dataclasses import dataclass
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -112,7 +112,7 @@ def plan_deal_without_product(offers: list[OfferPlan], now: datetime) -> DealPla
 
 
 def generate_deal_fields(
-    offers: list[OfferPlan], product: Product, generator: random.Random, now: datetime
+    offers: list[OfferPlan], product: Product, generator: random.Random, price_date: date
 ) -> DealFields:
     """Return a deal at one of the product's `offers`, below the lowest new price."""
     local_offers = [offer for offer in offers if offer.location]
@@ -125,7 +125,7 @@ def generate_deal_fields(
             demo_product.part_number,
             other.store.row.name,
             demo_product.list_price_cents,
-            now.date(),
+            price_date,
         ).price_cents
         for other in offers
     )
@@ -143,7 +143,7 @@ def generate_deal_fields(
 
 
 def plan_generated_deals(
-    offers: list[OfferPlan], products: dict[str | None, Product], now: datetime
+    offers: list[OfferPlan], products: dict[str | None, Product], now: datetime, price_date: date
 ) -> list[DealPlan]:
     generator = create_random("deals")
     offers_by_gtin = defaultdict(list)
@@ -158,7 +158,7 @@ def plan_generated_deals(
     plans = []
     gtins = sorted(offers_by_gtin, key=draw_rank)[: LIVE_DEAL_COUNT + EXPIRED_DEAL_COUNT]
     for index, gtin in enumerate(gtins):
-        fields = generate_deal_fields(offers_by_gtin[gtin], products[gtin], generator, now)
+        fields = generate_deal_fields(offers_by_gtin[gtin], products[gtin], generator, price_date)
         if index < LIVE_DEAL_COUNT:
             published_at = now - timedelta(minutes=48 + index * 17 + index**2)
             remaining_days = generator.choice((0, 0, 1, 2, 4, 6, 13, None))
@@ -171,7 +171,7 @@ def plan_generated_deals(
     return plans
 
 
-def load_deals(session: Session, offers: list[OfferPlan], now: datetime) -> None:
+def load_deals(session: Session, offers: list[OfferPlan], now: datetime, price_date: date) -> None:
     """Replace the live demo deals with a new batch, unless today's batch is already published."""
     live_deals = session.scalars(
         select(Deal).where(Deal.url.endswith(URL_SUFFIX), Deal.state == DealState.LIVE)
@@ -190,7 +190,7 @@ def load_deals(session: Session, offers: list[OfferPlan], now: datetime) -> None
     for plan in (
         *plan_headline_deals(offers, products, now),
         plan_deal_without_product(offers, now),
-        *plan_generated_deals(offers, products, now),
+        *plan_generated_deals(offers, products, now, price_date),
     ):
         deal = create_deal(session, plan.fields, None, plan.published_at)
         publish_deal(session, deal.id, plan.published_at)

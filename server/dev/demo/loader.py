@@ -1,6 +1,6 @@
 """Loads the demo into an empty database, and keeps a loaded demo current."""
 
-from datetime import datetime
+from datetime import date, datetime
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -15,15 +15,20 @@ from lowtag.catalog.models import Store
 from lowtag.core.settings import Settings
 
 
-def load_demo_data(session: Session, settings: Settings, now: datetime) -> None:
-    """Load or refresh the demo, unless the database holds another catalog. The caller commits."""
+def load_demo_data(
+    session: Session, settings: Settings, now: datetime, price_date: date | None = None
+) -> None:
+    """Load or refresh the demo, unless the database holds another catalog. The caller commits.
+
+    With `price_date`, today has the simulated prices of that date, and the history shifts with it.
+    """
     has_stores = session.scalar(select(Store.id).limit(1)) is not None
     if has_stores and find_demo_store(session, MARKETPLACE) is None:
         return
 
     stores = load_stores(session)
     plans = [plan for product in read_products() for plan in plan_offers(product, stores)]
-    load_offers(session, plans, now)
-    load_deals(session, plans, now)
+    load_offers(session, plans, now, price_date)
+    load_deals(session, plans, now, price_date or now.date())
     load_coupons(session, now)
     load_accounts(session, now)

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
-from datetime import UTC, datetime, time, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from uuid import UUID
 
 from sqlalchemy import select
@@ -110,7 +110,7 @@ def build_offer_input(
 
 
 def build_observations(
-    plan: OfferPlan, last_seen_at: datetime | None, now: datetime
+    plan: OfferPlan, last_seen_at: datetime | None, now: datetime, price_date: date | None
 ) -> Iterator[OfferInput]:
     """Yield the price changes since `last_seen_at`, then a recent check of the current price."""
     product_key, store_key = plan.product.part_number, plan.store.definition.name
@@ -121,11 +121,16 @@ def build_observations(
     forced_stock_start = last_seen_at or now - timedelta(days=FORCED_STOCK_DAYS)
 
     first_day, today = start.astimezone(UTC).date() + timedelta(days=1), checked_at.date()
+    price_date = price_date or today
+    offset = today - price_date
+    changes = simulate_price_changes(
+        product_key, store_key, list_cents, first_day - offset, price_date
+    )
     observations = [
-        (price, datetime.combine(price.day, time.min, UTC))
-        for price in simulate_price_changes(product_key, store_key, list_cents, first_day, today)
+        (price, datetime.combine(price.day + offset, time.min, UTC)) for price in changes
     ]
-    observations.append((simulate_price(product_key, store_key, list_cents, today), checked_at))
+    current_price = simulate_price(product_key, store_key, list_cents, price_date)
+    observations.append((current_price, checked_at))
     for price, seen_at in observations:
         in_stock = price.in_stock
         if plan.forced_stock is not None and seen_at >= forced_stock_start:
@@ -140,14 +145,16 @@ def get_last_seen_times(session: Session) -> dict[tuple[UUID, str | None], datet
     return {(store_id, sku): seen_at for store_id, sku, seen_at in session.execute(query)}
 
 
-def load_offers(session: Session, plans: list[OfferPlan], now: datetime) -> None:
+def load_offers(
+    session: Session, plans: list[OfferPlan], now: datetime, price_date: date | None
+) -> None:
     """Create the planned products and offers, or extend their history up to `now`."""
     last_seen_times = get_last_seen_times(session)
     rows = [
         row
         for plan in plans
         for row in build_observations(
-            plan, last_seen_times.get((plan.store.row.id, plan.store_sku)), now
+            plan, last_seen_times.get((plan.store.row.id, plan.store_sku)), now, price_date
         )
     ]
     write_offers(session, rows, now)

@@ -20,6 +20,7 @@ from dev.demo_source.fetching import create_in_process_fetcher
 from dev.harness.catalog import router as catalog_router
 from dev.harness.coupons import router as coupons_router
 from dev.harness.router import router as harness_router
+from dev.passwords import use_minimum_hash_cost
 from dev.settings import DevSettings
 from dev.smtp_sink import ReceivedMail, start_smtp_sink
 from dev.worker_process import WorkerProcess
@@ -63,6 +64,7 @@ async def serve_until_input_closes(media_directory: Path) -> None:
 
 
 if __name__ == "__main__":
+    use_minimum_hash_cost()
     with open_temporary_database() as database_url, TemporaryDirectory() as directory:
         # The API's settings and the CLI commands both read the address from the environment.
         os.environ["DATABASE_URL"] = database_url

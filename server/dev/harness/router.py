@@ -1,5 +1,6 @@
 """Routes that arrange and inspect a test's data. Only the test harness serves them."""
 
+from datetime import date
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -15,6 +16,9 @@ from lowtag import cli
 from lowtag.accounts.models import User
 from lowtag.core.database import Model
 from lowtag.core.dependencies import AppSettings, DatabaseSession, RequestTime
+
+# Browser tests read the demo's prices and ratings, which must not change with the day of the run.
+DEMO_PRICE_DATE = date(2027, 1, 10)
 
 router = APIRouter(prefix="/harness")
 
@@ -70,4 +74,4 @@ def list_mail(request: Request) -> list[ReceivedMail]:
 
 @router.post("/demo")
 def load_demo(session: DatabaseSession, settings: AppSettings, now: RequestTime) -> None:
-    load_demo_data(session, settings, now)
+    load_demo_data(session, settings, now, DEMO_PRICE_DATE)

@@ -163,7 +163,7 @@ test('the banner of a failed price request disappears once a retry succeeds', as
   status = undefined;
 
   await waitFor(() =>
-    expect(screen.queryByText('Prices may be outdated')).toBeNull(),
+    expect(screen.queryByText('Prices may be outdated')).not.toBeOnTheScreen(),
   );
 });
 

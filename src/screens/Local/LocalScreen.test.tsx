@@ -120,7 +120,7 @@ test('"local only" limits a search to the area', async () => {
 
   await waitFor(() => {
     expect(screen.getByText('Near Tablet')).toBeOnTheScreen();
-    expect(screen.queryByText('Far Tablet')).toBeNull();
+    expect(screen.queryByText('Far Tablet')).not.toBeOnTheScreen();
   });
 });
 

@@ -93,7 +93,7 @@ test('a maximum typed as "$1,349.99" excludes a product at $1,350.00', async () 
   await applyPriceRange('', '$1,349.99');
 
   await waitFor(() =>
-    expect(screen.queryByText('Norvik View television')).toBeNull(),
+    expect(screen.queryByText('Norvik View television')).not.toBeOnTheScreen(),
   );
   expect(screen.getByText('Under $1,349.99')).toBeOnTheScreen();
 });
