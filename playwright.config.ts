@@ -11,6 +11,7 @@ export default defineConfig<Options>({
   testIgnore: 'e2e/web/**',
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 60_000,

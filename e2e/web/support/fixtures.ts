@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { findAccessibilityViolations } from '../../support/accessibility';
 import { DEMO_PASSWORD, pressButton } from '../../support/accounts';
 import { expect, test as base } from '../../support/fixtures';
-import { findAccessibilityViolations } from '../../support/screenshots';
 
 export const HARNESS_URL = process.env.HARNESS_URL;
 
