@@ -4,6 +4,7 @@
 The `email.mime` classes parse none.
 """
 
+import re
 from collections.abc import Mapping
 from datetime import datetime
 from email import policy
@@ -11,9 +12,11 @@ from email.header import Header
 from email.mime.multipart import MIMEMultipart
 from email.mime.text import MIMEText
 from email.utils import format_datetime, formataddr, make_msgid, parseaddr
+from ipaddress import ip_address
 from typing import NamedTuple
 from urllib.parse import urlsplit
 
+from email_validator import validate_email
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
 from lowtag.core.settings import Settings
@@ -30,6 +33,7 @@ HEADER_POLICY = policy.SMTPUTF8.clone(refold_source="none")
 BODY_POLICY = policy.compat32.clone(linesep="\r\n", max_line_length=None)
 # The parts are base64, which cannot contain it.
 PART_BOUNDARY = "=_lowtag"
+CONTROL_CHARACTERS = re.compile(r"[\x00-\x1f\x7f]")
 
 
 class EncodedMessage(NamedTuple):
@@ -38,9 +42,26 @@ class EncodedMessage(NamedTuple):
     content: bytes
 
 
+def get_mail_domain(settings: Settings) -> str:
+    """Return the public host as RFC 5321 writes it: an IP address is a literal in brackets."""
+    host = urlsplit(settings.public_url).hostname or ""
+    try:
+        address = ip_address(host)
+    except ValueError:
+        return host
+    return f"[IPv6:{address}]" if address.version == 6 else f"[{address}]"
+
+
+def encode_address(address: str) -> str:
+    """Use the domain's ASCII form, so that only a non-ASCII local part needs SMTPUTF8."""
+    if address.isascii():
+        return address
+    return validate_email(address, check_deliverability=False).ascii_email or address
+
+
 def encode_subject(subject: str) -> str:
     """Keep `subject` text: it cannot start another header or pass for an RFC 2047 encoded word."""
-    text = " ".join(subject.split()).replace("=?", "= ?")
+    text = " ".join(CONTROL_CHARACTERS.sub(" ", subject).split()).replace("=?", "= ?")
     return Header(text, header_name="Subject").encode()
 
 
@@ -67,7 +88,7 @@ def build_message(
 
     `recipient` and `extra_headers` are written unescaped, so they must not hold free text.
     """
-    host = urlsplit(settings.public_url).hostname
+    host, recipient = get_mail_domain(settings), encode_address(recipient)
     sender_name, sender = parseaddr(settings.mail_sender or f"Lowtag <no-reply@{host}>")
     headers = {
         "From": formataddr((sender_name, sender)),

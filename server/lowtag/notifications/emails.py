@@ -13,14 +13,13 @@ from lowtag.core.clock import Clock
 from lowtag.core.database import SessionFactory
 from lowtag.core.settings import Settings
 from lowtag.mail.messages import EncodedMessage, build_message
-from lowtag.mail.smtp import create_smtp_client, submit_message
+from lowtag.mail.smtp import create_smtp_client, is_permanent_rejection, submit_message
 from lowtag.notifications import outbox, texts
 from lowtag.notifications.models import DeliveryChannel, Notification, NotificationKind
 from lowtag.notifications.recipients import select_email_consent
 from lowtag.notifications.unsubscribing import build_unsubscribe_url
 from lowtag.sync.service import RecordRow
 
-FIRST_PERMANENT_REPLY_CODE = 500
 NEXT_EMAIL_QUERY = outbox.select_due_deliveries(DeliveryChannel.EMAIL, limit=1).add_columns(
     select(User.email).where(User.id == Notification.user_id).scalar_subquery().label("email"),
     select_email_consent(Notification.user_id).label("has_email_consent"),
@@ -37,6 +36,14 @@ def list_details(notification: RecordRow) -> list[tuple[str, str]]:
     elif not notification.local:
         details.append(("Shipping", "Free" if notification.shipping_cents == 0 else "Not listed"))
     return [*details, ("Total", texts.format_price(texts.get_total_cents(notification)))]
+
+
+def build_unsubscribe_headers(url: str) -> dict[str, str]:
+    """RFC 8058 allows the one-click header only with an HTTPS address."""
+    headers = {"List-Unsubscribe": f"<{url}>"}
+    if url.startswith("https://"):
+        headers["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
+    return headers
 
 
 def build_alert_email(settings: Settings, notification: RecordRow) -> EncodedMessage:
@@ -62,18 +69,8 @@ def build_alert_email(settings: Settings, notification: RecordRow) -> EncodedMes
         },
         now=notification.created_at,
         message_key=str(notification.id),
-        extra_headers={
-            "List-Unsubscribe": f"<{unsubscribe_url}>",
-            "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
-        },
+        extra_headers=build_unsubscribe_headers(unsubscribe_url),
     )
-
-
-def is_permanent_rejection(error: Exception) -> bool:
-    """Only a refusal of this message is permanent; a refused login or sender can be repaired."""
-    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
-        return all(refusal.code >= FIRST_PERMANENT_REPLY_CODE for refusal in error.recipients)
-    return isinstance(error, aiosmtplib.SMTPDataError) and error.code >= FIRST_PERMANENT_REPLY_CODE
 
 
 def deliver_emails(session_factory: SessionFactory, settings: Settings, clock: Clock) -> None:

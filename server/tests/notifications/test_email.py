@@ -1,7 +1,7 @@
 import pytest
 from pydantic import SecretStr
 
-from lowtag.notifications.emails import deliver_emails
+from lowtag.notifications.emails import build_unsubscribe_headers, deliver_emails
 from tests.accounts.factories import create_user, sign_in
 from tests.catalog.factories import create_product
 from tests.mail.smtp_server import RecordingHandler, run_smtp_server
@@ -139,3 +139,7 @@ def test_permanent_rejection_is_not_retried(shopper, settings):
     trigger_alert(shopper)
     receive_emails_with_reply(shopper, settings, "550 No such user")
     assert shopper.list_pending_channels() == []
+
+
+def test_one_click_header_is_omitted_without_https():
+    assert list(build_unsubscribe_headers("http://localhost/unsubscribe/a")) == ["List-Unsubscribe"]
