@@ -7,7 +7,7 @@ from fastapi.responses import FileResponse
 from pydantic import Field
 
 from lowtag.accounts.dependencies import get_current_curator
-from lowtag.core.dependencies import AppSettings
+from lowtag.core.dependencies import AppSettings, limit_concurrency
 from lowtag.core.errors import NotFoundError
 from lowtag.core.schemas import ResponseSchema
 from lowtag.media.images import ImageSize, encode_image_sizes
@@ -15,6 +15,8 @@ from lowtag.media.storage import get_image_path, save_image
 from lowtag.uploads.route import CuratorUploadRoute
 
 MAX_IMAGE_BYTES = 15 * 1024 * 1024
+MAX_CONCURRENT_UPLOAD_COUNT = 2
+"""For each API process. Decoding the largest image takes about 400 MB."""
 IMAGE_URL = "/media/images/{image_id}/{size}.webp"
 IMAGE_HEADERS = {
     "Cache-Control": "public, max-age=31536000, immutable",
@@ -31,7 +33,7 @@ class UploadedImage(ResponseSchema):
 @router.post(
     "/curator/images",
     status_code=HTTPStatus.CREATED,
-    dependencies=[Depends(get_current_curator)],
+    dependencies=[Depends(get_current_curator), limit_concurrency(MAX_CONCURRENT_UPLOAD_COUNT)],
     max_body_size=MAX_IMAGE_BYTES,
 )
 async def upload_image(file: UploadFile, settings: AppSettings) -> UploadedImage:

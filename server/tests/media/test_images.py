@@ -2,7 +2,7 @@ import io
 from uuid import uuid4
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageCms
 
 from lowtag.accounts.models import Role
 from lowtag.media.router import MAX_IMAGE_BYTES
@@ -14,9 +14,9 @@ def sign_in_curator(client, session):
     sign_in(client, session, create_user(session, role=Role.CURATOR))
 
 
-def encode_image(size=(40, 20), mode="RGB", image_format="JPEG", **options):
+def encode_image(size=(40, 20), mode="RGB", image_format="JPEG", color=0, **options):
     output = io.BytesIO()
-    Image.new(mode, size).save(output, image_format, **options)
+    Image.new(mode, size, color).save(output, image_format, **options)
     return output.getvalue()
 
 
@@ -67,6 +67,27 @@ def test_other_color_modes_are_accepted(client, mode, image_format):
     upload = upload_image(client, encode_image(mode=mode, image_format=image_format))
 
     assert download_image(client, upload).format == "WEBP"
+
+
+def test_colors_are_converted_from_the_profile_to_srgb(client):
+    srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    # Exchanging the names of two tags makes the first channel blue.
+    profile = srgb_profile.replace(b"rXYZ", b"----").replace(b"bXYZ", b"rXYZ")
+    content = encode_image(color=(255, 0, 0), icc_profile=profile.replace(b"----", b"bXYZ"))
+
+    image = download_image(client, upload_image(client, content))
+
+    assert image.getpixel((0, 0)) == pytest.approx((0, 0, 255), abs=5)
+
+
+def test_damaged_color_profile_is_ignored(client):
+    assert upload_image(client, encode_image(icc_profile=b"damaged")).status_code == 201
+
+
+def test_16_bit_gray_keeps_its_brightness(client):
+    upload = upload_image(client, encode_image(mode="I;16", image_format="PNG", color=32_768))
+
+    assert download_image(client, upload).getpixel((0, 0)) == pytest.approx((128,) * 3, abs=2)
 
 
 def test_image_is_cached_for_a_year(client):
