@@ -20,9 +20,11 @@ from lowtag.fetching.addresses import (
     parse_web_url,
     resolve_host,
 )
-from lowtag.fetching.errors import FetchError, HttpStatusError
+from lowtag.fetching.errors import FetchError, HttpStatusError, RequestTimeoutError
 
-USER_AGENT = "LowtagBot"
+CRAWLER_NAME = "LowtagBot"
+USER_AGENT = f"{CRAWLER_NAME} (checks prices for a deal finder)"
+CONTENT_STATUSES = (HTTPStatus.OK, HTTPStatus.NON_AUTHORITATIVE_INFORMATION)
 MAX_REDIRECT_COUNT = 5
 SOCKET_TIMEOUT = httpx2.Timeout(30, connect=5)
 MEGABYTE = 1024 * 1024
@@ -39,6 +41,8 @@ class FetchRequest:
     last_modified: str | None = None
     check_url: Callable[[URL], None] | None = None
     """Called before the first request and each redirect. It raises FetchError to refuse."""
+    should_truncate: bool = False
+    """Return the first `max_bytes` of a larger body instead of raising FetchError."""
 
 
 @dataclass(frozen=True)
@@ -63,7 +67,7 @@ class Fetcher:
         return self.download(request, output), output.getvalue()
 
     def download(self, request: FetchRequest, output: BinaryIO) -> FetchResult:
-        """Write the body to `output`. Raise FetchError unless the status is 200 or 304."""
+        """Write the body to `output`. Raise FetchError unless the status is 200, 203 or 304."""
         deadline = time.monotonic() + request.timeout_seconds
         url = parse_web_url(request.url)
         for _ in range(MAX_REDIRECT_COUNT + 1):
@@ -86,7 +90,7 @@ class Fetcher:
         try:
             return asyncio.run(exchange)
         except (TimeoutError, httpx2.TimeoutException) as error:
-            raise FetchError("timeout", f"The request to {url.host} timed out") from error
+            raise RequestTimeoutError(url.host) from error
         except (httpx2.HTTPError, OSError) as error:
             raise FetchError(
                 "connection_failed", f"The request to {url.host} failed: {error}"
@@ -116,8 +120,8 @@ class Fetcher:
         async with self.create_transport() as transport:
             response = await transport.handle_async_request(pin_request(address, url, request))
             async with aclosing(response):
-                if response.status_code == HTTPStatus.OK:
-                    await copy_body(response, output, request.max_bytes)
+                if response.status_code in CONTENT_STATUSES:
+                    await copy_body(response, output, request)
         return response
 
 
@@ -142,13 +146,19 @@ def pin_request(address: IpAddress, url: URL, request: FetchRequest) -> httpx2.R
     return pinned_request
 
 
-async def copy_body(response: httpx2.Response, output: BinaryIO, max_bytes: int) -> None:
-    byte_count = 0
+async def copy_body(response: httpx2.Response, output: BinaryIO, request: FetchRequest) -> None:
+    size_error = FetchError("too_large", f"The response is larger than {request.max_bytes:,} bytes")
+    declared_byte_count = int(response.headers.get("Content-Length", 0))
+    if declared_byte_count > request.max_bytes and not request.should_truncate:
+        raise size_error
+    remaining_byte_count = request.max_bytes
     async for chunk in response.aiter_bytes():
-        byte_count += len(chunk)
-        if byte_count > max_bytes:
-            raise FetchError("too_large", f"The response is larger than {max_bytes:,} bytes")
-        output.write(chunk)
+        output.write(chunk[:remaining_byte_count])
+        remaining_byte_count -= len(chunk)
+        if remaining_byte_count < 0:
+            if request.should_truncate:
+                return
+            raise size_error
 
 
 def build_result(url: URL, request: FetchRequest, response: httpx2.Response) -> FetchResult:
@@ -156,6 +166,6 @@ def build_result(url: URL, request: FetchRequest, response: httpx2.Response) -> 
     is_conditional = request.etag or request.last_modified
     if response.status_code == HTTPStatus.NOT_MODIFIED and is_conditional:
         return FetchResult(str(url), False, request.etag, request.last_modified)
-    if response.status_code != HTTPStatus.OK:
+    if response.status_code not in CONTENT_STATUSES:
         raise HttpStatusError(url.host, response.status_code, headers.get("Retry-After"))
     return FetchResult(str(url), True, headers.get("ETag"), headers.get("Last-Modified"))

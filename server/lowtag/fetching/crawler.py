@@ -12,8 +12,8 @@ from sqlalchemy.dialects.postgresql import insert
 
 from lowtag.core.database import SessionFactory
 from lowtag.fetching.backoff import get_retry_after
-from lowtag.fetching.client import MEGABYTE, USER_AGENT, Fetcher, FetchRequest, FetchResult
-from lowtag.fetching.errors import FetchError, HostBusyError, HttpStatusError
+from lowtag.fetching.client import CRAWLER_NAME, MEGABYTE, Fetcher, FetchRequest, FetchResult
+from lowtag.fetching.errors import FetchError, HostBusyError, HttpStatusError, RequestTimeoutError
 from lowtag.fetching.models import CrawledHost, RobotsFile
 
 MIN_REQUEST_INTERVAL = timedelta(seconds=5)
@@ -23,6 +23,8 @@ OVERLOAD_STATUSES = (HTTPStatus.TOO_MANY_REQUESTS, HTTPStatus.SERVICE_UNAVAILABL
 ROBOTS_LIFETIME = timedelta(hours=24)
 UNREACHABLE_ROBOTS_LIFETIME = timedelta(minutes=30)
 ROBOTS_TIMEOUT_SECONDS = 10
+MAX_ROBOTS_BYTES = MEGABYTE
+"""RFC 9309, 2.5: the rules up to the limit apply, and the rest are ignored."""
 DISALLOW_ALL = "User-agent: *\nDisallow: /"
 
 
@@ -42,6 +44,10 @@ class Crawler:
         except HttpStatusError as error:
             self._delay_overloaded_host(error)
             raise
+        except RequestTimeoutError as error:
+            # Otherwise each of the host's other pages would occupy a thread for as long.
+            self._delay_host(error.host, self.now + OVERLOAD_DELAY)
+            raise
 
     def _check_url(self, url: URL, reserved_hosts: set[str]) -> None:
         # A redirect within a host belongs to the request that reserved it.
@@ -49,10 +55,10 @@ class Crawler:
             self._reserve_host(url.host)
             reserved_hosts.add(url.host)
         robots = Protego.parse(self._load_robots_rules(url))
-        if crawl_delay := robots.crawl_delay(USER_AGENT):
-            delay_seconds = min(MAX_REQUEST_INTERVAL.total_seconds(), max(0, crawl_delay))
+        if crawl_delay := robots.crawl_delay(CRAWLER_NAME):
+            delay_seconds = min(MAX_REQUEST_INTERVAL.total_seconds(), crawl_delay)
             self._delay_host(url.host, self.now + timedelta(seconds=delay_seconds))
-        if not robots.can_fetch(str(url), USER_AGENT):
+        if not robots.can_fetch(str(url), CRAWLER_NAME):
             raise FetchError(
                 "robots_disallowed",
                 f"The robots.txt of {url.host} disallows the page or is unreachable",
@@ -99,8 +105,9 @@ class Crawler:
 
     def _fetch_robots_rules(self, url: str) -> tuple[str, timedelta]:
         """RFC 9309, 2.3.1: a 4xx allows everything; a 5xx or a network error allows nothing."""
+        request = FetchRequest(url, MAX_ROBOTS_BYTES, ROBOTS_TIMEOUT_SECONDS, should_truncate=True)
         try:
-            _, body = self.fetcher.fetch_body(FetchRequest(url, MEGABYTE, ROBOTS_TIMEOUT_SECONDS))
+            _, body = self.fetcher.fetch_body(request)
         except HttpStatusError as error:
             self._delay_overloaded_host(error)
             is_unreachable = (
@@ -112,4 +119,7 @@ class Crawler:
             return "", ROBOTS_LIFETIME
         except FetchError:
             return DISALLOW_ALL, UNREACHABLE_ROBOTS_LIFETIME
+        if len(body) == MAX_ROBOTS_BYTES:
+            # A rule that is cut short would match more paths.
+            body, _, _ = body.rpartition(b"\n")
         return body.decode("utf-8-sig", "replace").replace("\x00", ""), ROBOTS_LIFETIME

@@ -17,6 +17,12 @@ class HttpStatusError(FetchError):
         """The Retry-After header."""
 
 
+class RequestTimeoutError(FetchError):
+    def __init__(self, host: str) -> None:
+        super().__init__("timeout", f"The request to {host} timed out")
+        self.host = host
+
+
 class HostBusyError(FetchError):
     def __init__(self, host: str) -> None:
         super().__init__("host_busy", f"The rate limit of {host} allows no request yet")

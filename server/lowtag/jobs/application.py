@@ -31,6 +31,8 @@ from lowtag.uploads.pruning import prune_unused_uploads
 
 ALERTS_QUEUE = "alerts"
 SMTP_CONNECTION_COUNT = 4
+MAX_THREAD_COUNT = 100
+"""A stalled host occupies a thread, which starts on demand. Jobs and imports have lower limits."""
 
 Step = Callable[[Session, datetime], int | None]
 """One transaction. It returns a positive count if it should run again."""
@@ -134,8 +136,7 @@ def create_worker(settings: Settings, fetcher: Fetcher, clock: Clock = get_syste
         task_queues=[Queue(ALERTS_QUEUE), Queue(SOURCES_QUEUE)],
         task_ignore_result=True,
         worker_pool="threads",
-        # The spare thread discards the runs of jobs that are already at their limit.
-        worker_concurrency=sum(job.max_concurrency for job in jobs) + 1,
+        worker_concurrency=MAX_THREAD_COUNT,
         worker_enable_remote_control=False,
         # The schedule has only intervals, so beat needs no state file.
         beat_scheduler="celery.beat:Scheduler",

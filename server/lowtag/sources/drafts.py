@@ -31,11 +31,11 @@ SITE_SEPARATOR = ", "
 
 
 def import_deal_feed(
-    session: Session, source: Source, file: BinaryIO, now: datetime
+    session: Session, source: Source, file: BinaryIO, now: datetime, file_url: str = ""
 ) -> ImportReport:
     """Import an RSS or Atom file, or raise UnreadableFileError. The caller commits."""
     report = ImportReport()
-    entries = extract_entries(session, read_feed(file), report, now)
+    entries = extract_entries(session, read_feed(file, file_url), report, now)
     keys = build_item_keys([entry.item for entry in entries])
     # Also keeps two sites that are imported at once from creating two drafts of one deal.
     lock_catalog(session)

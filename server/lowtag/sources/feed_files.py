@@ -4,11 +4,13 @@ import io
 import re
 from calendar import timegm
 from collections.abc import Mapping
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from html.parser import HTMLParser
 from itertools import chain, repeat
 from typing import Any, BinaryIO
+from urllib.parse import urljoin
 
 import feedparser  # type: ignore[import-untyped]
 
@@ -24,6 +26,9 @@ MAX_DESCRIPTION_LENGTH = 20_000
 MALFORMED_FEED_ERRORS = (AttributeError, LookupError, OverflowError, TypeError, ValueError)
 """feedparser raises these when an element has the name of one of its own keys, such as `links`."""
 
+DECLARED_ENCODING = re.compile(rb"""\s*<\?xml[^>]*\sencoding\s*=\s*["']([\w.-]{1,40})["']""")
+WESTERN_ENCODING = re.compile(rb"utf|us-ascii|iso-8859-1$", re.IGNORECASE)
+"""A feed that declares one of these and is not Unicode is Windows-1252 in practice."""
 ITEM_START = re.compile(r"<(?:\w+:)?(?:item|entry)[\s>]")
 FEED_END = re.compile(r"</(?:\w+:)?(?:rss|feed|RDF)\s*>")
 PRICE_WITH_CURRENCY = re.compile(
@@ -75,8 +80,11 @@ class DescriptionParser(HTMLParser):
         self.text_parts.append(data)
 
 
-def read_feed(file: BinaryIO) -> list[FeedItem]:
-    """Read a seekable file from its start. Raise UnreadableFileError if it is not a whole feed."""
+def read_feed(file: BinaryIO, file_url: str = "") -> list[FeedItem]:
+    """Read a seekable file from its start. Raise UnreadableFileError if it is not a whole feed.
+
+    Relative links are resolved against `xml:base` and `file_url`.
+    """
     document = decode_document(file)
     if "<!ENTITY" in document:
         raise UnreadableFileError("the feed declares XML entities, which are not supported")
@@ -92,7 +100,7 @@ def read_feed(file: BinaryIO) -> list[FeedItem]:
             sanitize_html=False,
             resolve_relative_uris=False,
         )
-        items = list(map(build_item, feed.entries, chain(lines, repeat(0))))
+        items = list(map(build_item, feed.entries, chain(lines, repeat(0)), repeat(file_url)))
     except MALFORMED_FEED_ERRORS as error:
         raise UnreadableFileError(f"the feed's elements are malformed: {error!r:.100}") from error
     if not feed.get("version"):
@@ -109,12 +117,15 @@ def decode_document(file: BinaryIO) -> str:
         raise UnreadableFileError("the file is empty")
     if len(content) > MAX_FEED_BYTES:
         raise UnreadableFileError(f"the feed is larger than {MAX_FEED_BYTES // MEGABYTE} MB")
+    encoding = detect_encoding(file)
+    # Detection comes first, because many feeds are UTF-8 and declare something else.
+    declaration = None if encoding.lower().startswith("utf") else DECLARED_ENCODING.match(content)
+    if declaration and not WESTERN_ENCODING.match(declaration[1]):
+        encoding = declaration[1].decode()
     try:
-        return content.decode(detect_encoding(file))
-    except UnicodeError as error:
-        raise UnreadableFileError(
-            "the file is not text in UTF-8, UTF-16 or Windows-1252"
-        ) from error
+        return content.decode(encoding)
+    except (UnicodeError, LookupError) as error:
+        raise UnreadableFileError(f"the file is not text in the encoding {encoding}") from error
 
 
 def list_item_lines(document: str) -> list[int]:
@@ -125,7 +136,13 @@ def list_item_lines(document: str) -> list[int]:
     ]
 
 
-def build_item(entry: Any, line: int) -> FeedItem:
+def resolve_link(link: str, base_url: str) -> str:
+    with suppress(ValueError):
+        return link and urljoin(base_url, link)
+    return link
+
+
+def build_item(entry: Any, line: int, file_url: str) -> FeedItem:
     markup = entry.content[0].value if entry.get("content") else entry.get("summary", "")
     parser = DescriptionParser()
     # HTMLParser raises AssertionError on a marked section that it does not know.
@@ -138,19 +155,21 @@ def build_item(entry: Any, line: int) -> FeedItem:
         if isinstance(value, str) and (text := clean_text(value))
     }
     categories = [tag.term for tag in entry.get("tags", []) if tag.term]
+    image_urls = [
+        *list_media_images(entry),
+        elements.get("imagelink", ""),
+        *parser.attribute_values["img.src"],
+    ]
+    link = clean_text(entry.get("link"))
     return FeedItem(
         line=line,
         guid=clean_text(entry.get("id")),
-        link=clean_text(entry.get("link")),
+        link=link and resolve_link(link, file_url),
         title=clean_text(entry.get("title")),
         description=description,
         published_at=get_publication_time(entry),
         categories=[elements.get("category", ""), *categories],
-        image_urls=[
-            *list_media_images(entry),
-            elements.get("imagelink", ""),
-            *parser.attribute_values["img.src"],
-        ],
+        image_urls=[resolve_link(url, file_url) for url in image_urls],
         description_links=parser.attribute_values["a.href"] + WEB_ADDRESS.findall(description),
         exit_hosts=parser.attribute_values["a.data-product-exitwebsite"],
         elements=elements,
@@ -158,7 +177,8 @@ def build_item(entry: Any, line: int) -> FeedItem:
 
 
 def get_publication_time(entry: Any) -> datetime | None:
-    time = entry.get("published_parsed")
+    # Atom requires only `updated`, and feedparser stores RSS 1.0's `dc:date` under that name.
+    time = entry.get("published_parsed") or entry.get("updated_parsed")
     if time is None or not MIN_YEAR <= time.tm_year <= MAX_YEAR:
         return None
     return datetime.fromtimestamp(timegm(time), UTC)

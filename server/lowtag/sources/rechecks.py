@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from threading import Semaphore
 from urllib.parse import unquote, urlsplit
 from uuid import UUID
 
@@ -26,6 +27,8 @@ from lowtag.sources.product_pages import (
 
 RECHECK_INTERVAL = timedelta(minutes=10)
 RECHECK_TIMEOUT_SECONDS = 30
+READ_SEMAPHORE = Semaphore(4)
+"""Limits the pages that a worker process parses and saves at once, but not their downloads."""
 PRICE_PROBLEM_DETAILS = {
     PriceProblem.NO_PRICE: "The page's structured data has no price with a currency",
     PriceProblem.SEVERAL_PRICES: "The page's structured data has several prices",
@@ -44,8 +47,8 @@ def recheck_page(crawler: Crawler, check_id: UUID) -> None:
     )
     try:
         response, body = crawler.fetch_page(request)
-        page = read_product_page(body, response.url) if response.is_modified else None
-        with session_factory.begin() as session:
+        with READ_SEMAPHORE, session_factory.begin() as session:
+            page = read_product_page(body, response.url) if response.is_modified else None
             save_read(session, check_id, response, page, now)
     except HostBusyError:
         return  # The check is due again when its claim ends.
@@ -63,11 +66,16 @@ def save_read(
     if check is None:
         return
     offers = session.scalars(select(Offer).where(Offer.id.in_(check.offer_ids))).all()
+    was_redirected = is_redirected(check.url, response.url)
+    # A validator describes one resource (RFC 9110, 8.8), and a redirect's target can change.
+    check.etag = None if was_redirected else response.etag
+    check.last_modified = None if was_redirected else response.last_modified
+    if page is None and was_redirected:
+        return  # The next request, when the claim ends, is unconditional.
     if page is not None:
         require_unambiguous_page(page, offers)
-        require_same_product(session, page, offers, is_redirected(check.url, response.url))
+        require_same_product(session, page, offers, was_redirected)
         check.price_cents, check.in_stock = page.price_cents, get_only_value(page.stock_states)
-    check.etag, check.last_modified = response.etag, response.last_modified
     check.checked_at = check.read_at = now
     check.failure_count, check.error_code, check.error_detail = 0, None, None
     check.next_check_at = now + RECHECK_INTERVAL

@@ -1,9 +1,10 @@
 """Executes a queued run: gets the file, imports it and records the result."""
 
-from dataclasses import asdict, dataclass
+from dataclasses import asdict, dataclass, field
 from datetime import timedelta
 from pathlib import Path
 from tempfile import TemporaryFile
+from threading import Semaphore
 from typing import BinaryIO
 from uuid import UUID
 
@@ -30,6 +31,8 @@ MAX_DOWNLOAD_BYTES = {
 DOWNLOAD_TIMEOUT_SECONDS = {SourceKind.DEAL_FEED: 30, SourceKind.MERCHANT_FEED: 600}
 MAX_VALIDATOR_AGE = timedelta(hours=6)
 """An unchanged feed is imported again this often, to refresh its offers' `seen_at`."""
+MAX_CONCURRENT_IMPORT_COUNT = 8
+"""For each worker process. An import holds a database connection and a download does not."""
 
 
 @dataclass
@@ -47,6 +50,9 @@ class SourceRunner:
     fetcher: Fetcher
     media_directory: Path
     clock: Clock
+    import_semaphore: Semaphore = field(
+        default_factory=lambda: Semaphore(MAX_CONCURRENT_IMPORT_COUNT)
+    )
 
     def execute_run(self, run_id: UUID) -> None:
         """Do nothing unless the run is queued, so a duplicate message is harmless."""
@@ -71,7 +77,8 @@ class SourceRunner:
 
     def _import_run(self, run: SourceRun, source: Source) -> RunOutcome:
         if run.file_name is not None:
-            with get_upload_path(self.media_directory, run.id).open("rb") as upload:
+            upload_path = get_upload_path(self.media_directory, run.id)
+            with upload_path.open("rb") as upload, self.import_semaphore:
                 return RunOutcome(report=self._import_file(run.id, source, upload))
         is_fresh = source.imported_at and self.clock() - source.imported_at < MAX_VALIDATOR_AGE
         request = FetchRequest(
@@ -85,12 +92,16 @@ class SourceRunner:
             response = self.fetcher.download(request, download)
             if not response.is_modified:
                 return RunOutcome(response)
-            return RunOutcome(response, self._import_file(run.id, source, download))
+            with self.import_semaphore:
+                report = self._import_file(run.id, source, download, response.url)
+            return RunOutcome(response, report)
 
-    def _import_file(self, run_id: UUID, source: Source, file: BinaryIO) -> ImportReport:
+    def _import_file(
+        self, run_id: UUID, source: Source, file: BinaryIO, file_url: str = ""
+    ) -> ImportReport:
         if source.kind is SourceKind.DEAL_FEED:
             with self.session_factory.begin() as session:
-                return import_deal_feed(session, source, file, self.clock())
+                return import_deal_feed(session, source, file, self.clock(), file_url)
         with self.session_factory() as session:
 
             def record_progress(_byte_count: int) -> None:

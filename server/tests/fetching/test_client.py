@@ -1,6 +1,5 @@
 import gzip
 import ssl
-import subprocess
 from functools import partial
 from ipaddress import ip_address
 
@@ -10,6 +9,7 @@ import pytest
 from lowtag.fetching.client import Fetcher, FetchRequest
 from lowtag.fetching.errors import FetchError
 from tests.fetching.servers import LOOPBACK, Reply, create_loopback_fetcher, run_server
+from tests.tls import create_server_context
 
 FORBIDDEN_ADDRESS = ip_address("127.0.0.2")
 
@@ -38,14 +38,8 @@ def create_single_answer_fetcher():
 @pytest.fixture
 def tls_server(tmp_path):
     """A server with a certificate for shop.example, and a fetcher that trusts it."""
-    certificate, key = tmp_path / "certificate.pem", tmp_path / "key.pem"
-    command = "openssl req -x509 -newkey ed25519 -nodes -subj /CN=shop.example"
-    command += " -addext subjectAltName=DNS:shop.example"
-    subprocess.run(
-        [*command.split(), "-out", certificate, "-keyout", key], check=True, capture_output=True
-    )
-    server_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
-    server_context.load_cert_chain(certificate, key)
+    certificate = tmp_path / "certificate.pem"
+    server_context = create_server_context(certificate, "shop.example")
     client_context = ssl.create_default_context(cafile=certificate)
     create_transport = partial(httpx2.AsyncHTTPTransport, verify=client_context)
     with run_server(ssl_context=server_context) as server:
@@ -161,3 +155,15 @@ def test_truncated_response_is_an_error(server):
     server.replies["/"] = Reply("half", headers={"Content-Length": "8"})
 
     assert get_error_code(server.build_url("/")) == "connection_failed"
+
+
+def test_declared_size_over_the_limit_is_refused_before_the_body(server):
+    server.replies["/"] = Reply(headers={"Content-Length": "1001"})
+
+    assert get_error_code(server.build_url("/")) == "too_large"
+
+
+def test_response_that_a_proxy_has_transformed_is_read(server):
+    server.replies["/"] = Reply("items", status=203)
+
+    assert fetch(server.build_url("/"))[1] == b"items"

@@ -1,7 +1,7 @@
 import pytest
 
 from lowtag.fetching.client import FetchRequest
-from lowtag.fetching.crawler import Crawler
+from lowtag.fetching.crawler import MAX_ROBOTS_BYTES, Crawler
 from lowtag.fetching.errors import FetchError
 from tests.fetching.servers import Reply, create_loopback_fetcher
 
@@ -11,10 +11,10 @@ def crawl(server, session_factory, clock):
     """Fetch a path with a new crawler, as a separate worker would. Returns `ok` or the code."""
     server.replies["/item"] = Reply("page")
 
-    def crawl_path(path="/item", host="shop.example"):
+    def crawl_path(path="/item", host="shop.example", timeout_seconds=30):
         crawler = Crawler(create_loopback_fetcher(), session_factory, clock())
         try:
-            crawler.fetch_page(FetchRequest(server.build_url(path, host), 1000, 30))
+            crawler.fetch_page(FetchRequest(server.build_url(path, host), 1000, timeout_seconds))
         except FetchError as error:
             return error.code
         return "ok"
@@ -75,3 +75,20 @@ def test_retry_after_delays_every_page_of_the_host(server, crawl, clock):
     clock.advance(minutes=59)
 
     assert crawl() == "host_busy"
+
+
+def test_timeout_delays_every_page_of_the_host(server, crawl, clock):
+    server.replies["/stalled"] = Reply(is_endless=True)
+    crawl("/stalled", timeout_seconds=0.2)
+    clock.advance(minutes=9)
+
+    assert crawl() == "host_busy"
+
+
+@pytest.mark.parametrize(("path", "expected"), [("/item", "ok"), ("/cart", "robots_disallowed")])
+def test_rules_within_the_size_limit_apply(server, crawl, path, expected):
+    start, end = "User-agent: *\nDisallow: /cart\n", "\nDisallow: /"
+    padding = "#" * (MAX_ROBOTS_BYTES - len(start) - len(end))
+    server.replies["/robots.txt"] = Reply(f"{start}{padding}{end}account\n")
+
+    assert crawl(path) == expected

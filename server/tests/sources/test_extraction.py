@@ -38,6 +38,27 @@ def test_accented_title_survives_the_encoding(encoding):
     assert extract(document).fields.title == "Café crème maker"
 
 
+def test_declared_encoding_is_used():
+    declaration = '<?xml version="1.0" encoding="ISO-8859-2"?>'
+    document = declaration + build_feed(build_item("Škoda model car $30")).decode()
+
+    assert extract(document.encode("iso-8859-2")).fields.title == "Škoda model car"
+
+
+def test_atom_entry_without_a_publication_time_uses_its_update_time():
+    document = ATOM_FEED.replace(b"</id>", b"</id><updated>2027-02-01T08:00:00Z</updated>")
+
+    assert extract(document).item.published_at == datetime(2027, 2, 1, 8, tzinfo=UTC)
+
+
+def test_relative_link_is_resolved_against_the_feed_url():
+    document = ATOM_FEED.replace(b"https://site.example/1", b"deals/1")
+
+    (item,) = read_feed(io.BytesIO(document), "https://site.example/feed")
+
+    assert item.link == "https://site.example/deals/1"
+
+
 def test_unescaped_ampersand_is_read():
     document = build_feed("<item><title>Salt & Pepper Mill $19</title></item>")
 

@@ -117,6 +117,17 @@ class TestPageWithLiveDeal:
 
         assert offer.price_cents == expected_cents
 
+    def test_validator_of_the_page_is_not_trusted_after_a_redirect(self, server, offer, recheck):
+        serve_product(server, build_offer("99"))
+        recheck()
+        confirmed_at = offer.seen_at
+        server.replies["/p/1"] = Reply(status=301, headers={"Location": "/p/2"})
+        serve_product(server, build_offer("149"), path="/p/2")
+
+        recheck()
+
+        assert offer.seen_at == confirmed_at
+
     def test_implausible_price_is_not_applied(self, server, offer, recheck):
         serve_product(server, build_offer("0.01"))
 
