@@ -34,11 +34,12 @@ class ListInput(RecordInput):
     id: uuid.UUID
     name: ListName
     created_at: SafeTime | None = Field(None, description="Defaults to `updated_at`.")
-    items: list[NestedItemInput] = Field([], max_length=MAX_ITEM_COUNT)
+    items: list[NestedItemInput] = Field([], max_length=MAX_ITEM_COUNT, fail_fast=True)
 
 
 class ListsRequest(RequestSchema):
-    items: list[ListInput] = Field(max_length=MAX_RECORDS_PER_REQUEST)
+    # Without `fail_fast`, 1 MB of invalid nested items gives 750,000 errors.
+    items: list[ListInput] = Field(max_length=MAX_RECORDS_PER_REQUEST, fail_fast=True)
 
 
 class ListItemsRequest(RequestSchema):

@@ -17,14 +17,17 @@ class SavedSearchInput(RecordInput):
     id: uuid.UUID
     query: SearchText
     filters: dict[SearchText, SearchText | bool | int | FiniteFloat | None] = Field(
-        {}, max_length=20, description="Query parameters of `/products/search`, other than `q`."
+        {},
+        max_length=20,
+        fail_fast=True,
+        description="Query parameters of `/products/search`, other than `q`.",
     )
     notify: bool = False
     created_at: SafeTime | None = Field(None, description="Defaults to `updated_at`.")
 
 
 class SavedSearchesRequest(RequestSchema):
-    items: list[SavedSearchInput] = Field(max_length=MAX_RECORDS_PER_REQUEST)
+    items: list[SavedSearchInput] = Field(max_length=MAX_RECORDS_PER_REQUEST, fail_fast=True)
 
 
 class SavedSearchRecord(RecordResponse):
