@@ -29,17 +29,22 @@ function findLanAddress(): string {
   );
 }
 
-function requireServerPackages(): void {
-  const { error, status } = spawnSync(
-    'poetry',
-    ['run', 'python', '-c', 'import aiosmtpd, uvicorn'],
-    { cwd: 'server' },
-  );
-  if (error) {
+function requirePoetry(): void {
+  const { stdout } = spawnSync('poetry', ['--version'], { encoding: 'utf8' });
+  // Debian's package is Poetry 1, which cannot read the project.
+  if (!stdout || stdout.includes('version 1.')) {
     exitWithMessage(
       'Poetry 2 is required: install it with `pipx install poetry`.',
     );
   }
+}
+
+function requireServerPackages(): void {
+  const { status } = spawnSync(
+    'poetry',
+    ['run', 'python', '-c', 'import aiosmtpd, uvicorn'],
+    { cwd: 'server' },
+  );
   if (status !== 0) {
     exitWithMessage(
       "The server's packages are missing: run `poetry -C server install`.",
@@ -124,6 +129,7 @@ async function startDevelopment(): Promise<void> {
     PUBLIC_URL: apiUrl,
   });
 
+  requirePoetry();
   requireServerPackages();
   await requireFreePorts();
   prepareDatabase();

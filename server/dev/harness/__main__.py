@@ -21,6 +21,7 @@ from dev.harness.catalog import router as catalog_router
 from dev.harness.coupons import router as coupons_router
 from dev.harness.router import router as harness_router
 from dev.passwords import use_minimum_hash_cost
+from dev.prerequisites import require_services
 from dev.settings import DevSettings
 from dev.smtp_sink import ReceivedMail, start_smtp_sink
 from dev.worker_process import WorkerProcess
@@ -64,6 +65,7 @@ async def serve_until_input_closes(media_directory: Path) -> None:
 
 
 if __name__ == "__main__":
+    require_services(DevSettings())
     use_minimum_hash_cost()
     with open_temporary_database() as database_url, TemporaryDirectory() as directory:
         # The API's settings and the CLI commands both read the address from the environment.
