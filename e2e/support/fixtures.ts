@@ -68,6 +68,8 @@ export const test = base.extend<Options & { api: Api }>({
         return route.abort();
       },
     );
+    // A development build connects to Metro, which does not run during the tests.
+    await context.routeWebSocket(/\/(hot|message)$/, () => {});
     await page.addInitScript(registerSystemFont);
     const session = await context.newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', {

@@ -1,55 +1,73 @@
-import { spawn } from 'node:child_process';
-import { createInterface } from 'node:readline';
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import path from 'node:path';
+import { promisify } from 'node:util';
 import { EXPO_ENVIRONMENT } from './expo';
-import { findFreePort } from './ports';
 
-/** Builds the bundle, so that a compilation error is reported once and no test waits for Metro. */
-async function buildBundle(url: string): Promise<void> {
-  const html = await (await fetch(url)).text();
-  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1] ?? '';
-  const response = await fetch(new URL(bundlePath, url));
-  const body = await response.text();
-  if (!response.ok) {
-    throw new Error(`The preview failed to build: ${body.slice(0, 2000)}`);
-  }
-}
+// Chromium detects the type of fonts and images from their content.
+const CONTENT_TYPES: Record<string, string> = {
+  '.css': 'text/css',
+  '.html': 'text/html',
+  '.js': 'text/javascript',
+};
 
-/** Starts the browser preview on a free port, connected to `apiUrl`. */
-export async function startPreviewServer(apiUrl: string) {
-  const port = await findFreePort();
-  const child = spawn(
+/** It is a development build, because the tests fail on React's warnings. */
+async function exportPreview(apiUrl: string, outputDirectory: string) {
+  await promisify(execFile)(
     process.execPath,
     [
       require.resolve('expo/bin/cli'),
-      'start',
-      '--web',
-      '--localhost',
-      `--port=${port}`,
+      'export',
+      '--platform=web',
+      '--dev',
+      '--no-minify',
+      `--output-dir=${outputDirectory}`,
     ],
     {
       cwd: 'dev',
-      // CI turns off file watching, so an edit does not reload a page under test.
-      env: {
-        ...process.env,
-        ...EXPO_ENVIRONMENT,
-        CI: '1',
-        EXPO_PUBLIC_API_URL: apiUrl,
-      },
-      stdio: ['ignore', 'pipe', 'inherit'],
+      env: { ...process.env, ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl },
     },
   );
-  process.once('exit', () => child.kill());
-  await new Promise<void>((resolve, reject) => {
-    createInterface(child.stdout).on('line', line => {
-      if (line.includes('Waiting on')) {
-        resolve();
-      }
+}
+
+/** Returns the content of each file of the built preview, by URL path. */
+async function buildPreview(apiUrl: string): Promise<Map<string, Buffer>> {
+  // Expo exports only into the project's directory.
+  const directory = await mkdtemp(path.resolve('dev/dist-'));
+  try {
+    await exportPreview(apiUrl, directory);
+    const entries = await readdir(directory, {
+      recursive: true,
+      withFileTypes: true,
     });
-    child.once('exit', code =>
-      reject(new Error(`expo start exited with code ${code}`)),
-    );
-  });
-  const url = `http://127.0.0.1:${port}`;
-  await buildBundle(url);
-  return { url, stop: () => child.kill() };
+    const files = new Map<string, Buffer>();
+    for (const entry of entries.filter(candidate => candidate.isFile())) {
+      const filePath = path.join(entry.parentPath, entry.name);
+      files.set(filePath.slice(directory.length), await readFile(filePath));
+    }
+    return files;
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+/**
+ * Serves the browser preview on a free port, connected to `apiUrl`. Metro's own server would
+ * serialize and compress the bundle again for every page load.
+ */
+export async function startPreviewServer(apiUrl: string) {
+  const files = await buildPreview(apiUrl);
+  const server = createServer((request, response) => {
+    const requestPath = decodeURI(request.url!.split('?')[0]!);
+    const filePath = files.has(requestPath) ? requestPath : '/index.html';
+    const contentType = CONTENT_TYPES[path.extname(filePath)];
+    response.writeHead(200, contentType ? { 'Content-Type': contentType } : {});
+    response.end(files.get(filePath));
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}`, stop: () => server.close() };
 }
