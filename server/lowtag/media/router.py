@@ -16,7 +16,7 @@ from lowtag.uploads.route import CuratorUploadRoute
 
 MAX_IMAGE_BYTES = 15 * 1024 * 1024
 MAX_CONCURRENT_UPLOAD_COUNT = 2
-"""For each API process. Decoding the largest image takes about 400 MB."""
+"""For each API process. Decoding the largest image takes about 500 MB."""
 IMAGE_URL = "/media/images/{image_id}/{size}.webp"
 IMAGE_HEADERS = {
     "Cache-Control": "public, max-age=31536000, immutable",

@@ -22,6 +22,9 @@ from lowtag.imports.values import clean_text
 
 MAX_FEED_BYTES = 5 * MEGABYTE
 MAX_ITEM_COUNT = 1000
+MAX_ITEM_TAG_COUNT = 1000
+"""feedparser's time grows with the square of an item's categories."""
+MAX_DESCRIPTION_MARKUP_LENGTH = 200_000
 MAX_DESCRIPTION_LENGTH = 20_000
 MALFORMED_FEED_ERRORS = (AttributeError, LookupError, OverflowError, TypeError, ValueError)
 """feedparser raises these when an element has the name of one of its own keys, such as `links`."""
@@ -30,6 +33,7 @@ DECLARED_ENCODING = re.compile(rb"""\s*<\?xml[^>]*\sencoding\s*=\s*["']([\w.-]{1
 WESTERN_ENCODING = re.compile(rb"utf|us-ascii|iso-8859-1$", re.IGNORECASE)
 """A feed that declares one of these and is not Unicode is Windows-1252 in practice."""
 ITEM_START = re.compile(r"<(?:\w+:)?(?:item|entry)[\s>]")
+CDATA_SECTION = re.compile(r"<!\[CDATA\[.*?(?:\]\]>|\Z)", re.DOTALL)
 FEED_END = re.compile(r"</(?:\w+:)?(?:rss|feed|RDF)\s*>")
 PRICE_WITH_CURRENCY = re.compile(
     r"""<((?:\w+:)?price)\s+currency\s*=\s*["']([A-Z]{3})["']\s*>([^<]*)"""
@@ -86,11 +90,8 @@ def read_feed(file: BinaryIO, file_url: str = "") -> list[FeedItem]:
     Relative links are resolved against `xml:base` and `file_url`.
     """
     document = decode_document(file)
-    if "<!ENTITY" in document:
-        raise UnreadableFileError("the feed declares XML entities, which are not supported")
+    check_markup_limits(document)
     lines = list_item_lines(document)
-    if len(lines) > MAX_ITEM_COUNT:
-        raise UnreadableFileError(f"the feed has more than {MAX_ITEM_COUNT:,} items")
     # feedparser drops the text of an unknown element that has attributes.
     document = PRICE_WITH_CURRENCY.sub(r"<\1>\3 \2", document)
     try:
@@ -128,6 +129,16 @@ def decode_document(file: BinaryIO) -> str:
         raise UnreadableFileError(f"the file is not text in the encoding {encoding}") from error
 
 
+def check_markup_limits(document: str) -> None:
+    if "<!ENTITY" in document:
+        raise UnreadableFileError("the feed declares XML entities, which are not supported")
+    head, *items = ITEM_START.split(CDATA_SECTION.sub("", document))
+    if len(items) > MAX_ITEM_COUNT:
+        raise UnreadableFileError(f"the feed has more than {MAX_ITEM_COUNT:,} items")
+    if any(markup.count("<") > MAX_ITEM_TAG_COUNT for markup in (head, *items)):
+        raise UnreadableFileError(f"an item has more than {MAX_ITEM_TAG_COUNT:,} tags")
+
+
 def list_item_lines(document: str) -> list[int]:
     return [
         line_number
@@ -146,8 +157,9 @@ def build_item(entry: Any, line: int, file_url: str) -> FeedItem:
     markup = entry.content[0].value if entry.get("content") else entry.get("summary", "")
     parser = DescriptionParser()
     # HTMLParser raises AssertionError on a marked section that it does not know.
-    parser.feed(markup.replace("<![", "<!"))
-    parser.close()
+    markup = markup[:MAX_DESCRIPTION_MARKUP_LENGTH].replace("<![", "<!")
+    # The space flushes the last text. `close` would too, in quadratic time after an unclosed tag.
+    parser.feed(markup + " ")
     description = clean_text("".join(parser.text_parts)[:MAX_DESCRIPTION_LENGTH]) or ""
     elements = {
         name.rpartition("_")[2]: text

@@ -12,6 +12,7 @@ import extruct  # type: ignore[import-untyped]
 from lowtag.catalog.codes import normalize_gtin
 from lowtag.catalog.models import Condition
 from lowtag.fetching.client import MEGABYTE
+from lowtag.fetching.errors import FetchError
 from lowtag.imports.errors import InvalidValueError
 from lowtag.imports.files import detect_encoding
 from lowtag.imports.values import clean_text, parse_condition, parse_in_stock
@@ -23,6 +24,8 @@ Node = dict[str, Any]
 ValueT = TypeVar("ValueT")
 
 MAX_PAGE_BYTES = 5 * MEGABYTE
+MAX_MARKUP_COUNTS = {"<": 200_000, "itemscope": 5000, "itemprop": 10_000}
+"""The parser's memory grows with the tags, and its time with the square of the microdata."""
 PAGE_TIMEOUT_SECONDS = 8
 """Below the app's request timeout, so that a curator gets the cause of a failure."""
 PRODUCT_TYPES = {"Product", "ProductGroup", "IndividualProduct", "ProductModel"}
@@ -89,12 +92,20 @@ def read_product_page(body: bytes, url: str) -> ProductPage:
 def extract_metadata(body: bytes) -> tuple[list[Node], Node]:
     """Return the schema.org nodes and the OpenGraph properties."""
     markup = body.decode(detect_encoding(io.BytesIO(body)), "replace")
-    metadata = extruct.extract(
-        markup.encode(),
-        syntaxes=["json-ld", "microdata", "opengraph"],
-        uniform=True,
-        errors="ignore",
-    )
+    lowercase_markup = markup.lower()
+    for text, max_count in MAX_MARKUP_COUNTS.items():
+        if lowercase_markup.count(text) > max_count:
+            raise FetchError("too_large", f"The page has {text!r} more than {max_count:,} times")
+    try:
+        metadata = extruct.extract(
+            markup.encode(),
+            syntaxes=["json-ld", "microdata", "opengraph"],
+            uniform=True,
+            errors="ignore",
+        )
+    # With `uniform`, extruct looks up the result of a syntax whose error it has just ignored.
+    except KeyError as error:
+        raise FetchError("no_product_data", "The page's structured data is unreadable") from error
     nodes = list_nodes(metadata, "json-ld") + list_nodes(metadata, "microdata")
     return nodes, next(iter(list_nodes(metadata, "opengraph")), {})
 

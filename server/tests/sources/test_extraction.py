@@ -59,6 +59,16 @@ def test_relative_link_is_resolved_against_the_feed_url():
     assert item.link == "https://site.example/deals/1"
 
 
+def test_markup_in_a_cdata_section_does_not_count_as_tags():
+    description = f"<description><![CDATA[{'<br>' * 2000}Steel]]></description>"
+
+    assert extract_item(extra=description).item.description == "Steel"
+
+
+def test_description_keeps_its_last_word_after_an_ampersand():
+    assert extract_item(description="<b>Sold</b> by B&H").item.description == "Sold by B&H"
+
+
 def test_unescaped_ampersand_is_read():
     document = build_feed("<item><title>Salt & Pepper Mill $19</title></item>")
 
@@ -82,8 +92,9 @@ def test_entity_declaration_is_refused(encoding):
         (build_feed(build_item())[:-38], "truncated"),
         (build_feed("<item><links>text</links><title>Kettle</title></item>"), "malformed"),
         (bytes(MAX_FEED_BYTES + 1), "larger than 5 MB"),
+        (build_feed(build_item(extra="<a/>" * 1001)), "more than 1,000 tags"),
     ],
-    ids=["empty", "html", "csv", "truncated", "malformed", "oversized"],
+    ids=["empty", "html", "csv", "truncated", "malformed", "oversized", "too many tags"],
 )
 def test_unreadable_file_is_refused_with_its_cause(document, cause):
     with pytest.raises(UnreadableFileError, match=cause):

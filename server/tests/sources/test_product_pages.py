@@ -2,6 +2,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from lowtag.fetching.errors import FetchError
 from lowtag.sources.product_pages import read_product_page
 from tests.catalog.factories import create_product, create_store
 from tests.fetching.servers import Reply
@@ -104,3 +105,19 @@ def test_unusable_url_gets_its_cause(curator_client, server, reply, expected_cod
     response = curator_client.post("/curator/product-page", json={"url": URL})
 
     assert (response.status_code, response.json()["code"]) == (422, expected_code)
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_code"),
+    [
+        (b"<p>" * 200_001, "too_large"),
+        (b"<p ITEMSCOPE>" * 5001, "too_large"),
+        (b"<div itemscope itemprop=a>" * 1000, "no_product_data"),
+    ],
+    ids=["tags", "microdata", "nesting"],
+)
+def test_page_with_excessive_markup_is_refused(body, expected_code):
+    with pytest.raises(FetchError) as raised:
+        read_product_page(body, "https://voltmart.example/p/1")
+
+    assert raised.value.code == expected_code
