@@ -5,24 +5,24 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from lowtag.accounts.models import Role
 from lowtag.accounts.sessions import AuthenticatedUser, authenticate_token
-from lowtag.core.database import SessionFactory
-from lowtag.core.dependencies import AppSettings, RequestTime
 from lowtag.core.errors import ForbiddenError, UnauthenticatedError
+from lowtag.core.executor import QueryExecutor
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
 ]
 
 
-def get_current_user(
-    request: Request, credentials: BearerCredentials, settings: AppSettings, now: RequestTime
-) -> AuthenticatedUser:
+async def get_current_user(request: Request, credentials: BearerCredentials) -> AuthenticatedUser:
     if credentials is None:
         raise UnauthenticatedError("missing_token", "The Authorization header has no bearer token")
-    # A transaction of its own: a renewal survives a failed request, and a stream holds nothing.
-    session_factory: SessionFactory = request.app.state.session_factory
-    with session_factory.begin() as session:
-        return authenticate_token(session, credentials.credentials, settings.secret_key, now)
+    # Outside the request's transaction: a renewal survives a failure, and a stream holds nothing.
+    # `state` is read directly, because each further dependency would slow the poll.
+    state = request.app.state
+    executor: QueryExecutor = state.primary_executor
+    return await executor.run_query(
+        authenticate_token, credentials.credentials, state.settings.secret_key, state.clock()
+    )
 
 
 CurrentUser = Annotated[AuthenticatedUser, Depends(get_current_user)]

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from lowtag.catalog import history, service, stores
 from lowtag.catalog.schemas import HistoryPoint, ProductResponse, StoreResponse
-from lowtag.core.dependencies import DatabaseSession, ReplicaSession, RequestTime
+from lowtag.core.dependencies import DatabaseSession, ReplicaExecutor, RequestTime
 from lowtag.core.schemas import Collection
 
 MAX_HISTORY_DAYS = 36_500
@@ -19,23 +19,27 @@ def list_stores(session: DatabaseSession) -> Collection[StoreResponse]:
 
 
 @router.get("/products/by-code/{code}")
-def get_product_by_code(code: str, session: ReplicaSession, now: RequestTime) -> ProductResponse:
+async def get_product_by_code(
+    code: str, executor: ReplicaExecutor, now: RequestTime
+) -> ProductResponse:
     """Find a product by its UPC-A, UPC-E, EAN or GTIN."""
-    return service.get_product_by_code(session, code, now)
+    return await executor.run_query(service.get_product_by_code, code, now)
 
 
 @router.get("/products/{product_id}")
-def get_product(product_id: UUID, session: ReplicaSession, now: RequestTime) -> ProductResponse:
-    return service.get_product(session, product_id, now)
+async def get_product(
+    product_id: UUID, executor: ReplicaExecutor, now: RequestTime
+) -> ProductResponse:
+    return await executor.run_query(service.get_product, product_id, now)
 
 
 @router.get("/products/{product_id}/history")
-def get_product_history(
+async def get_product_history(
     product_id: UUID,
-    session: ReplicaSession,
+    executor: ReplicaExecutor,
     now: RequestTime,
     days: Annotated[int | None, Query(ge=1, le=MAX_HISTORY_DAYS)] = None,
 ) -> Collection[HistoryPoint]:
     """The lowest in-stock total as a step series, oldest first. The last step holds until now."""
-    steps = history.get_history(session, product_id, days, now)
+    steps = await executor.run_query(history.get_history, product_id, days, now)
     return Collection[HistoryPoint].model_validate({"items": steps})

@@ -40,13 +40,6 @@ def get_session(request: Request, _: TransactionPermit) -> Iterator[Session]:
         yield session
 
 
-def get_replica_session(request: Request, _: TransactionPermit) -> Iterator[Session]:
-    state = request.app.state
-    session_factory: SessionFactory = state.replica_executor.session_factory
-    with session_factory.begin() as session:
-        yield session
-
-
 async def get_primary_executor(request: Request) -> QueryExecutor:
     executor: QueryExecutor = request.app.state.primary_executor
     return executor
@@ -69,8 +62,6 @@ async def get_request_time(request: Request) -> datetime:
 
 # scope="function" commits before the response is sent, so a failed commit answers 500.
 DatabaseSession = Annotated[Session, Depends(get_session, scope="function")]
-# For routes that only read and can lag. It is the primary's session if no replica is configured.
-ReplicaSession = Annotated[Session, Depends(get_replica_session, scope="function")]
 # For the token check and the poll, which must see the latest commit and never wait for a search.
 PrimaryExecutor = Annotated[QueryExecutor, Depends(get_primary_executor)]
 # For reads that can lag. It connects to the primary if no replica is configured.

@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, exists, func, or_, select, true
+from sqlalchemy import ColumnElement, RowMapping, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.models import Offer, Store
@@ -13,7 +13,7 @@ from lowtag.coupons.barcodes import build_barcode
 from lowtag.coupons.models import Coupon
 from lowtag.coupons.schemas import CouponFilters, CouponResponse, CouponState
 from lowtag.coupons.service import build_coupon_not_found_error
-from lowtag.local.areas import Area, bundle_location, select_nearest_location
+from lowtag.local.areas import NEARBY_LOCATION_BUNDLE, NEARBY_LOCATIONS, Area
 from lowtag.local.paging import load_page
 from lowtag.reports.queries import COUPON_STATUS_COLUMNS
 
@@ -24,6 +24,9 @@ APOSTROPHES = "'\N{RIGHT SINGLE QUOTATION MARK}"
 COUPONS_QUERY = select(*Coupon.__table__.columns, *COUPON_STATUS_COLUMNS, STORE_BUNDLE).join_from(
     Coupon, Store, Store.id == Coupon.store_id
 )
+NEARBY_COUPONS_QUERY = COUPONS_QUERY.join(
+    NEARBY_LOCATIONS, NEARBY_LOCATIONS.c.lookup_id == Coupon.store_id
+).add_columns(NEARBY_LOCATION_BUNDLE)
 EXPIRY = func.coalesce(Coupon.expires_at, NO_EXPIRY)
 ORDER_IN_STORE = (~Coupon.featured, EXPIRY, Coupon.id)
 ORDER_BY_STORE = (func.lower(Store.name), *ORDER_IN_STORE)
@@ -47,14 +50,14 @@ def list_nearby_coupons(
     session: Session, filters: CouponFilters, area: Area, now: datetime
 ) -> Page[CouponResponse]:
     """Return the live local coupons of the stores in `area`, nearest store first."""
-    nearest = select_nearest_location(area.center, Coupon.store_id, radius_miles=area.radius_miles)
     rows, next_cursor = load_page(
         session,
-        COUPONS_QUERY.join(nearest, true()).add_columns(bundle_location(nearest)),
+        NEARBY_COUPONS_QUERY,
         [Coupon.local.is_(True), *build_conditions(filters, CouponState.LIVE, now)],
-        [nearest.c.distance_miles, *ORDER_BY_STORE],
+        [NEARBY_LOCATIONS.c.distance_miles, *ORDER_BY_STORE],
         filters.cursor,
         filters.limit,
+        area.build_parameters(),
     )
     return Page(items=[build_coupon_response(row, now) for row in rows], next_cursor=next_cursor)
 

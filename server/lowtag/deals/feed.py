@@ -1,11 +1,26 @@
 """What shoppers read: the feed and single deals. Start and expiry are evaluated here."""
 
+import functools
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime, BaseModel
-from sqlalchemy import ColumnElement, RowMapping, func, literal, or_, select, tuple_
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Integer,
+    RowMapping,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    literal_column,
+    or_,
+    select,
+    tuple_,
+)
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.models import Category, Offer, Product, Store
@@ -19,6 +34,8 @@ from lowtag.deals.schemas import DealResponse, FeedFilters, FeedQuery, NewDealsQ
 from lowtag.insights.rating import rate_price
 
 MAX_NEW_DEAL_COUNT = 99
+
+Conditions = tuple[ColumnElement[bool], ...]
 
 DEAL_CATEGORY = func.coalesce(Deal.category, Product.category, Category.OTHER)
 STORE_OFFER_URL = (
@@ -49,74 +66,97 @@ DEALS_QUERY = (
     .join_from(Deal, Store, Store.id == Deal.store_id)
     .outerjoin(Product, Product.id == Deal.product_id)
 )
-# The state is inlined so that a prepared statement can use the partial index `deals_feed_idx`.
-IS_STORED_LIVE = Deal.state == literal(DealState.LIVE.value, literal_execute=True)
+# The state is inlined so that a prepared statement can use the partial indexes.
+IS_STORED_LIVE = Deal.state == literal_column(f"'{DealState.LIVE}'")
+NEWEST_FIRST = (Deal.published_at.desc(), Deal.id.desc())
+
+
+def build_live_conditions(now: datetime | ColumnElement[datetime]) -> Conditions:
+    return (
+        IS_STORED_LIVE,
+        Deal.published_at <= now,
+        or_(Deal.expires_at.is_(None), Deal.expires_at > now),
+    )
+
+
+# Building a statement takes longer than running it, so a request only chooses among these.
+LIVE_CONDITIONS = build_live_conditions(bindparam("now"))
+IS_IN_CATEGORY = bindparam("category") == DEAL_CATEGORY
+IS_ENDING = Deal.expires_at <= bindparam("ends_before")
+IS_PREFERRED = or_(
+    any_(bindparam("preferred_categories", type_=ARRAY(Deal.category.type))) == DEAL_CATEGORY,
+    Deal.store_id == any_(bindparam("preferred_stores", type_=ARRAY(Uuid))),
+)
+IS_OLDER_THAN_CURSOR = tuple_(Deal.published_at, Deal.id) < tuple_(
+    bindparam("last_published_at"), bindparam("last_id")
+)
+DEAL_QUERY = DEALS_QUERY.where(
+    Deal.id == bindparam("deal_id"), Deal.published_at <= bindparam("now")
+)
 
 
 class FeedPosition(BaseModel):
-    published_at: AwareDatetime
-    id: UUID
+    last_published_at: AwareDatetime
+    last_id: UUID
+
+
+def bind_filters(filters: FeedFilters, now: datetime) -> tuple[Conditions, dict[str, object]]:
+    """Return the conditions for the live deals that pass `filters`, and their parameters."""
+    conditions = LIVE_CONDITIONS
+    if filters.category is not None:
+        conditions += (IS_IN_CATEGORY,)
+    if filters.ends_before is not None:
+        conditions += (IS_ENDING,)
+    if filters.preferred_categories or filters.preferred_stores:
+        conditions += (IS_PREFERRED,)
+    return conditions, {**dict(filters), "now": now}
+
+
+@functools.cache
+def select_feed_page(conditions: Conditions, row_count: int) -> Select[*tuple[Any, ...]]:
+    # With a parameter as its limit, PostgreSQL would plan the statement again for each request.
+    limit = literal_column(str(row_count), Integer)
+    return DEALS_QUERY.where(*conditions).order_by(*NEWEST_FIRST).limit(limit)
 
 
 def list_deals(session: Session, query: FeedQuery, now: datetime) -> Page[DealResponse]:
     """Return live deals, newest first. A new deal sorts before every issued cursor."""
-    statement = (
-        DEALS_QUERY.where(*build_feed_conditions(query, now))
-        .order_by(Deal.published_at.desc(), Deal.id.desc())
-        .limit(query.limit + 1)
-    )
+    conditions, parameters = bind_filters(query, now)
     if query.cursor:
-        position = decode_cursor(query.cursor, FeedPosition)
-        statement = statement.where(
-            tuple_(Deal.published_at, Deal.id) < (position.published_at, position.id)
-        )
-    rows = session.execute(statement).mappings().all()
+        conditions += (IS_OLDER_THAN_CURSOR,)
+        parameters.update(decode_cursor(query.cursor, FeedPosition))
+    statement = select_feed_page(conditions, query.limit + 1)
+    rows = session.execute(statement, parameters).mappings().all()
     deals = [build_deal_response(row, now) for row in rows[: query.limit]]
     next_cursor = None
     if len(rows) > query.limit:
-        next_cursor = encode_cursor(FeedPosition.model_validate(deals[-1], from_attributes=True))
+        position = FeedPosition(last_published_at=deals[-1].published_at, last_id=deals[-1].id)
+        next_cursor = encode_cursor(position)
     return Page[DealResponse](items=deals, next_cursor=next_cursor)
 
 
-def count_new_deals(session: Session, query: NewDealsQuery, now: datetime) -> int:
+@functools.cache
+def select_new_deal_count(conditions: Conditions) -> Select[int]:
     new_deals = (
         select(Deal.id)
         .outerjoin(Product, Product.id == Deal.product_id)
-        .where(Deal.published_at > query.since, *build_feed_conditions(query, now))
+        .where(Deal.published_at > bindparam("since"), *conditions)
         .limit(MAX_NEW_DEAL_COUNT)
     )
-    return session.execute(select(func.count()).select_from(new_deals.subquery())).scalar_one()
+    return select(func.count()).select_from(new_deals.subquery())
+
+
+def count_new_deals(session: Session, query: NewDealsQuery, now: datetime) -> int:
+    conditions, parameters = bind_filters(query, now)
+    return session.execute(select_new_deal_count(conditions), parameters).scalar_one()
 
 
 def get_deal(session: Session, deal_id: UUID, now: datetime) -> DealResponse:
     """Return a live or expired deal. A draft, or a deal that has not started, is not found."""
-    statement = DEALS_QUERY.where(Deal.id == deal_id, Deal.published_at <= now)
-    row = session.execute(statement).mappings().first()
+    row = session.execute(DEAL_QUERY, {"deal_id": deal_id, "now": now}).mappings().first()
     if row is None:
         raise NotFoundError("deal_not_found", f"No published deal has the id {deal_id}")
     return build_deal_response(row, now)
-
-
-def build_live_conditions(now: datetime) -> list[ColumnElement[bool]]:
-    return [
-        IS_STORED_LIVE,
-        Deal.published_at <= now,
-        or_(Deal.expires_at.is_(None), Deal.expires_at > now),
-    ]
-
-
-def build_feed_conditions(filters: FeedFilters, now: datetime) -> list[ColumnElement[bool]]:
-    conditions = build_live_conditions(now)
-    if filters.category is not None:
-        conditions.append(DEAL_CATEGORY.in_([filters.category]))
-    if filters.ends_before is not None:
-        conditions.append(Deal.expires_at <= filters.ends_before)
-    if filters.preferred_categories or filters.preferred_stores:
-        conditions.append(
-            DEAL_CATEGORY.in_(filters.preferred_categories)
-            | Deal.store_id.in_(filters.preferred_stores)
-        )
-    return conditions
 
 
 def build_deal_response(row: RowMapping, now: datetime) -> DealResponse:

@@ -2,7 +2,7 @@ import enum
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy import ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lowtag.accounts.models import User
@@ -54,3 +54,15 @@ class Deal(Model):
     created_at: Mapped[datetime]
     version: Mapped[int]
     """Incremented by each edit, for optimistic locking."""
+
+
+LOCATION_LOOKUP_ID = func.coalesce(Deal.location_id, Deal.store_id)
+"""A local deal without a location is valid at each location of its store."""
+
+Index(
+    "deals_local_idx",
+    LOCATION_LOOKUP_ID,
+    Deal.published_at,
+    Deal.id,
+    postgresql_where=text("state = 'live' AND local"),
+)

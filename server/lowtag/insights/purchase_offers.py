@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, or_, select, true
+from sqlalchemy import func, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
@@ -12,7 +12,7 @@ from lowtag.catalog.bulk import is_any_of
 from lowtag.catalog.models import Offer, Store
 from lowtag.catalog.queries import OFFER_TOTAL, STORE_BUNDLE
 from lowtag.insights.schemas import PurchaseOffer
-from lowtag.local.areas import Area, bundle_location, select_nearest_location
+from lowtag.local.areas import NEARBY_LOCATION_BUNDLE, NEARBY_LOCATIONS, Area
 
 ROW_KEY = (Offer.product_id, Offer.store_id)
 CHEAPEST_OFFERS = (
@@ -27,24 +27,26 @@ CHEAPEST_OFFERS = (
     .ext(distinct_on(*ROW_KEY))
     .order_by(*ROW_KEY, OFFER_TOTAL, Offer.local)
 )
+CHEAPEST_PICKUP_OFFERS = (
+    CHEAPEST_OFFERS.join(
+        NEARBY_LOCATIONS,
+        NEARBY_LOCATIONS.c.lookup_id == func.coalesce(Offer.location_id, Offer.store_id),
+    )
+    .add_columns(NEARBY_LOCATION_BUNDLE)
+    .where(Offer.local)
+    .order_by(NEARBY_LOCATIONS.c.distance_miles)
+)
 
 
 def list_purchase_offers(
     session: Session, product_ids: Sequence[UUID], area: Area | None, now: datetime
 ) -> list[PurchaseOffer]:
     """Return each store's cheapest offer; with `area`, its cheapest at a location in the area."""
-    statement = CHEAPEST_OFFERS.where(
-        is_any_of(Offer.product_id, product_ids), or_(Offer.ends_at.is_(None), Offer.ends_at > now)
+    statement = (
+        (CHEAPEST_PICKUP_OFFERS if area else CHEAPEST_OFFERS)
+        .where(is_any_of(Offer.product_id, product_ids))
+        .where(or_(Offer.ends_at.is_(None), Offer.ends_at > now))
+        .order_by(Offer.id)
     )
-    if area is not None:
-        nearest = select_nearest_location(
-            area.center, Offer.store_id, Offer.location_id, area.radius_miles
-        )
-        statement = (
-            statement.join(nearest, true())
-            .add_columns(bundle_location(nearest))
-            .where(Offer.local)
-            .order_by(nearest.c.distance_miles)
-        )
-    rows = session.execute(statement.order_by(Offer.id))
+    rows = session.execute(statement, area.build_parameters() if area else None)
     return [PurchaseOffer.model_validate(row) for row in rows]

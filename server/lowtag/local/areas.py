@@ -1,6 +1,10 @@
-"""The definitions of distance and of "near", as SQL expressions over store locations."""
+"""The definitions of distance and of "near", as SQL expressions over store locations.
+
+The expressions are built once. Execute them with the `build_parameters` of a Point or an Area.
+"""
 
 import math
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID
@@ -8,15 +12,17 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     Float,
+    Row,
     SQLColumnExpression,
     and_,
+    bindparam,
     func,
-    null,
     or_,
     select,
+    union_all,
 )
-from sqlalchemy.orm import Bundle
-from sqlalchemy.sql.selectable import LateralFromClause
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.orm import Bundle, Session
 
 from lowtag.catalog.models import StoreLocation
 from lowtag.geography.zip_codes import locate_zip
@@ -32,11 +38,33 @@ class Point:
     lat: float = field(repr=False)
     lng: float = field(repr=False)
 
+    def build_parameters(self) -> dict[str, float]:
+        return {"center_lat": self.lat, "center_lng": self.lng}
+
 
 @dataclass(frozen=True)
 class Area:
     center: Point
     radius_miles: float = DEFAULT_RADIUS_MILES
+
+    def build_parameters(self) -> dict[str, float]:
+        """Add a bounding box, which lets the index narrow the rows."""
+        lat, lng = self.center.lat, self.center.lng
+        angle = self.radius_miles / EARTH_RADIUS_MILES
+        lat_span = math.degrees(angle)
+        min_lng, max_lng = -180.0, 180.0
+        # A circle that contains a pole or crosses the antimeridian has no single longitude range.
+        if abs(lat) + lat_span < 90:
+            lng_span = math.degrees(math.asin(math.sin(angle) / math.cos(math.radians(lat))))
+            if abs(lng) + lng_span <= 180:
+                min_lng, max_lng = lng - lng_span, lng + lng_span
+        return self.center.build_parameters() | {
+            "radius_miles": self.radius_miles,
+            "min_lat": lat - lat_span,
+            "max_lat": lat + lat_span,
+            "min_lng": min_lng,
+            "max_lng": max_lng,
+        }
 
 
 def build_zip_area(zip_code: str, radius_miles: float = DEFAULT_RADIUS_MILES) -> Area:
@@ -44,29 +72,48 @@ def build_zip_area(zip_code: str, radius_miles: float = DEFAULT_RADIUS_MILES) ->
     return Area(Point(location.lat, location.lng), radius_miles)
 
 
-def build_distance(center: Point) -> ColumnElement[float]:
-    """The great-circle distance in miles from `center` to a StoreLocation."""
-    lat_sine = func.sind((StoreLocation.lat - center.lat) * 0.5)
-    lng_sine = func.sind((StoreLocation.lng - center.lng) * 0.5)
-    cosines = func.cosd(StoreLocation.lat) * func.cosd(center.lat)
+def build_distance() -> ColumnElement[float]:
+    """The great-circle distance in miles from the center to a StoreLocation."""
+    center_lat = bindparam("center_lat", type_=Float)
+    lat_sine = func.sind((StoreLocation.lat - center_lat) * 0.5)
+    lng_sine = func.sind((StoreLocation.lng - bindparam("center_lng", type_=Float)) * 0.5)
+    cosines = func.cosd(StoreLocation.lat) * func.cosd(center_lat)
     haversine = func.power(lat_sine, 2) + cosines * func.power(lng_sine, 2)
     return 2 * EARTH_RADIUS_MILES * func.asin(func.sqrt(func.least(haversine, 1)), type_=Float)
 
 
+DISTANCE_MILES = build_distance().label("distance_miles")
+IS_LOCATION_IN_AREA = and_(
+    StoreLocation.lat.between(bindparam("min_lat"), bindparam("max_lat")),
+    StoreLocation.lng.between(bindparam("min_lng"), bindparam("max_lng")),
+    bindparam("radius_miles", type_=Float) >= DISTANCE_MILES,
+)
+LOCATION_IDS_QUERY = select(StoreLocation.id, StoreLocation.store_id).where(IS_LOCATION_IN_AREA)
+
+AREA_LOCATIONS = (
+    select(StoreLocation.__table__, DISTANCE_MILES).where(IS_LOCATION_IN_AREA).cte("area_locations")
+)
+NEARBY_LOCATIONS = union_all(
+    select(AREA_LOCATIONS.c.id.label("lookup_id"), AREA_LOCATIONS),
+    select(AREA_LOCATIONS.c.store_id, AREA_LOCATIONS)
+    .ext(distinct_on(AREA_LOCATIONS.c.store_id))
+    .order_by(*AREA_LOCATIONS.c["store_id", "distance_miles", "id"]),
+).subquery("nearby_locations")
+"""Each location in the area under its own id, and each store's nearest one under the store's id.
+
+Join `lookup_id` with a row's `location_id`, or with its `store_id` if it has no location.
+"""
+NEARBY_LOCATION_BUNDLE: Bundle[Any] = Bundle("location", *NEARBY_LOCATIONS.c)
+
+
 def is_location_in_area(area: Area) -> ColumnElement[bool]:
-    """Whether a StoreLocation is in `area`. The bounding box lets the index narrow the rows."""
-    center = area.center
-    angle = area.radius_miles / EARTH_RADIUS_MILES
-    lat_span = math.degrees(angle)
-    conditions = [StoreLocation.lat.between(center.lat - lat_span, center.lat + lat_span)]
-    # A circle that contains a pole or crosses the antimeridian has no single longitude range.
-    if abs(center.lat) + lat_span < 90:
-        lng_span = math.degrees(math.asin(math.sin(angle) / math.cos(math.radians(center.lat))))
-        if abs(center.lng) + lng_span <= 180:
-            conditions.append(
-                StoreLocation.lng.between(center.lng - lng_span, center.lng + lng_span)
-            )
-    return and_(*conditions, build_distance(center) <= area.radius_miles)
+    """IS_LOCATION_IN_AREA with the parameters of `area` bound."""
+    return IS_LOCATION_IN_AREA.unique_params(area.build_parameters())
+
+
+def list_locations_in_area(session: Session, area: Area) -> Sequence[Row[UUID, UUID]]:
+    """Return the `id` and `store_id` of each location in `area`."""
+    return session.connection().execute(LOCATION_IDS_QUERY, area.build_parameters()).all()
 
 
 def is_available_in_area(
@@ -76,29 +123,3 @@ def is_available_in_area(
     locations = select(StoreLocation.id).where(is_location_in_area(area)).correlate(None)
     store_ids = locations.with_only_columns(StoreLocation.store_id)
     return or_(location_id.in_(locations), location_id.is_(None) & store_id.in_(store_ids))
-
-
-def select_nearest_location(
-    center: Point,
-    store_id: SQLColumnExpression[Any],
-    location_id: SQLColumnExpression[Any] | None = None,
-    radius_miles: float | None = None,
-) -> LateralFromClause:
-    """A lateral subquery of at most one row: the outer row's location, else its store's nearest.
-
-    It has StoreLocation's columns and `distance_miles`. Join it on `true()`.
-    """
-    location_id = null() if location_id is None else location_id
-    distance = build_distance(center).label("distance_miles")
-    statement = select(StoreLocation.__table__, distance).where(
-        StoreLocation.store_id == store_id,
-        StoreLocation.id == func.coalesce(location_id, StoreLocation.id),
-    )
-    if radius_miles is not None:
-        statement = statement.where(is_location_in_area(Area(center, radius_miles)))
-    return statement.order_by(distance, StoreLocation.id).limit(1).lateral("nearest_location")
-
-
-def bundle_location(nearest_location: LateralFromClause) -> Bundle[Any]:
-    """Select the columns of `select_nearest_location` as the nested row `location`."""
-    return Bundle("location", *nearest_location.c)

@@ -4,7 +4,7 @@ The sort key is read again for each page: a distance in the cursor would put the
 into access logs.
 """
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -20,6 +20,10 @@ class RowPosition(BaseModel):
     id: UUID
 
 
+def build_foreign_cursor_error() -> InvalidInputError:
+    return InvalidInputError("invalid_cursor", "cursor belongs to another area", field="cursor")
+
+
 def load_page(
     session: Session,
     statement: Select[*tuple[Any, ...]],
@@ -27,6 +31,7 @@ def load_page(
     sort_key: Sequence[SQLColumnExpression[Any]],
     cursor: str | None,
     limit: int,
+    parameters: Mapping[str, object] | None = None,
 ) -> tuple[Sequence[RowMapping], str | None]:
     """Return a page of rows and the next cursor. `sort_key` is ascending and ends with the id.
 
@@ -36,13 +41,11 @@ def load_page(
     if cursor:
         row_id = decode_cursor(cursor, RowPosition).id
         key_query = statement.with_only_columns(*sort_key).where(sort_key[-1] == row_id)
-        last_key = session.execute(key_query).first()
+        last_key = session.execute(key_query, parameters).first()
         if last_key is None:
-            raise InvalidInputError(
-                "invalid_cursor", "cursor belongs to another area", field="cursor"
-            )
+            raise build_foreign_cursor_error()
         page = page.where(tuple_(*sort_key) > tuple(last_key))
-    rows = session.execute(page).mappings().all()
+    rows = session.execute(page, parameters).mappings().all()
     if len(rows) <= limit:
         return rows, None
     return rows[:limit], encode_cursor(RowPosition(id=rows[limit - 1]["id"]))

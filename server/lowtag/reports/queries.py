@@ -1,5 +1,6 @@
 """The columns of `CodeStatus`, for queries that select deals or coupons."""
 
+from collections.abc import Callable
 from typing import Any
 
 from sqlalchemy import ColumnElement, Label, func, select
@@ -12,27 +13,28 @@ from lowtag.reports.models import Report, ReportKind
 TARGET_ID = func.coalesce(Report.deal_id, Report.coupon_id)
 
 
-def build_status_columns(is_about_code: ColumnElement[bool]) -> tuple[Label[Any], Label[int]]:
+def build_status_columns(
+    is_about_code: Callable[[type[Report]], ColumnElement[bool]],
+) -> tuple[Label[Any], Label[int]]:
     success = aliased(Report)
-    has_later_success = (
-        select(success.id)
-        .where((success.deal_id == Report.deal_id) | (success.coupon_id == Report.coupon_id))
-        .where(success.code == Report.code, success.kind == ReportKind.CODE_WORKED)
-        .where(success.created_at > Report.created_at)
-        .exists()
-    )
-    worked_at = select(func.max(Report.created_at)).where(
-        is_about_code, Report.kind == ReportKind.CODE_WORKED
+    worked_at = (
+        select(func.max(success.created_at))
+        .where(is_about_code(success), success.kind == ReportKind.CODE_WORKED)
+        .correlate_except(success)
+        .scalar_subquery()
     )
     failure_count = select(func.count(Report.id)).where(
-        is_about_code, Report.kind == ReportKind.CODE_FAILED, ~Report.dismissed, ~has_later_success
+        is_about_code(Report),
+        Report.kind == ReportKind.CODE_FAILED,
+        ~Report.dismissed,
+        Report.created_at >= func.coalesce(worked_at, Report.created_at),
     )
     return worked_at.label("worked_at"), failure_count.label("failure_count")
 
 
 DEAL_STATUS_COLUMNS = build_status_columns(
-    (Report.deal_id == Deal.id) & (Report.code == Deal.coupon_code)
+    lambda report: (report.deal_id == Deal.id) & (report.code == Deal.coupon_code)
 )
 COUPON_STATUS_COLUMNS = build_status_columns(
-    (Report.coupon_id == Coupon.id) & (Report.code == Coupon.code)
+    lambda report: (report.coupon_id == Coupon.id) & (report.code == Coupon.code)
 )

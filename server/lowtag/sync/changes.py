@@ -48,35 +48,40 @@ class SyncResponse(ResponseSchema):
     changes: ChangeSet | None = Field(description="Null when nothing changed.")
 
 
-def get_changes(
+def build_unchanged_response(user: AuthenticatedUser, now: datetime) -> SyncResponse:
+    return SyncResponse(
+        revision=user.sync_revision,
+        server_time=now,
+        user=UserResponse.model_validate(user),
+        is_snapshot=False,
+        changes=None,
+    )
+
+
+def load_changes(
     session: Session, user: AuthenticatedUser, since: int, now: datetime
 ) -> SyncResponse:
-    """Return what changed after the revision `since`. If nothing did, this runs no query."""
-    revision, is_snapshot, changes = since, False, None
-    if since != user.sync_revision:
-        # The lock excludes writers and pruning, so all kinds are read at one revision.
-        revisions = session.execute(
-            select(User.sync_revision, User.pruned_revision)
-            .where(User.id == user.id)
-            .with_for_update(read=True)
-        ).one_or_none()
-        if revisions is None:
-            raise UnauthenticatedError("session_ended", "The account was deleted")
-        revision = revisions.sync_revision
-        # A cursor ahead of the server means that the database was restored from a backup.
-        is_snapshot = since == 0 or not revisions.pruned_revision <= since <= revision
-        changes = ChangeSet.model_validate(
-            {
-                name: list_records(session, kind, user.id, 0 if is_snapshot else since)
-                for name, kind in RECORD_KINDS.items()
-            }
-        )
+    """Return what changed after the revision `since`."""
+    # The lock excludes writers and pruning, so all kinds are read at one revision.
+    revisions = session.execute(
+        select(User.sync_revision, User.pruned_revision)
+        .where(User.id == user.id)
+        .with_for_update(read=True)
+    ).one_or_none()
+    if revisions is None:
+        raise UnauthenticatedError("session_ended", "The account was deleted")
+    # A cursor ahead of the server means that the database was restored from a backup.
+    is_snapshot = since == 0 or not revisions.pruned_revision <= since <= revisions.sync_revision
+    records = {
+        name: list_records(session, kind, user.id, 0 if is_snapshot else since)
+        for name, kind in RECORD_KINDS.items()
+    }
     return SyncResponse(
-        revision=revision,
+        revision=revisions.sync_revision,
         server_time=now,
         user=UserResponse.model_validate(user),
         is_snapshot=is_snapshot,
-        changes=changes,
+        changes=ChangeSet.model_validate(records),
     )
 
 

@@ -10,7 +10,7 @@ from sse_starlette import EventSourceResponse, ServerSentEvent
 from lowtag.accounts.dependencies import CurrentUser
 from lowtag.accounts.sessions import AuthenticatedUser, is_session_revoked
 from lowtag.core.database import SessionFactory
-from lowtag.core.dependencies import DatabaseSession, RequestTime
+from lowtag.core.dependencies import RequestTime
 from lowtag.sync import changes
 from lowtag.sync.events import EventBroker
 
@@ -34,13 +34,19 @@ router = APIRouter(tags=["sync"], lifespan=run_event_broker)
 
 
 @router.get("/sync")
-def get_changes(
-    user: CurrentUser,
-    session: DatabaseSession,
-    now: RequestTime,
-    since: Annotated[int, Query(ge=0)] = 0,
+async def get_changes(
+    request: Request, user: CurrentUser, now: RequestTime, since: Annotated[int, Query(ge=0)] = 0
 ) -> changes.SyncResponse:
-    return changes.get_changes(session, user, since, now)
+    # Most polls end here, so the route has no `DatabaseSession`.
+    if since == user.sync_revision:
+        return changes.build_unchanged_response(user, now)
+
+    def load_changes() -> changes.SyncResponse:
+        session_factory: SessionFactory = request.app.state.session_factory
+        with session_factory.begin() as session:
+            return changes.load_changes(session, user, since, now)
+
+    return await run_in_threadpool(load_changes)
 
 
 async def generate_events(

@@ -2,21 +2,16 @@ from collections.abc import Callable, Coroutine
 from typing import Any
 
 from fastapi import Request, Response
-from fastapi.concurrency import run_in_threadpool
 from fastapi.routing import APIRoute
 from fastapi.security import HTTPBearer
 
 from lowtag.accounts.dependencies import get_current_curator, get_current_user
-from lowtag.core.dependencies import get_request_time, get_settings
 
 read_credentials = HTTPBearer(auto_error=False)
 
 
 async def require_curator(request: Request) -> None:
-    credentials = await read_credentials(request)
-    settings = await get_settings(request)
-    now = await get_request_time(request)
-    user = await run_in_threadpool(get_current_user, request, credentials, settings, now)
+    user = await get_current_user(request, await read_credentials(request))
     await get_current_curator(user)
 
 

@@ -47,3 +47,9 @@ def upgrade() -> None:
         ["published_at", "id"],
         postgresql_where=sa.text("state = 'live'"),
     )
+    op.create_index(
+        "deals_local_idx",
+        "deals",
+        [sa.text("coalesce(location_id, store_id)"), "published_at", "id"],
+        postgresql_where=sa.text("state = 'live' AND local"),
+    )

@@ -6,7 +6,7 @@ import zipcodes
 from sqlalchemy import select
 
 from lowtag.catalog.models import StoreLocation
-from lowtag.local.areas import Area, Point, build_distance, build_zip_area, is_location_in_area
+from lowtag.local.areas import DISTANCE_MILES, IS_LOCATION_IN_AREA, Area, Point, build_zip_area
 from tests.catalog.factories import create_location, create_store
 
 
@@ -21,8 +21,8 @@ def calculate_miles(start, end):
 
 
 def load_distances(session, area):
-    statement = select(StoreLocation.id, build_distance(area.center))
-    return dict(session.execute(statement.where(is_location_in_area(area))).all())
+    statement = select(StoreLocation.id, DISTANCE_MILES).where(IS_LOCATION_IN_AREA)
+    return dict(session.execute(statement, area.build_parameters()).all())
 
 
 def test_radius_results_equal_brute_force_for_200_random_zip_codes(session):
