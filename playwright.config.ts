@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './e2e/support/chromium';
+import { findChromium, findHeadlessShell } from './e2e/support/chromium';
 import type { Options } from './e2e/support/fixtures';
 import { VARIANTS } from './e2e/support/variants';
 
@@ -27,7 +27,7 @@ export default defineConfig<Options>({
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath: findChromium(),
+      executablePath: findHeadlessShell() ?? findChromium(),
       args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
     },
   },

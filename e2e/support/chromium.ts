@@ -1,25 +1,25 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-// The headless shell is first because the full browser starts its own UI for each test's context.
-const EXECUTABLE_NAMES = [
-  'chromium-headless-shell',
-  'chrome-headless-shell',
-  'chromium',
-  'chromium-browser',
-  'google-chrome',
-];
+function findExecutable(names: string[]): string | undefined {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  return names
+    .flatMap(name => directories.map(directory => path.join(directory, name)))
+    .find(existsSync);
+}
 
 /** Returns CHROMIUM_PATH, or else the first Chromium on PATH. */
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    EXECUTABLE_NAMES.flatMap(name =>
-      directories.map(directory => path.join(directory, name)),
-    ).find(existsSync);
+    findExecutable(['chromium', 'chromium-browser', 'google-chrome']);
   if (!executablePath) {
     throw new Error('Chromium is required: install it, or set CHROMIUM_PATH.');
   }
   return executablePath;
+}
+
+/** Returns Chromium's headless shell, if it is on PATH. It opens a context much faster. */
+export function findHeadlessShell(): string | undefined {
+  return findExecutable(['chromium-headless-shell', 'chrome-headless-shell']);
 }

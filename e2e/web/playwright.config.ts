@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import previewConfig from '../../playwright.config';
+import { findChromium } from '../support/chromium';
 import type { Options } from '../support/fixtures';
 import { CAMERA_VIDEO_PATH } from './support/camera';
 
@@ -19,7 +20,8 @@ export default defineConfig<Options>({
     baseURL: process.env.API_URL,
     deviceScaleFactor: 1,
     launchOptions: {
-      ...launchOptions,
+      // The headless shell cannot show notifications.
+      executablePath: findChromium(),
       args: [
         ...(launchOptions?.args ?? []),
         '--use-fake-device-for-media-stream',

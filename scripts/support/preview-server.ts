@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
@@ -36,7 +36,8 @@ async function exportPreview(apiUrl: string, outputDirectory: string) {
 /** Returns the content of each file of the built preview, by URL path. */
 async function buildPreview(apiUrl: string): Promise<Map<string, Buffer>> {
   // Expo exports only into the project's directory.
-  const directory = await mkdtemp(path.resolve('dev/dist-'));
+  await mkdir('dev/dist', { recursive: true });
+  const directory = await mkdtemp(path.resolve('dev/dist/preview-'));
   try {
     await exportPreview(apiUrl, directory);
     const entries = await readdir(directory, {
