@@ -11,14 +11,21 @@ from lowtag.catalog.models import PriceReview, Product, ReviewState, Store
 from lowtag.core.errors import ConflictError, NotFoundError
 from lowtag.core.pagination import decode_cursor, encode_cursor
 from lowtag.core.schemas import Page
-from lowtag.curation.schemas import CurationSummary, CuratorDeal, CuratorDealsQuery, DealUpdate
+from lowtag.curation.schemas import (
+    CurationSummary,
+    CuratorDeal,
+    CuratorDealsQuery,
+    DealBadges,
+    DealBadgesQuery,
+    DealUpdate,
+)
 from lowtag.deals import service
 from lowtag.deals.feed import IS_STORED_LIVE
 from lowtag.deals.models import Deal, DealState
-from lowtag.deals.rules import get_deal_state
+from lowtag.deals.rules import calculate_percent_off, get_deal_state, is_hot
 from lowtag.reports.queue import count_reported_targets
+from lowtag.sources import price_flags
 from lowtag.sources.models import SourceItem
-from lowtag.sources.price_flags import flag_changed_deals
 
 CURATOR_DEALS_QUERY = (
     select(
@@ -85,10 +92,22 @@ def get_summary(session: Session, curator_id: UUID, now: datetime) -> CurationSu
     return CurationSummary(**row, report_count=count_reported_targets(session, now))
 
 
+def calculate_badges(query: DealBadgesQuery) -> DealBadges:
+    percent_off = query.deal_price_cents and calculate_percent_off(
+        query.list_price_cents, query.deal_price_cents
+    )
+    return DealBadges(percent_off=percent_off, hot=is_hot(query.featured, percent_off))
+
+
 def update_deal(session: Session, deal_id: UUID, update: DealUpdate, now: datetime) -> None:
     """Apply the edit, and clear `price_changed` at once if the edit resolves it."""
     service.update_deal(session, deal_id, update, update.version, now)
-    flag_changed_deals(session, now, Deal.id == deal_id)
+    price_flags.flag_changed_deals(session, now, Deal.id == deal_id)
+
+
+def dismiss_flag(session: Session, deal_id: UUID, now: datetime) -> None:
+    if service.lock_deal(session, deal_id).price_changed:
+        price_flags.dismiss_flag(session, deal_id, now)
 
 
 def publish_deal(
@@ -132,4 +151,7 @@ def build_ownership_condition(curator_id: UUID) -> ColumnElement[bool]:
 
 def build_curator_deal(row: RowMapping, now: datetime) -> CuratorDeal:
     state = get_deal_state(row["state"], row["expires_at"], now)
-    return CuratorDeal.model_validate({**row, "state": state})
+    percent_off = row["deal_price_cents"] and calculate_percent_off(
+        row["list_price_cents"], row["deal_price_cents"]
+    )
+    return CuratorDeal.model_validate({**row, "state": state, "percent_off": percent_off})

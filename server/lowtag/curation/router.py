@@ -6,8 +6,7 @@ from fastapi import APIRouter, Depends, Query
 
 from lowtag.accounts.dependencies import CurrentCurator, get_current_curator
 from lowtag.catalog import reviews
-from lowtag.catalog.schemas import ProductResponse, StoreResponse
-from lowtag.catalog.service import get_product
+from lowtag.catalog.schemas import StoreResponse
 from lowtag.core.dependencies import DatabaseSession, RequestTime
 from lowtag.core.schemas import Collection, Page
 from lowtag.curation import catalog, deals, prices
@@ -16,8 +15,11 @@ from lowtag.curation.schemas import (
     CuratorDeal,
     CuratorDealsQuery,
     CuratorOffer,
+    CuratorProduct,
     CuratorProductFields,
     CuratorStoreFields,
+    DealBadges,
+    DealBadgesQuery,
     DealUpdate,
     FeatureSwitch,
     LocationLabel,
@@ -25,6 +27,7 @@ from lowtag.curation.schemas import (
     OfferCorrection,
     PageQuery,
     PriceReviewResponse,
+    ProductUpdate,
     StoreUpdate,
 )
 from lowtag.deals import service as deal_service
@@ -54,6 +57,12 @@ def list_curator_deals(
 @router.get("/curator/deals/{deal_id}")
 def get_curator_deal(deal_id: UUID, session: DatabaseSession, now: RequestTime) -> CuratorDeal:
     return deals.get_deal(session, deal_id, now)
+
+
+@router.get("/curator/deal-badges")
+def get_deal_badges(query: Annotated[DealBadgesQuery, Query()]) -> DealBadges:
+    """What the feed would show for a form's unsaved values."""
+    return deals.calculate_badges(query)
 
 
 @router.post("/deals", status_code=HTTPStatus.CREATED)
@@ -107,6 +116,13 @@ def feature_deal(
     return deals.get_deal(session, deal_id, now)
 
 
+@router.post("/deals/{deal_id}/dismiss-flag")
+def dismiss_deal_flag(deal_id: UUID, session: DatabaseSession, now: RequestTime) -> CuratorDeal:
+    """Clear `price_changed` until the store raises its price again or reports no stock."""
+    deals.dismiss_flag(session, deal_id, now)
+    return deals.get_deal(session, deal_id, now)
+
+
 @router.post("/curator/stores", status_code=HTTPStatus.CREATED)
 def create_store(fields: CuratorStoreFields, session: DatabaseSession) -> StoreResponse:
     return StoreResponse.model_validate(catalog.create_store(session, fields))
@@ -130,10 +146,21 @@ def list_store_locations(store_id: UUID, session: DatabaseSession) -> Collection
 
 
 @router.post("/curator/products", status_code=HTTPStatus.CREATED)
-def create_product(
-    fields: CuratorProductFields, session: DatabaseSession, now: RequestTime
-) -> ProductResponse:
-    return get_product(session, catalog.create_product(session, fields).id, now)
+def create_product(fields: CuratorProductFields, session: DatabaseSession) -> CuratorProduct:
+    return catalog.create_product(session, fields)
+
+
+@router.get("/curator/products/{product_id}")
+def get_curator_product(product_id: UUID, session: DatabaseSession) -> CuratorProduct:
+    return catalog.get_product(session, product_id)
+
+
+@router.put("/curator/products/{product_id}")
+def update_product(
+    product_id: UUID, fields: ProductUpdate, session: DatabaseSession
+) -> CuratorProduct:
+    """An outdated `expected` gives 409 `product_changed`."""
+    return catalog.update_product(session, product_id, fields)
 
 
 @router.get("/curator/products/{product_id}/offers")

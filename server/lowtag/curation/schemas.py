@@ -26,6 +26,17 @@ class DealUpdate(DealFields):
     version: int = Field(exclude=True, description="The version that the curator edited.")
 
 
+class DealBadgesQuery(RequestSchema):
+    deal_price_cents: PriceCents | None = None
+    list_price_cents: PriceCents | None = None
+    featured: bool = False
+
+
+class DealBadges(ResponseSchema):
+    percent_off: int | None
+    hot: bool
+
+
 class FeatureSwitch(RequestSchema):
     featured: bool
 
@@ -51,6 +62,7 @@ class CuratorDeal(ResponseSchema):
     title: str
     deal_price_cents: int | None
     list_price_cents: int | None
+    percent_off: int | None
     coupon_code: str | None
     source_site: str | None
     note: str
@@ -104,6 +116,25 @@ class CuratorProductFields(RequestSchema):
     upc: TrimmedText | None = Field(default=None, max_length=40)
     category: Category = Category.OTHER
     image_url: TrimmedText | None = Field(default=None, max_length=2000)
+
+
+class ProductDescription(RequestSchema):
+    """A product's stored values. An import's can exceed the limits of `CuratorProductFields`."""
+
+    title: str
+    brand: str | None
+    part_number: str | None
+    upc: str | None
+    category: Category
+    image_url: str | None
+
+
+class CuratorProduct(ProductDescription, ResponseSchema):
+    id: UUID
+
+
+class ProductUpdate(CuratorProductFields):
+    expected: ProductDescription = Field(description="The values that the curator read.")
 
 
 class OfferPrice(RequestSchema):

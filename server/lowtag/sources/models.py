@@ -137,3 +137,14 @@ class PageCheck(Model):
     in_stock: Mapped[bool | None]
     """Null if the page states no availability."""
     read_at: Mapped[datetime | None]
+
+
+class FlagDismissal(Model):
+    """A curator's confirmation that a deal with `price_changed` still holds."""
+
+    __tablename__ = "flag_dismissals"
+
+    deal_id: Mapped[UUID] = mapped_column(ForeignKey(Deal.id, ondelete="CASCADE"), primary_key=True)
+    dismissed_at: Mapped[datetime]
+    page_price_cents: Mapped[int | None]
+    """What the deal's page listed at `dismissed_at`. Only a higher price sets the flag again."""

@@ -1,6 +1,7 @@
 """Flags the live deals whose store now charges more or is out of stock."""
 
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, case, false, func, select, update
 from sqlalchemy.orm import Session
@@ -10,28 +11,43 @@ from lowtag.catalog.writing import lock_catalog
 from lowtag.deals.feed import build_live_conditions
 from lowtag.deals.models import Deal
 from lowtag.deals.offers import synchronize_offers
-from lowtag.sources.models import PageCheck
+from lowtag.sources.models import FlagDismissal, PageCheck
+
+
+def select_dismissal(column: SQLColumnExpression[object]) -> SQLColumnExpression[object]:
+    """Select `column` of the deal's dismissal, or NULL if it has none since its publication."""
+    return (
+        select(column)
+        .where(FlagDismissal.deal_id == Deal.id, FlagDismissal.dismissed_at >= Deal.published_at)
+        .correlate(Deal)
+        .scalar_subquery()
+    )
+
+
+CONFIRMED_AT = func.coalesce(select_dismissal(FlagDismissal.dismissed_at), Deal.published_at)
+"""When a curator last vouched for the deal: by publishing it, or by dismissing its flag."""
+IS_DEAL_PAGE = (PageCheck.store_id == Deal.store_id) & (PageCheck.url == Deal.url) & ~Deal.local
 
 
 def flag_changed_deals(session: Session, now: datetime, *conditions: ColumnElement[bool]) -> None:
-    """Set or clear `price_changed` from what the store has shown since the deal's publication.
+    """Set or clear `price_changed` from what the store has shown since CONFIRMED_AT.
 
     The deal's own page takes precedence over the store's offers of the deal's product. A
     deal's own offer is withdrawn or restored with its flag.
     """
     baseline_cents = select_baseline_price()
-    page_limit_cents = case(
-        (Deal.coupon_code.is_(None), Deal.deal_price_cents), else_=baseline_cents
+    page_limit_cents = func.greatest(
+        case((Deal.coupon_code.is_(None), Deal.deal_price_cents), else_=baseline_cents),
+        select_dismissal(FlagDismissal.page_price_cents),
     )
     page_verdict = (
         select(PageCheck.in_stock.is_(False) | (PageCheck.price_cents > page_limit_cents))
-        .where(PageCheck.store_id == Deal.store_id, PageCheck.url == Deal.url, ~Deal.local)
-        .where(PageCheck.read_at > Deal.published_at)
+        .where(IS_DEAL_PAGE, PageCheck.read_at > CONFIRMED_AT)
         .scalar_subquery()
     )
     offer_verdict = (
         select(func.bool_and(~Offer.in_stock | (Offer.price_cents > baseline_cents)))
-        .where(*build_store_offer_conditions(), Offer.seen_at > Deal.published_at)
+        .where(*build_store_offer_conditions(), Offer.seen_at > CONFIRMED_AT)
         .scalar_subquery()
     )
     is_changed = func.coalesce(page_verdict, offer_verdict, false())
@@ -47,6 +63,18 @@ def flag_changed_deals(session: Session, now: datetime, *conditions: ColumnEleme
         synchronize_offers(session, deal_ids, now)
 
 
+def dismiss_flag(session: Session, deal_id: UUID, now: datetime) -> None:
+    """Accept what the store lists at `now`. The caller holds the catalog's lock."""
+    page_price_cents = session.scalar(
+        select(PageCheck.price_cents).join(Deal, IS_DEAL_PAGE).where(Deal.id == deal_id)
+    )
+    session.merge(
+        FlagDismissal(deal_id=deal_id, dismissed_at=now, page_price_cents=page_price_cents)
+    )
+    session.flush()
+    flag_changed_deals(session, now, Deal.id == deal_id)
+
+
 def build_store_offer_conditions() -> list[ColumnElement[bool]]:
     return [
         Offer.product_id == Deal.product_id,
@@ -59,7 +87,7 @@ def build_store_offer_conditions() -> list[ColumnElement[bool]]:
 
 
 def select_baseline_price() -> SQLColumnExpression[int | None]:
-    """Select the lowest price that the store has listed during the deal, or the deal's if higher.
+    """Select the store's lowest price since CONFIRMED_AT, or the deal's price if that is higher.
 
     A store lists the price before a coupon or a member discount, so only a rise is a change.
     """
@@ -70,8 +98,8 @@ def select_baseline_price() -> SQLColumnExpression[int | None]:
         .limit(1)
         .correlate(Deal)
     )
-    earlier_prices = prices.where(PricePoint.at <= Deal.published_at).order_by(PricePoint.at.desc())
-    later_prices = prices.where(PricePoint.at > Deal.published_at).order_by(PricePoint.price_cents)
+    earlier_prices = prices.where(PricePoint.at <= CONFIRMED_AT).order_by(PricePoint.at.desc())
+    later_prices = prices.where(PricePoint.at > CONFIRMED_AT).order_by(PricePoint.price_cents)
     initial_cents = func.coalesce(
         earlier_prices.scalar_subquery(),
         case((Deal.coupon_code.is_(None), Deal.deal_price_cents)),

@@ -105,6 +105,14 @@ def create_recheck_tables() -> None:
         sa.UniqueConstraint("store_id", "url"),
     )
     op.create_table(
+        "flag_dismissals",
+        sa.Column(
+            "deal_id", sa.Uuid, sa.ForeignKey("deals.id", ondelete="CASCADE"), primary_key=True
+        ),
+        sa.Column("dismissed_at", TIMESTAMP, nullable=False),
+        sa.Column("page_price_cents", sa.Integer),
+    )
+    op.create_table(
         "robots_files",
         sa.Column("url", sa.Text, primary_key=True),
         sa.Column("rules", sa.Text, nullable=False),

@@ -78,6 +78,54 @@ def test_product_is_refused_with_its_cause(client, session, fields, expected_cod
     assert (error["code"], error["field"]) == (expected_code, expected_field)
 
 
+def test_edited_product_is_found_by_its_new_title(client, session):
+    product = create_product(session, title="Sltae 11")
+    path = f"/curator/products/{product.id}"
+
+    update_record(client, path, client.get(path).json(), title="Kettle")
+
+    assert client.get("/products/search?q=kettle").json()["items"][0]["id"] == str(product.id)
+
+
+def test_edited_product_keeps_its_own_codes(client, session):
+    product = create_product(session, upc="012345678905", brand="Norvik", part_number="QX-50A")
+    path = f"/curator/products/{product.id}"
+
+    response = update_record(client, path, client.get(path).json(), category="tvs")
+
+    assert response.json()["upc"] == "012345678905"
+
+
+def test_product_cannot_take_another_products_upc(client, session):
+    create_product(session, upc="012345678905")
+    path = f"/curator/products/{create_product(session).id}"
+
+    response = update_record(client, path, client.get(path).json(), upc="012345678905")
+
+    assert response.json()["code"] == "product_exists"
+
+
+def test_outdated_product_edit_is_refused(client, session):
+    path = f"/curator/products/{create_product(session).id}"
+    product = client.get(path).json()
+    update_record(client, path, product, title="Kettle").raise_for_status()
+
+    response = update_record(client, path, product, brand="Norvik")
+
+    assert (response.status_code, response.json()["code"]) == (409, "product_changed")
+
+
+def test_import_keeps_an_edited_title(client, session):
+    store = create_store(session)
+    product_id = write_offer(session, store, store_sku="A1", title="KETTLE 1.7L").product_id
+    path = f"/curator/products/{product_id}"
+    update_record(client, path, client.get(path).json(), title="Kettle").raise_for_status()
+
+    write_offer(session, store, store_sku="A1", title="KETTLE 1.7L NEW")
+
+    assert client.get(path).json()["title"] == "Kettle"
+
+
 def test_added_offer_sets_the_lowest_price(client, session):
     product, store = create_product(session), create_store(session)
     offer = {"store_id": str(store.id), "price_cents": 900, "shipping_cents": 50, "in_stock": True}

@@ -99,6 +99,20 @@ def test_featured_deal_is_hot(client, session, body, expected_hot):
 
 
 @pytest.mark.parametrize(
+    ("parameters", "expected_badges"),
+    [
+        ({"deal_price_cents": 11_900, "list_price_cents": 20_000}, (41, True)),
+        ({"deal_price_cents": 11_900, "list_price_cents": 11_900}, (None, False)),
+        ({"list_price_cents": 20_000, "featured": True}, (None, True)),
+    ],
+)
+def test_badges_follow_the_feeds_rules(client, parameters, expected_badges):
+    badges = client.get("/curator/deal-badges", params=parameters).json()
+
+    assert (badges["percent_off"], badges["hot"]) == expected_badges
+
+
+@pytest.mark.parametrize(
     ("all_curators", "expected_titles"),
     [(False, ["Own", "Source"]), (True, ["Other", "Own", "Source"])],
 )
