@@ -4,11 +4,8 @@ import {
   pressButton,
   startSignedIn,
 } from '../support/accounts';
+import { fillField } from '../support/curator';
 import { defineScreenshots } from '../support/screenshots';
-
-function fillField(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
 
 async function openReset(page: Page) {
   await openFromAccount(page, 'Sign in');

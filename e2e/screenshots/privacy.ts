@@ -6,6 +6,12 @@ defineScreenshots('privacy', {
     await page.goto('/app/privacy');
     await page.getByText('No ads, no trackers').waitFor();
   },
+  contact: async ({ page }) => {
+    await page.goto('/app/privacy');
+    await page
+      .getByRole('button', { name: 'Delete account' })
+      .scrollIntoViewIfNeeded();
+  },
   'deletion-guest': async ({ page }) => {
     await page.goto('/app/delete-account');
     await page.getByText('Sign in to the account').waitFor();
