@@ -3,8 +3,8 @@ import { ScrollView, View } from 'react-native';
 
 import { createStyles, radii, sizes, spacing } from '../libs/theme';
 import { Button, type ButtonProps } from './Button';
+import { CenteredMessage } from './CenteredMessage';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -32,18 +32,7 @@ export function EmptyState({
         <View style={styles.circle}>
           <Icon name={icon} size="xl" color="accentText" />
         </View>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="title"
-          weight="bold"
-          align="center"
-        >
-          {title}
-        </Text>
-        <Text color="textMuted" align="center">
-          {message}
-        </Text>
+        <CenteredMessage title={title} message={message} />
         {action && <Button {...action} style={styles.action} />}
         {children}
       </View>

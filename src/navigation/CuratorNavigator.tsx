@@ -24,7 +24,7 @@ export const curatorPaths = {
     DealForm: 'deal-form/:dealId?',
     CouponForm: 'coupon-form/:couponId?',
     StoreForm: 'store-form/:storeId?',
-    ProductForm: 'product-form',
+    ProductForm: 'product-form/:productId?',
     Offers: 'products/:productId',
     OfferForm: 'products/:productId/offer-form/:offerId?',
     Source: 'sources/:sourceId',

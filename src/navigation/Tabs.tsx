@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
+import { useReopenInterruptedForms } from '../libs/hooks/useInterruptedForms';
 import { useSessionExpiryNotice } from '../libs/hooks/useSessionExpiryNotice';
 import { useWindowLayout } from '../libs/hooks/useWindowLayout';
 import {
@@ -52,6 +53,7 @@ export function Tabs() {
   const insets = useSafeAreaInsets();
   const { isWide } = useWindowLayout();
   useSessionExpiryNotice();
+  useReopenInterruptedForms();
   return (
     <Tab.Navigator
       screenOptions={{

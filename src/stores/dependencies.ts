@@ -10,6 +10,7 @@ import type { Adapters, Unsubscribe } from '../types/adapters';
 import { createAppearanceStore } from './appearance.store';
 import { createAreaStore } from './area.store';
 import { createDeviceStore, watchDevice } from './device.store';
+import { createInterruptedFormsStore } from './interruptedForms.store';
 import { createIntroductionStore } from './introduction.store';
 import { startNotifications } from './notifications';
 import { createRecentSearchesStore } from './recentSearches.store';
@@ -30,6 +31,7 @@ function createStores(
     area: createAreaStore(adapters.storage),
     catalogCache: createCatalogCache(queryClient, adapters.storage),
     device: createDeviceStore(adapters),
+    interruptedForms: createInterruptedFormsStore(),
     introduction: createIntroductionStore(adapters.storage),
     recentSearches: createRecentSearchesStore(adapters.storage),
     toast: createToastStore(),

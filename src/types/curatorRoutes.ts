@@ -18,7 +18,7 @@ export type CuratorParameters = {
   CouponForm: { couponId?: string } | undefined;
   StoreForm: { storeId?: string } | undefined;
   /** `shouldOpenOffers` continues to the new product's offers instead of going back. */
-  ProductForm: { shouldOpenOffers?: boolean } | undefined;
+  ProductForm: { productId?: string; shouldOpenOffers?: boolean } | undefined;
   Offers: { productId: string };
   OfferForm: { productId: string; offerId?: string };
   Source: { sourceId: string };

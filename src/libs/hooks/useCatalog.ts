@@ -1,16 +1,31 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { getProductHistory, getProduct, type ProductResponse } from '../../api';
 import type { PriceChange } from '../utils/priceChart';
 import { useApiClient } from './useDependencies';
 
-export function useProduct(productId: string): UseQueryResult<ProductResponse> {
+/** Sends no request while `productId` is null. */
+export function useProduct(
+  productId: string | null,
+): UseQueryResult<ProductResponse> {
   const client = useApiClient();
   return useQuery({
     queryKey: ['products', productId],
-    queryFn: async ({ signal }) =>
-      (await getProduct({ client, signal, path: { product_id: productId } }))
-        .data,
+    queryFn:
+      productId === null
+        ? skipToken
+        : async ({ signal }) =>
+            (
+              await getProduct({
+                client,
+                signal,
+                path: { product_id: productId },
+              })
+            ).data,
   });
 }
 

@@ -4,23 +4,25 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useStores } from './useDependencies';
+import { useHasInterruptedForms } from './useInterruptedForms';
 import { useToast } from './useToast';
 
 /** Shows a toast when the server ends the session. Call it once, inside the navigator. */
 export function useSessionExpiryNotice(): void {
   const { t } = useTranslation('authentication');
   const hasExpired = useStore(useStores().session, state => state.hasExpired);
+  const hasInterruptedForms = useHasInterruptedForms();
   const navigation = useNavigation();
   const showToast = useToast();
   useEffect(() => {
     if (hasExpired) {
       showToast({
-        message: t('expiry.title'),
+        message: t(hasInterruptedForms ? 'expiry.formToast' : 'expiry.title'),
         action: {
           label: t('login.submit'),
           onPress: () => navigation.navigate('Login'),
         },
       });
     }
-  }, [hasExpired, navigation, showToast, t]);
+  }, [hasExpired, hasInterruptedForms, navigation, showToast, t]);
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
 
 import {
   FormTextField,
@@ -8,6 +9,15 @@ import {
 } from '../../components/FormTextField';
 import { IconButton } from '../../components/IconButton';
 import { MIN_PASSWORD_LENGTH } from '../../libs/utils/accountFields';
+
+/** Makes the return key call `focusNextField` and leave the keyboard open. */
+export function getNextKeyProps(focusNextField: () => void) {
+  return {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: focusNextField,
+  } satisfies TextInputProps;
+}
 
 export function EmailField<Values extends FieldValues, Output>(
   props: Omit<FormTextFieldProps<Values, Output>, 'label'>,

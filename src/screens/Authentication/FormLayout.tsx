@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
+import { CenteredMessage } from '../../components/CenteredMessage';
 import { FormError } from '../../components/FormError';
 import { Icon, type IconName } from '../../components/Icon';
 import { Screen, ScreenContent } from '../../components/Screen';
@@ -57,18 +58,7 @@ export function FormLayout({
           <View style={styles.icon}>
             <Icon name={icon} size="lg" color="onAccentFill" />
           </View>
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="title"
-            weight="bold"
-            align="center"
-          >
-            {title}
-          </Text>
-          <Text color="textMuted" align="center">
-            {message}
-          </Text>
+          <CenteredMessage title={title} message={message} />
         </View>
         {children}
         {isWide && actionBar}

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { SessionExpiryBanner } from '../../components/SessionExpiryBanner';
 import { createStyles } from '../../libs/theme';
 import type { StackScreenProps } from '../../types/routes';
-import { EmailField, PasswordField } from './CredentialFields';
+import { EmailField, getNextKeyProps, PasswordField } from './CredentialFields';
 import { FormLayout, FormLink } from './FormLayout';
 import { useLoginForm } from './useAuthenticationForms';
 
@@ -38,9 +38,7 @@ export function LoginScreen({ navigation, route }: StackScreenProps<'Login'>) {
       <EmailField
         control={form.control}
         name="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextKeyProps(() => form.setFocus('password'))}
       />
       <View>
         <PasswordField

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { PasswordField } from './CredentialFields';
+import { getNextKeyProps, PasswordField } from './CredentialFields';
 import { FormLayout } from './FormLayout';
 import { usePasswordChangeForm } from './useAuthenticationForms';
 
@@ -19,9 +19,7 @@ export function PasswordChangeScreen() {
         control={form.control}
         name="current_password"
         label={t('fields.currentPassword')}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('new_password')}
+        {...getNextKeyProps(() => form.setFocus('new_password'))}
       />
       <PasswordField
         isNew

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PrivacyLink } from '../../components/PrivacyLink';
 import type { StackScreenProps } from '../../types/routes';
-import { EmailField, PasswordField } from './CredentialFields';
+import { EmailField, getNextKeyProps, PasswordField } from './CredentialFields';
 import { FormLayout, FormLink } from './FormLayout';
 import { useRegistrationForm } from './useAuthenticationForms';
 
@@ -39,9 +39,7 @@ export function RegistrationScreen({
       <EmailField
         control={form.control}
         name="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextKeyProps(() => form.setFocus('password'))}
       />
       <PasswordField
         isNew

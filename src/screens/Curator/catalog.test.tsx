@@ -140,16 +140,63 @@ describe('the price form', () => {
   });
 });
 
-test('a rejected price leaves the review queue and stays hidden', async () => {
-  const product = await createProduct({ offers: [{ price_cents: 79_900 }] });
-  await writeOffer(product.id, { store: 'ByteBarn', price_cents: 4900 });
-  await launchAsCurator('/app/curator?section=review');
+test.each([
+  ['Accept', 4900],
+  ['Reject', 79_900],
+])(
+  '"%s" on a held price leaves a lowest price of %i cents',
+  async (decision, expectedCents) => {
+    const product = await createProduct({ offers: [{ price_cents: 79_900 }] });
+    await writeOffer(product.id, { store: 'ByteBarn', price_cents: 4900 });
+    await launchAsCurator('/app/curator?section=review');
 
-  await pressButton('Reject');
-  await pressButton('Reject price');
+    await pressButton(decision);
+    await pressButton(`${decision} price`);
 
-  await screen.findByText('No prices to review');
+    await screen.findByText('No prices to review');
+    expect(await getJson(`/products/${product.id}`)).toMatchObject({
+      lowest_price_cents: expectedCents,
+    });
+  },
+);
+
+test('a new coupon is listed for shoppers', async () => {
+  await createStore({ name: 'Voltmart' });
+  await launchAsCurator('/app/curator/coupon-form');
+  await pressButton(/^Store,/);
+  await selectOption('Voltmart');
+  await fillField('Description', '$25 off $250');
+  await fillField('Code', 'DESK25');
+
+  await pressButton('Save');
+
+  await screen.findByText('Coupon saved');
+  expect((await getJson('/coupons')).items).toMatchObject([{ code: 'DESK25' }]);
+});
+
+test('a corrected price becomes the lowest price', async () => {
+  const product = await createProduct();
+  await launchAsCurator(`/app/curator/products/${product.id}`);
+  fireEvent.press(await screen.findByText('Voltmart'));
+  await fillField('Price', '79.99');
+
+  await pressButton('Save');
+
+  await screen.findByText('$79.99');
   expect(await getJson(`/products/${product.id}`)).toMatchObject({
-    lowest_price_cents: 79_900,
+    lowest_price_cents: 7999,
   });
+});
+
+test('an edited product has its new title above its prices', async () => {
+  const product = await createProduct();
+  await launchAsCurator(`/app/curator/products/${product.id}`);
+  await pressButton('Edit product');
+  await fillField('Title', 'Kettle');
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByRole('heading', { name: 'Kettle' }),
+  ).toBeOnTheScreen();
 });

@@ -1,25 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createAccount,
   createSignedInDevice,
   fillField,
   pressButton,
+  submitLogin,
 } from '../../../__tests__/support/accounts';
 import { launchApp } from '../../../__tests__/support/app';
+import { createDeal, createStore } from '../../../__tests__/support/catalog';
 import {
-  createDeal,
-  createProduct,
-  createStore,
-  writeOffer,
-} from '../../../__tests__/support/catalog';
-import {
+  createCurator,
   getJson,
   launchAsCurator,
-  selectOption,
 } from '../../../__tests__/support/curator';
-import { KNOWN_UPC, scanCode } from '../../../__tests__/support/scanner';
 import { runCommand, server } from '../../../__tests__/support/server';
+import type { FakeAdapters } from '../../../dev/fakes';
 
 const DEAL_FEED = `<rss version="2.0"><channel><item>
   <title>Slate 11 Tablet $119.00 at Voltmart</title><link>https://voltmart.example/slate</link>
@@ -54,145 +50,67 @@ test('a draft from a source is published with two taps', async () => {
   ]);
 });
 
-describe('the deal form', () => {
-  test('publishes a deal with a scanned product', async () => {
-    const product = await createProduct({ upc: KNOWN_UPC });
-    const { device } = await launchAsCurator('/app/curator/deal-form');
-    await pressButton(/^Product,/);
-    fireEvent.press((await screen.findAllByLabelText(/^Scan/)).at(-1));
-    await scanCode(device, KNOWN_UPC);
-    await screen.findByDisplayValue('Slate 11 Tablet');
+describe('after the session ended during an edit', () => {
+  async function endSessionAndSave(device: FakeAdapters) {
+    const token = await device.tokenStorage.getToken();
+    await server.post('/auth/logout', null, {
+      headers: { Authorization: `Bearer ${token}` },
+    });
+    await pressButton('Save');
+    await screen.findByText('You’ve been signed out. Your input is kept.');
+    await pressButton('Sign in');
+    await screen.findByText('Welcome back');
+  }
+
+  async function editDeal() {
+    const { id } = await createDeal();
+    const curator = await createCurator();
+    const { device } = await launchAsCurator(
+      `/app/curator/deal-form/${id}`,
+      curator,
+    );
+    await fillField('Note for shoppers', 'Ends soon');
+    await endSessionAndSave(device);
+    return { dealId: id, email: curator.user.email };
+  }
+
+  test('the curator signs in and saves the input', async () => {
+    const { dealId, email } = await editDeal();
+
+    await submitLogin(email);
+    await screen.findByDisplayValue('Ends soon');
+    await pressButton('Save');
+
+    await screen.findByText('Deal saved');
+    expect(await getJson(`/deals/${dealId}`)).toMatchObject({
+      note: 'Ends soon',
+    });
+  });
+
+  test('a form under the open one keeps its input too', async () => {
+    const curator = await createCurator();
+    const { device } = await launchAsCurator('/app/curator/deal-form', curator);
+    await fillField('Title', 'Kettle');
     await pressButton(/^Store,/);
-    await selectOption('Voltmart');
-    await fillField('Deal price', '$1,349.99');
+    await pressButton('New store');
+    await fillField('Name', 'Voltmart');
+    await fillField('Website', 'voltmart.example');
+    await endSessionAndSave(device);
 
-    await pressButton('Publish');
+    await submitLogin(curator.user.email);
+    await screen.findByDisplayValue('Voltmart');
+    await pressButton('Save');
 
-    await screen.findByText('No drafts waiting');
-    expect((await getJson('/deals')).items).toMatchObject([
-      { product_id: product.id, deal_price_cents: 134999 },
-    ]);
+    expect(await screen.findByDisplayValue('Kettle')).toBeOnTheScreen();
   });
 
-  test('names every field that publishing needs', async () => {
-    await launchAsCurator('/app/curator/deal-form');
+  test('another account does not get the form', async () => {
+    await createAccount();
+    await editDeal();
 
-    await pressButton('Publish');
+    await submitLogin();
 
-    expect(
-      await screen.findAllByText(/^(Fill this in|Choose one)$/),
-    ).toHaveLength(3);
-  });
-
-  test('previews the percent off and the Hot badge', async () => {
-    await launchAsCurator('/app/curator/deal-form');
-
-    await fillField('Deal price', '119');
-    await fillField('List price', '200');
-
-    expect(await screen.findByText('41% off')).toBeOnTheScreen();
-    expect(screen.getByText('Hot')).toBeOnTheScreen();
-  });
-
-  test('keeps the input when leaving is cancelled', async () => {
-    await launchAsCurator('/app/curator/deal-form');
-    await fillField('Title', 'Kettle');
-
-    await pressButton('Back');
-    await pressButton('Keep editing');
-
-    expect(screen.getByDisplayValue('Kettle')).toBeOnTheScreen();
-  });
-
-  test('closes when discarding is confirmed', async () => {
-    await launchAsCurator('/app/curator/deal-form');
-    await fillField('Title', 'Kettle');
-
-    await pressButton('Back');
-    await pressButton('Discard changes');
-
-    expect(await screen.findByText('No drafts waiting')).toBeOnTheScreen();
-  });
-
-  describe('after another curator saved first', () => {
-    async function saveAfterOtherEdit(otherFields: object) {
-      const { id } = await createDeal();
-      const { headers } = await launchAsCurator(`/app/curator/deal-form/${id}`);
-      await fillField('Deal price', '99');
-      await server.patch(
-        `/deals/${id}`,
-        { version: 2, ...otherFields },
-        { headers },
-      );
-      await pressButton('Save');
-      await screen.findByText('Changed while you edited');
-      return id;
-    }
-
-    async function saveAgain(dealId: string) {
-      await pressButton('Back to the form');
-      await pressButton('Save');
-      await screen.findByText('Deal saved');
-      return getJson(`/deals/${dealId}`);
-    }
-
-    test('saves both edits of different fields', async () => {
-      const dealId = await saveAfterOtherEdit({ note: 'Their note' });
-
-      expect(await saveAgain(dealId)).toMatchObject({
-        note: 'Their note',
-        deal_price_cents: 9900,
-      });
-    });
-
-    test('saves the chosen value of a field that both edited', async () => {
-      const dealId = await saveAfterOtherEdit({ deal_price_cents: 8900 });
-
-      await selectOption('$89, Theirs');
-
-      expect(await saveAgain(dealId)).toMatchObject({ deal_price_cents: 8900 });
-    });
-  });
-});
-
-test('a new coupon is listed for shoppers', async () => {
-  await createStore({ name: 'Voltmart' });
-  await launchAsCurator('/app/curator/coupon-form');
-  await pressButton(/^Store,/);
-  await selectOption('Voltmart');
-  await fillField('Description', '$25 off $250');
-  await fillField('Code', 'DESK25');
-
-  await pressButton('Save');
-
-  await screen.findByText('Coupon saved');
-  expect((await getJson('/coupons')).items).toMatchObject([{ code: 'DESK25' }]);
-});
-
-test('a corrected price becomes the lowest price', async () => {
-  const product = await createProduct();
-  await launchAsCurator(`/app/curator/products/${product.id}`);
-  fireEvent.press(await screen.findByText('Voltmart'));
-  await fillField('Price', '79.99');
-
-  await pressButton('Save');
-
-  await screen.findByText('$79.99');
-  expect(await getJson(`/products/${product.id}`)).toMatchObject({
-    lowest_price_cents: 7999,
-  });
-});
-
-test('an accepted price leaves the review queue and becomes an offer', async () => {
-  const product = await createProduct({ offers: [{ price_cents: 79_900 }] });
-  await writeOffer(product.id, { store: 'ByteBarn', price_cents: 4900 });
-  await launchAsCurator('/app/curator?section=review');
-
-  await pressButton('Accept');
-  await pressButton('Accept price');
-
-  await screen.findByText('No prices to review');
-  expect(await getJson(`/products/${product.id}`)).toMatchObject({
-    lowest_price_cents: 4900,
+    await waitFor(() => expect(screen.queryByText('Welcome back')).toBeNull());
+    expect(screen.queryByText('Edit deal')).toBeNull();
   });
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { BackButton } from '../../components/BackButton';
 import { Banner } from '../../components/Banner';
@@ -7,6 +8,7 @@ import { Screen, ScreenContent } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { useAdapters } from '../../libs/hooks/useDependencies';
 import { useScreenTitle } from '../../libs/hooks/useScreenTitle';
 import type { StackScreenProps } from '../../types/routes';
 
@@ -21,6 +23,8 @@ const TOPICS = [
 
 export function PrivacyScreen({ navigation }: StackScreenProps<'Privacy'>) {
   const { t } = useTranslation(['privacy', 'account']);
+  const { configuration, externalApps } = useAdapters();
+  const contactEmail = `privacy@${new URL(configuration.publicUrl).hostname}`;
   useScreenTitle(t('title'));
   return (
     <Screen>
@@ -37,11 +41,21 @@ export function PrivacyScreen({ navigation }: StackScreenProps<'Privacy'>) {
             <Text selectable>{t(`topics.${topic}.text`)}</Text>
           </Section>
         ))}
-        <ListRow
-          icon="trash-can-outline"
-          title={t('account:deletion.action')}
-          onPress={() => navigation.navigate('AccountDeletion')}
-        />
+        <Section title={t('contact.title')}>
+          <Text selectable>{t('contact.text')}</Text>
+          <View>
+            <ListRow
+              icon="email-outline"
+              title={contactEmail}
+              onPress={() => externalApps.openUrl(`mailto:${contactEmail}`)}
+            />
+            <ListRow
+              icon="trash-can-outline"
+              title={t('account:deletion.action')}
+              onPress={() => navigation.navigate('AccountDeletion')}
+            />
+          </View>
+        </Section>
       </ScreenContent>
     </Screen>
   );

@@ -57,6 +57,8 @@ export const authentication = {
   expiry: {
     title: 'You’ve been signed out',
     message: 'Sign in again to see your lists and sync your changes.',
+    formToast: 'You’ve been signed out. Your input is kept.',
+    formMessage: 'Sign in again to finish what you were editing.',
   },
   errors: {
     email_taken: 'This email already has an account. Sign in instead.',

@@ -1,4 +1,7 @@
+import { curatorForms } from './curatorForms';
+
 export const curator = {
+  ...curatorForms,
   title: 'Curator mode',
   summary: 'Deals, coupons, prices and sources',
   sections: {
@@ -23,89 +26,6 @@ export const curator = {
     featured: 'Featured for shoppers',
     unfeatured: 'No longer featured',
   },
-  /** By the API's field names. */
-  fields: {
-    alerts_supported: 'Price alerts',
-    brand: 'Brand',
-    category: 'Category',
-    code: 'Code',
-    condition: 'Condition',
-    coupon_code: 'Coupon code',
-    deal_price_cents: 'Deal price',
-    description: 'Description',
-    expires_at: 'Last day',
-    featured: 'Featured',
-    image_url: 'Photo',
-    in_stock: 'In stock',
-    kind: 'Sells',
-    list_price_cents: 'List price',
-    local: 'In store',
-    location_id: 'Location',
-    logo_url: 'Logo',
-    name: 'Name',
-    note: 'Note for shoppers',
-    part_number: 'Part number',
-    price_cents: 'Price',
-    printable_url: 'Printable coupon link',
-    product_id: 'Product',
-    shipping_cents: 'Shipping',
-    source_site: 'Found on',
-    starts_at: 'First day',
-    store_id: 'Store',
-    title: 'Title',
-    upc: 'UPC or EAN',
-    url: 'Link to the store’s page',
-    website_url: 'Website',
-  },
-  form: {
-    required: 'Fill this in',
-    requiredChoice: 'Choose one',
-    zeroPrice: 'Enter a price above $0',
-    checkFields: 'Check the fields marked in red.',
-    choose: 'Choose',
-    clear: 'Clear {{label}}',
-    filter: 'Find',
-    noOptions: 'Nothing to choose from.',
-    moreOptions: 'Type to find the others.',
-    now: 'Right away',
-    noExpiry: 'No end date',
-    expiryHint: 'Ends at midnight in your time zone.',
-    localHint: 'Shown to shoppers near the store',
-    photo: {
-      add: 'Add a photo',
-      replace: 'Change photo',
-      remove: 'Remove photo',
-    },
-    logo: { add: 'Add a logo', replace: 'Change logo', remove: 'Remove logo' },
-    discard: {
-      title: 'Discard your changes?',
-      message: 'What you entered hasn’t been saved.',
-      confirm: 'Discard changes',
-      cancel: 'Keep editing',
-    },
-  },
-  page: {
-    placeholder: 'Paste a link',
-    fill: 'Fill in',
-    filled: 'Filled in from the page',
-    no_price: 'The page states no price.',
-    several_prices: 'The page has several prices, so enter the right one.',
-    other_currency: 'The page’s price isn’t in US dollars.',
-    outOfStock: 'The page says it’s out of stock.',
-    unknownStore: '{{name}} isn’t one of your stores yet.',
-  },
-  conflict: {
-    title: 'Changed while you edited',
-    message:
-      'Another curator or a source saved first. Your input is kept. Check their changes, then save again.',
-    own: 'Yours',
-    theirs: 'Theirs',
-    applied: 'Their change, now in your form',
-    continue: 'Back to the form',
-    on: 'On',
-    off: 'Off',
-    empty: 'Empty',
-  },
   deals: {
     add: 'New deal',
     edit: 'Edit deal',
@@ -116,7 +36,7 @@ export const curator = {
     starts: 'Starts {{date}}',
     complete: 'Finish',
     update: 'Update',
-    obstacles: {
+    publishingErrors: {
       title: 'Needs a title',
       store: 'Needs a store',
       price: 'Needs a price',
@@ -145,6 +65,16 @@ export const curator = {
       message: '{{title}} for {{price}} at {{store}}',
       confirm: 'Publish deal',
       done: 'Deal published',
+    },
+    dismiss: {
+      label: 'Dismiss',
+      dialog: {
+        title: 'Is the deal still valid?',
+        message:
+          'Shoppers stop seeing the warning until the store raises its price again or runs out.',
+        confirmLabel: 'Dismiss warning',
+      },
+      done: 'Warning dismissed',
     },
     discard: {
       label: 'Discard',
@@ -222,7 +152,8 @@ export const curator = {
   },
   products: {
     add: 'New product',
-    saved: 'Product added',
+    edit: 'Edit product',
+    saved: 'Product saved',
     pick: 'Search or scan',
     linked: 'Linked product',
     pickerHint: 'Adds price history, comparison and alerts to the deal.',
@@ -232,7 +163,7 @@ export const curator = {
     idle: {
       title: 'Find a product',
       message:
-        'Search or scan to correct its prices, or add one that’s missing.',
+        'Search or scan to correct it or its prices, or add one that’s missing.',
     },
     empty: {
       title: 'No products found',
@@ -290,29 +221,5 @@ export const curator = {
           'A live deal appears here when its store charges more or runs out.',
       },
     },
-  },
-  errors: {
-    curator_required: 'This account is no longer a curator.',
-    deal_changed: 'This deal just changed. Check it and try again.',
-    deal_not_found: 'This deal no longer exists.',
-    deal_incomplete: 'A published deal needs this.',
-    deal_published: 'This deal was just published, so it can only be expired.',
-    expiry_passed: 'Pick a day that hasn’t passed, or clear it.',
-    expiry_before_start: 'The last day can’t be before the first day.',
-    unknown_reference: 'That choice no longer exists. Choose again.',
-    invalid_url: 'Enter a web address like store.com/item',
-    invalid_upc: 'That isn’t a valid UPC or EAN. Check the digits.',
-    invalid_coupon_code: 'Use only plain letters, digits and punctuation.',
-    product_exists: 'This product is already in the catalog.',
-    store_exists: 'A store with this name already exists.',
-    offer_exists:
-      'This store already has a price in this condition. Go back and correct that one.',
-    offer_not_found: 'This price no longer exists.',
-    review_not_found: 'This price was already reviewed or replaced.',
-    unreadable_image:
-      'That file isn’t an image we can read. Try a JPEG or PNG.',
-    body_too_large: 'That file is too large. Try a smaller one.',
-    image_too_large: 'That image is over 50 megapixels. Try a smaller one.',
-    image_file_too_large: 'That image is over 15 MB. Try a smaller one.',
   },
 } as const;

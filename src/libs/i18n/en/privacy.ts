@@ -32,6 +32,10 @@ export const privacy = {
       text: 'Your account stays until you delete it. Notifications are removed after 90 days. A list, alert or search that you delete stays on our server for 90 days, so that your other devices delete it too. Backups hold deleted data until they are replaced. A device that hasn’t been used for 90 days is signed out.',
     },
   },
+  contact: {
+    title: 'Contact',
+    text: 'For questions about your data, or a copy of it, write to the team that runs Lowtag.',
+  },
   deletion: {
     warning: 'This can’t be undone',
     message:

@@ -1,49 +1,39 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getCoupon, type CouponResponse } from '../../../api';
+import type { CouponResponse } from '../../../api';
 import { Banner } from '../../../components/Banner';
 import { FormTextField } from '../../../components/FormTextField';
 import type { CuratorScreenProps } from '../../../types/curatorRoutes';
-import { ConflictSheet } from '../forms/ConflictSheet';
 import { ExpiryField } from '../forms/DateField';
 import { EditorLayout } from '../forms/EditorLayout';
 import { StoreField, SwitchField, UrlField } from '../forms/fields';
-import { useCuratorQuery } from '../hooks';
-import { RecordLoader } from '../RecordLoader';
-import { useCouponForm } from './useCouponForm';
+import { FormLoader } from '../forms/FormLoader';
+import { fetchCoupon, useCouponForm } from './useCouponForm';
 
 export function CouponFormScreen({ route }: CuratorScreenProps<'CouponForm'>) {
-  const couponId = route.params?.couponId;
-  return couponId ? (
-    <SavedCouponEditor key={couponId} couponId={couponId} />
-  ) : (
-    <CouponEditor />
-  );
-}
-
-function SavedCouponEditor({ couponId }: { couponId: string }) {
   const { t } = useTranslation('curator');
-  const query = useCuratorQuery(['coupons', couponId], options =>
-    getCoupon({ ...options, path: { coupon_id: couponId } }),
-  );
   return (
-    <RecordLoader title={t('coupons.edit')} query={query}>
+    <FormLoader
+      title={t('coupons.edit')}
+      recordId={route.params?.couponId}
+      fetchRecord={fetchCoupon}
+    >
       {coupon => <CouponEditor initialCoupon={coupon} />}
-    </RecordLoader>
+    </FormLoader>
   );
 }
 
 function CouponEditor({ initialCoupon }: { initialCoupon?: CouponResponse }) {
   const { t } = useTranslation(['curator', 'catalog']);
-  const { form, editor, versions } = useCouponForm(initialCoupon);
-  const { control } = form;
+  const editor = useCouponForm(initialCoupon);
+  const { control } = editor.form;
   return (
     <EditorLayout
       title={t(initialCoupon ? 'coupons.edit' : 'coupons.add')}
       editor={editor}
     >
-      {versions.record?.state === 'expired' && (
+      {editor.record?.state === 'expired' && (
         <Banner
           icon="clock-alert-outline"
           title={t('catalog:expired')}
@@ -86,11 +76,6 @@ function CouponEditor({ initialCoupon }: { initialCoupon?: CouponResponse }) {
           label={t('fields.featured')}
         />
       </View>
-      <ConflictSheet
-        form={form}
-        conflict={versions.conflict}
-        onClose={versions.closeConflict}
-      />
     </EditorLayout>
   );
 }

@@ -14,7 +14,6 @@ import { useNow } from '../../../libs/hooks/useDevice';
 import { joinDetails } from '../../../libs/utils/text';
 import { formatExpiry } from '../../../libs/utils/time';
 import { useCuratorNavigation } from '../hooks';
-import { AddButton } from '../lists/AddButton';
 import { ListFilter } from '../lists/ListFilter';
 import { LiveRecordActions } from '../lists/LiveRecordActions';
 import { RecordList } from '../lists/RecordList';
@@ -49,14 +48,12 @@ export function CouponsSection() {
         key={state}
         list={list}
         renderRow={coupon => <CouponCard coupon={coupon} />}
+        addAction={addCoupon}
         emptyState={{
           icon: 'ticket-percent-outline',
-          title: t(`coupons.empty.${state}.title`),
-          message: t(`coupons.empty.${state}.message`),
-          action: addCoupon,
+          ...t(`coupons.empty.${state}`, { returnObjects: true }),
         }}
       />
-      {list.state.status === 'ready' && <AddButton {...addCoupon} />}
     </>
   );
 }

@@ -1,5 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -7,13 +5,16 @@ import {
   createCoupon,
   getCoupon,
   updateCoupon,
-  type CouponFields,
   type CouponResponse,
 } from '../../../api';
+import type { Client } from '../../../api/client';
 import { useApiClient } from '../../../libs/hooks/useDependencies';
 import { useFieldSchemas } from '../forms/useFieldSchemas';
-import { useEditor } from '../forms/useEditor';
-import { useVersionedRecord } from '../forms/useVersionedRecord';
+import { useRecordForm } from '../forms/useRecordForm';
+
+export function fetchCoupon(client: Client, id: string) {
+  return getCoupon({ client, path: { coupon_id: id } });
+}
 
 function toCouponValues(coupon?: CouponResponse) {
   return {
@@ -28,43 +29,32 @@ function toCouponValues(coupon?: CouponResponse) {
 }
 
 export function useCouponForm(initialCoupon: CouponResponse | undefined) {
-  const { t } = useTranslation(['common', 'curator']);
+  const { t } = useTranslation('curator');
   const client = useApiClient();
   const fields = useFieldSchemas();
-  const form = useForm({
-    resolver: zodResolver(
-      z.object({
-        store_id: fields.requiredChoice,
-        description: fields.requiredText,
-        code: fields.optionalText,
-        printable_url: fields.optionalText,
-        expires_at: fields.optionalChoice,
-        local: z.boolean(),
-        featured: z.boolean(),
-      }),
-    ),
-    defaultValues: toCouponValues(initialCoupon),
-  });
-  const versions = useVersionedRecord({
-    form,
+  return useRecordForm({
+    schema: z.object({
+      store_id: fields.requiredChoice,
+      description: fields.requiredText,
+      code: fields.optionalText,
+      printable_url: fields.optionalText,
+      expires_at: fields.optionalChoice,
+      local: z.boolean(),
+      featured: z.boolean(),
+    }),
     initialRecord: initialCoupon,
     conflictCode: 'coupon_changed',
     toValues: toCouponValues,
-    fetchRecord: id => getCoupon({ client, path: { coupon_id: id } }),
+    fetchRecord: fetchCoupon,
+    async saveRecord(body, coupon) {
+      await (coupon
+        ? updateCoupon({
+            client,
+            path: { coupon_id: coupon.id },
+            body: { ...body, version: coupon.version },
+          })
+        : createCoupon({ client, body }));
+      return { message: t('coupons.saved') };
+    },
   });
-  const { record: coupon } = versions;
-  const saveCoupon = async (body: CouponFields) => {
-    await (coupon
-      ? updateCoupon({
-          client,
-          path: { coupon_id: coupon.id },
-          body: { ...body, version: coupon.version },
-        })
-      : createCoupon({ client, body }));
-    return { message: t('curator:coupons.saved') };
-  };
-  const editor = useEditor(form, body =>
-    saveCoupon(body).catch(versions.handleSaveError),
-  );
-  return { form, editor, versions };
 }

@@ -14,7 +14,7 @@ import {
   StoreField,
   SwitchField,
 } from '../forms/fields';
-import { fillForm } from '../forms/fillForm';
+import { fillForm } from '../forms/formValues';
 import { OptionField } from '../forms/OptionField';
 import { useCuratorQuery, useStoreById } from '../hooks';
 import { ProductPicker } from '../Products/ProductPicker';

@@ -1,50 +1,40 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getCuratorDeal, type CuratorDeal } from '../../../api';
+import type { CuratorDeal } from '../../../api';
 import { Banner } from '../../../components/Banner';
 import type { ButtonProps } from '../../../components/Button';
+import { useProduct } from '../../../libs/hooks/useCatalog';
 import type { CuratorScreenProps } from '../../../types/curatorRoutes';
-import { ConflictSheet } from '../forms/ConflictSheet';
 import { EditorLayout } from '../forms/EditorLayout';
+import { FormLoader } from '../forms/FormLoader';
 import { ImageField } from '../forms/ImageField';
 import { PageLinkField } from '../forms/PageLinkField';
-import { useCuratorQuery } from '../hooks';
-import { useLinkedProduct } from '../Products/useProductSearch';
-import { RecordLoader } from '../RecordLoader';
 import { DetailFields, MainFields, ScheduleFields } from './DealFieldGroups';
 import { DealOrigins } from './DealOrigins';
 import { DealPreview } from './DealPreview';
-import { useDealForm } from './useDealForm';
+import { fetchDeal, useDealForm } from './useDealForm';
 
 export function DealFormScreen({ route }: CuratorScreenProps<'DealForm'>) {
-  const dealId = route.params?.dealId;
-  return dealId ? (
-    <SavedDealEditor key={dealId} dealId={dealId} />
-  ) : (
-    <DealEditor />
-  );
-}
-
-function SavedDealEditor({ dealId }: { dealId: string }) {
   const { t } = useTranslation('curator');
-  const query = useCuratorQuery(['deals', dealId], options =>
-    getCuratorDeal({ ...options, path: { deal_id: dealId } }),
-  );
   return (
-    <RecordLoader title={t('deals.edit')} query={query}>
+    <FormLoader
+      title={t('deals.edit')}
+      recordId={route.params?.dealId}
+      fetchRecord={fetchDeal}
+    >
       {deal => <DealEditor initialDeal={deal} />}
-    </RecordLoader>
+    </FormLoader>
   );
 }
 
 function DealEditor({ initialDeal }: { initialDeal?: CuratorDeal }) {
   const { t } = useTranslation(['curator', 'catalog', 'common']);
-  const { form, editor, versions, submitDeal, fillFromPage, isPublishing } =
+  const { editor, submitDeal, fillFromPage, isPublishing } =
     useDealForm(initialDeal);
+  const { form, record: deal } = editor;
   const { control } = form;
-  const product = useLinkedProduct(useWatch({ control, name: 'product_id' }));
-  const deal = versions.record;
+  const product = useProduct(useWatch({ control, name: 'product_id' })).data;
   const state = deal?.state ?? 'draft';
 
   const saveButton: ButtonProps = {
@@ -103,11 +93,6 @@ function DealEditor({ initialDeal }: { initialDeal?: CuratorDeal }) {
       {initialDeal && <DealOrigins dealId={initialDeal.id} />}
       <DetailFields form={form} />
       <ScheduleFields form={form} />
-      <ConflictSheet
-        form={form}
-        conflict={versions.conflict}
-        onClose={versions.closeConflict}
-      />
     </EditorLayout>
   );
 }

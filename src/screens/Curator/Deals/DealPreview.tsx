@@ -1,16 +1,21 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ProductResponse } from '../../../api';
+import {
+  getDealBadges,
+  type GetDealBadgesData,
+  type ProductResponse,
+} from '../../../api';
 import { DealCardContent } from '../../../components/DealCard';
 import { DraftDealCheck } from '../../../components/DealCheck/DraftDealCheck';
 import { Text } from '../../../components/Text';
+import { useApiClient } from '../../../libs/hooks/useDependencies';
 import { useNow } from '../../../libs/hooks/useDevice';
 import { createStyles, radii, sizes, spacing } from '../../../libs/theme';
 import { parsePrice } from '../../../libs/utils/money';
 import { useStoreById } from '../hooks';
-import { calculatePercentOff, HOT_PERCENT_OFF } from './rules';
 import type { DealForm } from './useDealForm';
 
 interface DealPreviewProps {
@@ -18,9 +23,20 @@ interface DealPreviewProps {
   product: ProductResponse | undefined;
 }
 
+/** Returns null unless `text` is a price above zero. */
 function readCents(text = ''): number | null {
   const price = parsePrice(text);
-  return price.status === 'valid' ? price.cents : null;
+  return price.status === 'valid' && price.cents > 0 ? price.cents : null;
+}
+
+function useDealBadges(query: GetDealBadgesData['query']) {
+  const client = useApiClient();
+  return useQuery({
+    queryKey: ['curator', 'dealBadges', query],
+    queryFn: async ({ signal }) =>
+      (await getDealBadges({ client, signal, query })).data,
+    placeholderData: keepPreviousData,
+  }).data;
 }
 
 /** The feed's card and the deal check for the form's current input. */
@@ -32,7 +48,11 @@ export function DealPreview({ form, product }: DealPreviewProps) {
   const store = useStoreById(values.store_id ?? null);
   const dealCents = readCents(values.deal_price_cents);
   const listCents = readCents(values.list_price_cents);
-  const percentOff = calculatePercentOff(listCents, dealCents);
+  const badges = useDealBadges({
+    deal_price_cents: dealCents,
+    list_price_cents: listCents,
+    featured: values.featured,
+  });
   return (
     <>
       <View style={styles.frame}>
@@ -53,8 +73,8 @@ export function DealPreview({ form, product }: DealPreviewProps) {
               image_url: values.image_url ?? product?.image_url ?? null,
               deal_price_cents: dealCents ?? 0,
               list_price_cents: listCents,
-              percent_off: percentOff,
-              hot: values.featured || (percentOff ?? 0) >= HOT_PERCENT_OFF,
+              percent_off: badges?.percent_off ?? null,
+              hot: badges?.hot ?? false,
               condition: values.condition ?? 'new',
               price_changed: false,
               price_rating: null,
@@ -70,7 +90,7 @@ export function DealPreview({ form, product }: DealPreviewProps) {
           product_id: values.product_id,
           store_id: values.store_id,
           deal_price_cents: dealCents,
-          list_price_cents: listCents || null,
+          list_price_cents: listCents,
           condition: values.condition,
           local: values.local,
           starts_at: values.starts_at,

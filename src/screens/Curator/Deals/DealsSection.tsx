@@ -5,7 +5,6 @@ import { listCuratorDeals, type DealState } from '../../../api';
 import { Chip } from '../../../components/Chip';
 import { joinDetails } from '../../../libs/utils/text';
 import { useCuratorNavigation, useSummary } from '../hooks';
-import { AddButton } from '../lists/AddButton';
 import { ListFilter } from '../lists/ListFilter';
 import { RecordList } from '../lists/RecordList';
 import { useRecordList } from '../lists/useRecordList';
@@ -55,14 +54,12 @@ export function DealsSection() {
         key={state}
         list={list}
         renderRow={deal => <DealRow deal={deal} />}
+        addAction={addDeal}
         emptyState={{
           icon: 'tag-plus-outline',
-          title: t(`deals.empty.${state}.title`),
-          message: t(`deals.empty.${state}.message`),
-          action: addDeal,
+          ...t(`deals.empty.${state}`, { returnObjects: true }),
         }}
       />
-      {list.state.status === 'ready' && <AddButton {...addDeal} />}
     </>
   );
 }

@@ -68,25 +68,39 @@ test('a deal is published at the picked location', async () => {
   ]);
 });
 
-test("a changed deal leaves the review queue at the store's new price", async () => {
-  const product = await createProduct({ offers: [{ price_cents: 11_900 }] });
-  const { id } = await createDeal({ product_id: product.id });
-  await writeOffer(product.id, { price_cents: 14_900 });
-  const curator = await createCurator();
-  // An edit recalculates the flag without waiting for the worker.
-  await server.patch(
-    `/deals/${id}`,
-    { version: 2 },
-    { headers: curator.headers },
-  );
-  await launchAsCurator('/app/curator?section=review', curator);
-  await selectOption(/^Changed/);
+describe('a deal whose store raised the price', () => {
+  beforeEach(async () => {
+    const product = await createProduct({ offers: [{ price_cents: 11_900 }] });
+    const { id } = await createDeal({ product_id: product.id });
+    await writeOffer(product.id, { price_cents: 14_900 });
+    const curator = await createCurator();
+    // An edit recalculates the flag without waiting for the worker.
+    await server.patch(
+      `/deals/${id}`,
+      { version: 2 },
+      { headers: curator.headers },
+    );
+    await launchAsCurator('/app/curator?section=review', curator);
+    await selectOption(/^Changed/);
+  });
 
-  await pressButton('Update');
-  await fillField('Deal price', '149');
-  await pressButton('Save');
+  test("leaves the review queue at the store's new price", async () => {
+    await pressButton('Update');
+    await fillField('Deal price', '149');
+    await pressButton('Save');
 
-  expect(await screen.findByText('No changed deals')).toBeOnTheScreen();
+    expect(await screen.findByText('No changed deals')).toBeOnTheScreen();
+  });
+
+  test('loses its warning when the curator dismisses it', async () => {
+    await pressButton('Dismiss');
+    await pressButton('Dismiss warning');
+
+    await screen.findByText('No changed deals');
+    expect((await getJson('/deals')).items).toMatchObject([
+      { price_changed: false },
+    ]);
+  });
 });
 
 describe('a pasted product link', () => {

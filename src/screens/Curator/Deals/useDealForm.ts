@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -15,12 +13,13 @@ import {
   type DealFields,
   type ProductPageResponse,
 } from '../../../api';
+import type { Client } from '../../../api/client';
 import { useApiClient } from '../../../libs/hooks/useDependencies';
 import { formatPriceInput } from '../../../libs/utils/money';
+import type { SaveResult } from '../forms/useEditor';
 import { useFieldSchemas, type FieldSchemas } from '../forms/useFieldSchemas';
-import { useEditor, type SaveResult } from '../forms/useEditor';
+import { useRecordForm } from '../forms/useRecordForm';
 import { usePageFill } from '../forms/usePageFill';
-import { useVersionedRecord } from '../forms/useVersionedRecord';
 import { useRefreshCatalog } from '../hooks';
 
 function createDealSchema(fields: FieldSchemas) {
@@ -43,6 +42,10 @@ function createDealSchema(fields: FieldSchemas) {
     location_id: fields.optionalChoice,
     featured: z.boolean(),
   });
+}
+
+export function fetchDeal(client: Client, id: string) {
+  return getCuratorDeal({ client, path: { deal_id: id } });
 }
 
 function toDealValues(
@@ -69,10 +72,10 @@ function toDealValues(
   };
 }
 
-export type DealForm = ReturnType<typeof useDealForm>['form'];
+export type DealForm = ReturnType<typeof useDealForm>['editor']['form'];
 
 export function useDealForm(initialDeal: CuratorDeal | undefined) {
-  const { t } = useTranslation(['common', 'curator']);
+  const { t } = useTranslation('curator');
   const client = useApiClient();
   const refreshCatalog = useRefreshCatalog();
   const shouldPublish = useRef(false);
@@ -80,20 +83,17 @@ export function useDealForm(initialDeal: CuratorDeal | undefined) {
   const fieldSchemas = useFieldSchemas(
     () => wasPublished || shouldPublish.current,
   );
-  const form = useForm({
-    resolver: zodResolver(createDealSchema(fieldSchemas)),
-    defaultValues: toDealValues(initialDeal),
-  });
-  const versions = useVersionedRecord({
-    form,
+  const editor = useRecordForm({
+    schema: createDealSchema(fieldSchemas),
     initialRecord: initialDeal,
     conflictCode: 'deal_changed',
     toValues: toDealValues,
-    fetchRecord: id => getCuratorDeal({ client, path: { deal_id: id } }),
+    fetchRecord: fetchDeal,
+    saveRecord: saveDeal,
   });
-  const { record: deal } = versions;
+  const { form, record: deal } = editor;
 
-  const saveFields = async (fields: DealFields): Promise<CuratorDeal> => {
+  async function saveFields(fields: DealFields): Promise<CuratorDeal> {
     if (deal && !form.formState.isDirty) {
       return deal;
     }
@@ -105,27 +105,21 @@ export function useDealForm(initialDeal: CuratorDeal | undefined) {
         })
       : await createDeal({ client, body: fields });
     // If publishing fails next, the form stays open on the saved deal.
-    versions.adoptRecord(data);
+    editor.adoptRecord(data);
     refreshCatalog();
     return data;
-  };
-  const saveDeal = async (fields: DealFields): Promise<SaveResult> => {
+  }
+
+  async function saveDeal(fields: DealFields): Promise<SaveResult> {
     const { id, version, state } = await saveFields(fields);
     if (!shouldPublish.current) {
       return {
-        message: t(
-          state === 'draft'
-            ? 'curator:deals.draftSaved'
-            : 'curator:deals.saved',
-        ),
+        message: t(state === 'draft' ? 'deals.draftSaved' : 'deals.saved'),
       };
     }
     await publishDeal({ client, path: { deal_id: id }, query: { version } });
-    return { message: t('curator:deals.publish.done') };
-  };
-  const editor = useEditor(form, fields =>
-    saveDeal(fields).catch(versions.handleSaveError),
-  );
+    return { message: t('deals.publish.done') };
+  }
 
   const submitDeal = (intent: 'save' | 'publish') => {
     if (!editor.isSubmitting) {
@@ -151,18 +145,15 @@ export function useDealForm(initialDeal: CuratorDeal | undefined) {
       form.setValue('location_id', null, { shouldDirty: true });
     }
     const notices = [
-      page.price_problem && t(`curator:page.${page.price_problem}`),
-      page.in_stock === false && t('curator:page.outOfStock'),
-      !page.store_id &&
-        t('curator:page.unknownStore', { name: page.store_name }),
+      page.price_problem && t(`page.${page.price_problem}`),
+      page.in_stock === false && t('page.outOfStock'),
+      !page.store_id && t('page.unknownStore', { name: page.store_name }),
     ];
     return notices.filter(Boolean).join(' ');
   };
 
   return {
-    form,
     editor,
-    versions,
     submitDeal,
     fillFromPage,
     isPublishing: editor.isSubmitting && shouldPublish.current,

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { getCuratorOffer, type CuratorOffer } from '../../../api';
+import type { CuratorOffer } from '../../../api';
 import { ListRow } from '../../../components/ListRow';
 import { StoreAvatar } from '../../../components/StoreAvatar';
 import { Text } from '../../../components/Text';
+import { useProduct } from '../../../libs/hooks/useCatalog';
 import { joinDetails } from '../../../libs/utils/text';
 import type { CuratorScreenProps } from '../../../types/curatorRoutes';
-import { ConflictSheet } from '../forms/ConflictSheet';
 import { EditorLayout, FieldPair } from '../forms/EditorLayout';
 import {
   ConditionField,
@@ -15,10 +15,8 @@ import {
   SwitchField,
   UrlField,
 } from '../forms/fields';
-import { useCuratorQuery } from '../hooks';
-import { RecordLoader } from '../RecordLoader';
-import { useOfferForm } from './useOfferForm';
-import { useLinkedProduct } from './useProductSearch';
+import { FormLoader } from '../forms/FormLoader';
+import { fetchOffer, useOfferForm } from './useOfferForm';
 
 interface OfferEditorProps {
   productId: string;
@@ -26,37 +24,25 @@ interface OfferEditorProps {
 }
 
 export function OfferFormScreen({ route }: CuratorScreenProps<'OfferForm'>) {
-  const { productId, offerId } = route.params;
-  return offerId ? (
-    <SavedOfferEditor key={offerId} productId={productId} offerId={offerId} />
-  ) : (
-    <OfferEditor productId={productId} />
-  );
-}
-
-function SavedOfferEditor({
-  productId,
-  offerId,
-}: {
-  productId: string;
-  offerId: string;
-}) {
   const { t } = useTranslation('curator');
-  const query = useCuratorQuery(['offers', offerId], options =>
-    getCuratorOffer({ ...options, path: { offer_id: offerId } }),
-  );
   return (
-    <RecordLoader title={t('offers.edit')} query={query}>
-      {offer => <OfferEditor productId={productId} offer={offer} />}
-    </RecordLoader>
+    <FormLoader
+      title={t('offers.edit')}
+      recordId={route.params.offerId}
+      fetchRecord={fetchOffer}
+    >
+      {offer => (
+        <OfferEditor productId={route.params.productId} offer={offer} />
+      )}
+    </FormLoader>
   );
 }
 
 function OfferEditor({ productId, offer }: OfferEditorProps) {
   const { t } = useTranslation(['curator', 'catalog']);
-  const product = useLinkedProduct(productId);
-  const { form, editor, versions } = useOfferForm(productId, offer);
-  const { control } = form;
+  const product = useProduct(productId).data;
+  const editor = useOfferForm(productId, offer);
+  const { control } = editor.form;
   return (
     <EditorLayout
       title={t(offer ? 'offers.edit' : 'offers.add')}
@@ -102,11 +88,6 @@ function OfferEditor({ productId, offer }: OfferEditorProps) {
       <Text variant="footnote" color="textMuted">
         {t('offers.effect')}
       </Text>
-      <ConflictSheet
-        form={form}
-        conflict={versions.conflict}
-        onClose={versions.closeConflict}
-      />
     </EditorLayout>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { listProductOffers, type CuratorOffer } from '../../../api';
 import { BackButton } from '../../../components/BackButton';
 import { Badge } from '../../../components/Badge';
+import { IconButton } from '../../../components/IconButton';
 import { Price } from '../../../components/Price';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -13,7 +14,6 @@ import { formatPrice } from '../../../libs/utils/money';
 import { joinDetails } from '../../../libs/utils/text';
 import { formatTimeAgo } from '../../../libs/utils/time';
 import type { CuratorScreenProps } from '../../../types/curatorRoutes';
-import { AddButton } from '../lists/AddButton';
 import { RecordList } from '../lists/RecordList';
 import { RecordRow } from '../lists/RecordRow';
 import { useRecordList } from '../lists/useRecordList';
@@ -33,21 +33,29 @@ export function OffersScreen({
   const addOffer = { label: t('offers.add'), onPress: () => openForm() };
   return (
     <Screen>
-      <ScreenHeader title={t('offers.title')} left={<BackButton />} />
+      <ScreenHeader
+        title={t('offers.title')}
+        left={<BackButton />}
+        right={
+          <IconButton
+            icon="pencil-outline"
+            label={t('products.edit')}
+            onPress={() => navigation.navigate('ProductForm', { productId })}
+          />
+        }
+      />
       <ProductHeading productId={productId} />
       <RecordList
         list={list}
         renderRow={offer => (
           <OfferCard offer={offer} onPress={() => openForm(offer.id)} />
         )}
+        addAction={addOffer}
         emptyState={{
           icon: 'currency-usd',
-          title: t('offers.empty.title'),
-          message: t('offers.empty.message'),
-          action: addOffer,
+          ...t('offers.empty', { returnObjects: true }),
         }}
       />
-      {list.state.status === 'ready' && <AddButton {...addOffer} />}
     </Screen>
   );
 }

@@ -1,78 +1,46 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import {
-  createProduct,
-  type Category,
-  type ProductPageResponse,
-} from '../../../api';
+import type { CuratorProduct } from '../../../api';
 import { FormTextField } from '../../../components/FormTextField';
-import { useApiClient } from '../../../libs/hooks/useDependencies';
 import type { CuratorScreenProps } from '../../../types/curatorRoutes';
 import { EditorLayout, FieldPair } from '../forms/EditorLayout';
 import { CategoryField } from '../forms/fields';
+import { FormLoader } from '../forms/FormLoader';
 import { ImageField } from '../forms/ImageField';
 import { PageLinkField } from '../forms/PageLinkField';
-import { useFieldSchemas } from '../forms/useFieldSchemas';
-import { useEditor } from '../forms/useEditor';
-import { usePageFill } from '../forms/usePageFill';
+import { fetchProduct, useProductForm } from './useProductForm';
 
-function useProductForm({
+export function ProductFormScreen({
   route,
-  navigation,
 }: CuratorScreenProps<'ProductForm'>) {
-  const { t } = useTranslation(['common', 'curator']);
-  const client = useApiClient();
-  const { requiredText, optionalText, optionalChoice } = useFieldSchemas();
-  const form = useForm({
-    resolver: zodResolver(
-      z.object({
-        page_url: z.string(),
-        image_url: optionalChoice,
-        title: requiredText,
-        brand: optionalText,
-        part_number: optionalText,
-        upc: optionalText,
-        category: z.custom<Category>(),
-      }),
-    ),
-    defaultValues: {
-      page_url: '',
-      image_url: null,
-      title: '',
-      brand: '',
-      part_number: '',
-      upc: '',
-      category: 'other',
-    },
-  });
-  const editor = useEditor(form, async body => {
-    const { data } = await createProduct({ client, body });
-    const openOffers = () =>
-      navigation.replace('Offers', { productId: data.id });
-    return {
-      message: t('curator:products.saved'),
-      openNextScreen: route.params?.shouldOpenOffers ? openOffers : undefined,
-    };
-  });
-  const fillPageValues = usePageFill(form);
-  const fillFromPage = (page: ProductPageResponse) => {
-    const { title, image_url, brand, part_number, upc, category } = page;
-    fillPageValues({ title, image_url, brand, part_number, upc, category });
-    return page.product_id ? t('curator:errors.product_exists') : '';
-  };
-  return { form, editor, fillFromPage };
+  const { t } = useTranslation('curator');
+  const { productId, shouldOpenOffers = false } = route.params ?? {};
+  return (
+    <FormLoader
+      title={t('products.edit')}
+      recordId={productId}
+      fetchRecord={fetchProduct}
+    >
+      {product => (
+        <ProductEditor product={product} shouldOpenOffers={shouldOpenOffers} />
+      )}
+    </FormLoader>
+  );
 }
 
-export function ProductFormScreen(props: CuratorScreenProps<'ProductForm'>) {
+interface ProductEditorProps {
+  product?: CuratorProduct;
+  shouldOpenOffers: boolean;
+}
+
+function ProductEditor({ product, shouldOpenOffers }: ProductEditorProps) {
   const { t } = useTranslation('curator');
-  const { form, editor, fillFromPage } = useProductForm(props);
+  const { editor, fillFromPage } = useProductForm(product, shouldOpenOffers);
+  const { form } = editor;
   const { control } = form;
   return (
     <EditorLayout
-      title={t('products.add')}
+      title={t(product ? 'products.edit' : 'products.add')}
       editor={editor}
       imageHeader={
         <ImageField control={control} name="image_url" kind="photo" />

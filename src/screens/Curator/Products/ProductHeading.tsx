@@ -2,13 +2,13 @@ import { View } from 'react-native';
 
 import { ProductImage } from '../../../components/ProductImage';
 import { Text } from '../../../components/Text';
+import { useProduct } from '../../../libs/hooks/useCatalog';
 import { createStyles, sizes, spacing } from '../../../libs/theme';
 import { joinDetails } from '../../../libs/utils/text';
-import { useLinkedProduct } from './useProductSearch';
 
 export function ProductHeading({ productId }: { productId: string }) {
   const styles = useStyles();
-  const product = useLinkedProduct(productId);
+  const product = useProduct(productId).data;
   if (!product) {
     return null;
   }

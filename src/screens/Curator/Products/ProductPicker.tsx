@@ -8,15 +8,12 @@ import { ErrorState } from '../../../components/ErrorState';
 import { ProductImage } from '../../../components/ProductImage';
 import { ProductRow, ProductRowSkeleton } from '../../../components/ProductRow';
 import { Text } from '../../../components/Text';
+import { useProduct } from '../../../libs/hooks/useCatalog';
 import { avatarSizes, createStyles, spacing } from '../../../libs/theme';
 import { PickerField } from '../forms/PickerField';
 import { useCuratorNavigation } from '../hooks';
 import { ProductSearchField } from './ProductSearchField';
-import {
-  useLinkedProduct,
-  useProductSearch,
-  type ProductSearch,
-} from './useProductSearch';
+import { useProductSearch, type ProductSearch } from './useProductSearch';
 
 interface PickedProduct {
   id: string;
@@ -32,7 +29,7 @@ export function ProductPicker({ productId, onChange }: ProductPickerProps) {
   const styles = useStyles();
   const { t } = useTranslation('curator');
   const navigation = useCuratorNavigation();
-  const product = useLinkedProduct(productId);
+  const product = useProduct(productId).data;
   const search = useProductSearch();
   const [isOpen, setIsOpen] = useState(false);
   const selectProduct = (selectedProduct: PickedProduct) => {

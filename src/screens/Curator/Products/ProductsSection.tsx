@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { ProductRow } from '../../../components/ProductRow';
 import { useCuratorNavigation } from '../hooks';
-import { AddButton } from '../lists/AddButton';
 import { RecordList } from '../lists/RecordList';
 import { ProductSearchField } from './ProductSearchField';
 import { useProductSearch } from './useProductSearch';
@@ -35,15 +34,13 @@ export function ProductsSection() {
           renderRow={product => (
             <ProductRow product={product} onPress={openOffers} />
           )}
+          addAction={addProduct}
           emptyState={{
             icon: 'magnify',
-            title: t('products.empty.title'),
-            message: t('products.empty.message'),
-            action: addProduct,
+            ...t('products.empty', { returnObjects: true }),
           }}
         />
       )}
-      {search.list.state.status === 'ready' && <AddButton {...addProduct} />}
     </>
   );
 }

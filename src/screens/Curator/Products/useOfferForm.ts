@@ -1,5 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -9,13 +7,16 @@ import {
   getCuratorOffer,
   type Condition,
   type CuratorOffer,
-  type NewOffer,
 } from '../../../api';
+import type { Client } from '../../../api/client';
 import { useApiClient } from '../../../libs/hooks/useDependencies';
 import { formatPriceInput } from '../../../libs/utils/money';
-import { useEditor } from '../forms/useEditor';
 import { useFieldSchemas } from '../forms/useFieldSchemas';
-import { useVersionedRecord } from '../forms/useVersionedRecord';
+import { useRecordForm } from '../forms/useRecordForm';
+
+export function fetchOffer(client: Client, id: string) {
+  return getCuratorOffer({ client, path: { offer_id: id } });
+}
 
 function toOfferValues(offer?: CuratorOffer) {
   return {
@@ -32,42 +33,31 @@ export function useOfferForm(
   productId: string,
   initialOffer: CuratorOffer | undefined,
 ) {
-  const { t } = useTranslation(['common', 'curator']);
+  const { t } = useTranslation('curator');
   const client = useApiClient();
   const fields = useFieldSchemas();
-  const form = useForm({
-    resolver: zodResolver(
-      z.object({
-        store_id: fields.requiredChoice.pipe(z.string()),
-        condition: z.custom<Condition>(),
-        url: fields.optionalText,
-        price_cents: fields.requiredPrice.pipe(z.number()),
-        shipping_cents: fields.priceOrZero,
-        in_stock: z.boolean(),
-      }),
-    ),
-    defaultValues: toOfferValues(initialOffer),
-  });
-  const versions = useVersionedRecord({
-    form,
+  return useRecordForm({
+    schema: z.object({
+      store_id: fields.requiredChoice.pipe(z.string()),
+      condition: z.custom<Condition>(),
+      url: fields.optionalText,
+      price_cents: fields.requiredPrice.pipe(z.number()),
+      shipping_cents: fields.priceOrZero,
+      in_stock: z.boolean(),
+    }),
     initialRecord: initialOffer,
     conflictCode: 'offer_changed',
     toValues: toOfferValues,
-    fetchRecord: id => getCuratorOffer({ client, path: { offer_id: id } }),
+    fetchRecord: fetchOffer,
+    async saveRecord(body, offer) {
+      await (offer
+        ? correctOffer({
+            client,
+            path: { offer_id: offer.id },
+            body: { ...body, expected: offer },
+          })
+        : addOffer({ client, path: { product_id: productId }, body }));
+      return { message: t('offers.saved') };
+    },
   });
-  const { record: offer } = versions;
-  const saveOffer = async (body: NewOffer) => {
-    await (offer
-      ? correctOffer({
-          client,
-          path: { offer_id: offer.id },
-          body: { ...body, expected: offer },
-        })
-      : addOffer({ client, path: { product_id: productId }, body }));
-    return { message: t('curator:offers.saved') };
-  };
-  const editor = useEditor(form, body =>
-    saveOffer(body).catch(versions.handleSaveError),
-  );
-  return { form, editor, versions };
 }

@@ -1,18 +1,17 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getSource, type SourceResponse } from '../../../api';
+import type { SourceResponse } from '../../../api';
 import { FormTextField } from '../../../components/FormTextField';
 import type { CuratorScreenProps } from '../../../types/curatorRoutes';
-import { ConflictSheet } from '../forms/ConflictSheet';
 import { EditorLayout } from '../forms/EditorLayout';
 import { StoreField, SwitchField, UrlField } from '../forms/fields';
+import { FormLoader } from '../forms/FormLoader';
 import { OptionField } from '../forms/OptionField';
-import { useCuratorQuery } from '../hooks';
-import { RecordLoader } from '../RecordLoader';
 import {
   DEFAULT_INTERVAL_MINUTES,
   SOURCE_KINDS,
+  fetchSource,
   useSourceForm,
 } from './useSourceForm';
 import { useSourceLabels } from './useSourceLabels';
@@ -27,31 +26,23 @@ const INTERVAL_CHOICES_MINUTES = [
 ];
 
 export function SourceFormScreen({ route }: CuratorScreenProps<'SourceForm'>) {
-  const sourceId = route.params?.sourceId;
-  return sourceId ? (
-    <SavedSourceEditor key={sourceId} sourceId={sourceId} />
-  ) : (
-    <SourceEditor />
-  );
-}
-
-function SavedSourceEditor({ sourceId }: { sourceId: string }) {
   const { t } = useTranslation('sources');
-  const query = useCuratorQuery(['sources', sourceId, 'form'], options =>
-    getSource({ ...options, path: { source_id: sourceId } }),
-  );
   return (
-    <RecordLoader title={t('edit')} query={query}>
+    <FormLoader
+      title={t('edit')}
+      recordId={route.params?.sourceId}
+      fetchRecord={fetchSource}
+    >
       {source => <SourceEditor source={source} />}
-    </RecordLoader>
+    </FormLoader>
   );
 }
 
 function SourceEditor({ source }: { source?: SourceResponse }) {
   const { t } = useTranslation(['common', 'sources', 'curator']);
   const { formatInterval } = useSourceLabels();
-  const { form, editor, versions } = useSourceForm(source);
-  const { control } = form;
+  const editor = useSourceForm(source);
+  const { control } = editor.form;
   const [kind, interval] = useWatch({
     control,
     name: ['kind', 'interval_minutes'],
@@ -63,6 +54,11 @@ function SourceEditor({ source }: { source?: SourceResponse }) {
     <EditorLayout
       title={t(source ? 'sources:edit' : 'sources:add')}
       editor={editor}
+      fieldLabels={{
+        url: t('sources:url'),
+        interval_minutes: t('sources:interval.label'),
+        full_snapshot: t('sources:fullSnapshot'),
+      }}
     >
       <FormTextField
         control={control}
@@ -109,16 +105,6 @@ function SourceEditor({ source }: { source?: SourceResponse }) {
           />
         </>
       )}
-      <ConflictSheet
-        form={form}
-        conflict={versions.conflict}
-        labels={{
-          url: t('sources:url'),
-          interval_minutes: t('sources:interval.label'),
-          full_snapshot: t('sources:fullSnapshot'),
-        }}
-        onClose={versions.closeConflict}
-      />
     </EditorLayout>
   );
 }

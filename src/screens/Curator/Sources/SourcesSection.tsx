@@ -11,7 +11,6 @@ import { avatarSizes, createStyles, radii } from '../../../libs/theme';
 import { joinDetails } from '../../../libs/utils/text';
 import { formatTimeAgo } from '../../../libs/utils/time';
 import { useCuratorNavigation } from '../hooks';
-import { AddButton } from '../lists/AddButton';
 import { ListFilter } from '../lists/ListFilter';
 import { RecordList } from '../lists/RecordList';
 import { RecordRow } from '../lists/RecordRow';
@@ -46,19 +45,15 @@ function SourceList() {
     onPress: () => navigation.navigate('SourceForm'),
   };
   return (
-    <>
-      <RecordList
-        list={list}
-        renderRow={source => <SourceCard source={source} />}
-        emptyState={{
-          icon: 'rss',
-          title: t('empty.title'),
-          message: t('empty.message'),
-          action: addSource,
-        }}
-      />
-      {list.state.status === 'ready' && <AddButton {...addSource} />}
-    </>
+    <RecordList
+      list={list}
+      renderRow={source => <SourceCard source={source} />}
+      addAction={addSource}
+      emptyState={{
+        icon: 'rss',
+        ...t('empty', { returnObjects: true }),
+      }}
+    />
   );
 }
 

@@ -1,5 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -7,17 +5,20 @@ import {
   createSource,
   getSource,
   updateSource,
-  type SourceFields,
   type SourceResponse,
 } from '../../../api';
+import type { Client } from '../../../api/client';
 import { useApiClient } from '../../../libs/hooks/useDependencies';
-import { useEditor, type SaveResult } from '../forms/useEditor';
 import { useFieldSchemas } from '../forms/useFieldSchemas';
-import { useVersionedRecord } from '../forms/useVersionedRecord';
+import { useRecordForm } from '../forms/useRecordForm';
 import { useCuratorNavigation } from '../hooks';
 
 export const SOURCE_KINDS = ['deal_feed', 'merchant_feed'] as const;
 export const DEFAULT_INTERVAL_MINUTES = 15;
+
+export function fetchSource(client: Client, id: string) {
+  return getSource({ client, path: { source_id: id } });
+}
 
 function toSourceValues(source?: SourceResponse) {
   return {
@@ -31,49 +32,39 @@ function toSourceValues(source?: SourceResponse) {
 }
 
 export function useSourceForm(initialSource: SourceResponse | undefined) {
-  const { t } = useTranslation(['common', 'sources']);
+  const { t } = useTranslation('sources');
   const client = useApiClient();
   const navigation = useCuratorNavigation();
   const { requiredText, optionalText, optionalChoice } = useFieldSchemas();
-  const form = useForm({
-    resolver: zodResolver(
-      z.object({
-        name: requiredText,
-        kind: z.enum(SOURCE_KINDS),
-        url: optionalText,
-        store_id: optionalChoice,
-        full_snapshot: z.boolean(),
-        interval_minutes: z.number(),
-      }),
-    ),
-    defaultValues: toSourceValues(initialSource),
-  });
-  const versions = useVersionedRecord({
-    form,
+  return useRecordForm({
+    schema: z.object({
+      name: requiredText,
+      kind: z.enum(SOURCE_KINDS),
+      url: optionalText,
+      store_id: optionalChoice,
+      full_snapshot: z.boolean(),
+      interval_minutes: z.number(),
+    }),
     initialRecord: initialSource,
     conflictCode: 'source_changed',
     toValues: toSourceValues,
-    fetchRecord: id => getSource({ client, path: { source_id: id } }),
+    fetchRecord: fetchSource,
+    async saveRecord(body, source) {
+      const message = t('saved');
+      if (source) {
+        await updateSource({
+          client,
+          path: { source_id: source.id },
+          body: { ...body, expected: source },
+        });
+        return { message };
+      }
+      const { data } = await createSource({ client, body });
+      return {
+        message,
+        openNextScreen: () =>
+          navigation.replace('Source', { sourceId: data.id }),
+      };
+    },
   });
-  const { record: source } = versions;
-  const saveSource = async (body: SourceFields): Promise<SaveResult> => {
-    const message = t('sources:saved');
-    if (source) {
-      await updateSource({
-        client,
-        path: { source_id: source.id },
-        body: { ...body, expected: source },
-      });
-      return { message };
-    }
-    const { data } = await createSource({ client, body });
-    return {
-      message,
-      openNextScreen: () => navigation.replace('Source', { sourceId: data.id }),
-    };
-  };
-  const editor = useEditor(form, body =>
-    saveSource(body).catch(versions.handleSaveError),
-  );
-  return { form, editor, versions };
 }

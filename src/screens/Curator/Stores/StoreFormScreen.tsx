@@ -1,42 +1,32 @@
 import { useTranslation } from 'react-i18next';
 
-import { getCuratorStore, type StoreResponse } from '../../../api';
+import type { StoreResponse } from '../../../api';
 import { FormTextField } from '../../../components/FormTextField';
 import type { CuratorScreenProps } from '../../../types/curatorRoutes';
-import { ConflictSheet } from '../forms/ConflictSheet';
 import { EditorLayout } from '../forms/EditorLayout';
 import { SwitchField, UrlField } from '../forms/fields';
+import { FormLoader } from '../forms/FormLoader';
 import { ImageField } from '../forms/ImageField';
 import { OptionField } from '../forms/OptionField';
-import { useCuratorQuery } from '../hooks';
-import { RecordLoader } from '../RecordLoader';
-import { STORE_KINDS, useStoreForm } from './useStoreForm';
+import { STORE_KINDS, fetchStore, useStoreForm } from './useStoreForm';
 
 export function StoreFormScreen({ route }: CuratorScreenProps<'StoreForm'>) {
-  const storeId = route.params?.storeId;
-  return storeId ? (
-    <SavedStoreEditor key={storeId} storeId={storeId} />
-  ) : (
-    <StoreEditor />
-  );
-}
-
-function SavedStoreEditor({ storeId }: { storeId: string }) {
   const { t } = useTranslation('curator');
-  const query = useCuratorQuery(['stores', storeId], options =>
-    getCuratorStore({ ...options, path: { store_id: storeId } }),
-  );
   return (
-    <RecordLoader title={t('stores.edit')} query={query}>
+    <FormLoader
+      title={t('stores.edit')}
+      recordId={route.params?.storeId}
+      fetchRecord={fetchStore}
+    >
       {store => <StoreEditor store={store} />}
-    </RecordLoader>
+    </FormLoader>
   );
 }
 
 function StoreEditor({ store }: { store?: StoreResponse }) {
   const { t } = useTranslation('curator');
-  const { form, editor, versions } = useStoreForm(store);
-  const { control } = form;
+  const editor = useStoreForm(store);
+  const { control } = editor.form;
   return (
     <EditorLayout
       title={t(store ? 'stores.edit' : 'stores.add')}
@@ -70,11 +60,6 @@ function StoreEditor({ store }: { store?: StoreResponse }) {
         name="alerts_supported"
         label={t('fields.alerts_supported')}
         hint={t('stores.alertsHint')}
-      />
-      <ConflictSheet
-        form={form}
-        conflict={versions.conflict}
-        onClose={versions.closeConflict}
       />
     </EditorLayout>
   );

@@ -4,7 +4,6 @@ import { listStores } from '../../../api';
 import { Badge } from '../../../components/Badge';
 import { StoreAvatar } from '../../../components/StoreAvatar';
 import { useCuratorNavigation } from '../hooks';
-import { AddButton } from '../lists/AddButton';
 import { RecordList } from '../lists/RecordList';
 import { RecordRow } from '../lists/RecordRow';
 import { useRecordList } from '../lists/useRecordList';
@@ -18,32 +17,28 @@ export function StoresSection() {
     onPress: () => navigation.navigate('StoreForm'),
   };
   return (
-    <>
-      <RecordList
-        list={list}
-        renderRow={store => (
-          <RecordRow
-            leading={<StoreAvatar store={store} size="lg" />}
-            title={store.name}
-            caption={store.website_url.replace('https://', '')}
-            onPress={() =>
-              navigation.navigate('StoreForm', { storeId: store.id })
-            }
-          >
-            <Badge size="sm" label={t(`stores.kinds.${store.kind}`)} />
-            {!store.alerts_supported && (
-              <Badge size="sm" label={t('stores.noAlerts')} />
-            )}
-          </RecordRow>
-        )}
-        emptyState={{
-          icon: 'storefront-outline',
-          title: t('stores.empty.title'),
-          message: t('stores.empty.message'),
-          action: addStore,
-        }}
-      />
-      {list.state.status === 'ready' && <AddButton {...addStore} />}
-    </>
+    <RecordList
+      list={list}
+      renderRow={store => (
+        <RecordRow
+          leading={<StoreAvatar store={store} size="lg" />}
+          title={store.name}
+          caption={store.website_url.replace('https://', '')}
+          onPress={() =>
+            navigation.navigate('StoreForm', { storeId: store.id })
+          }
+        >
+          <Badge size="sm" label={t(`stores.kinds.${store.kind}`)} />
+          {!store.alerts_supported && (
+            <Badge size="sm" label={t('stores.noAlerts')} />
+          )}
+        </RecordRow>
+      )}
+      addAction={addStore}
+      emptyState={{
+        icon: 'storefront-outline',
+        ...t('stores.empty', { returnObjects: true }),
+      }}
+    />
   );
 }

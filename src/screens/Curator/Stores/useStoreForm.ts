@@ -1,5 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -7,15 +5,18 @@ import {
   createStore,
   getCuratorStore,
   updateStore,
-  type CuratorStoreFields,
   type StoreResponse,
 } from '../../../api';
+import type { Client } from '../../../api/client';
 import { useApiClient } from '../../../libs/hooks/useDependencies';
-import { useEditor } from '../forms/useEditor';
 import { useFieldSchemas } from '../forms/useFieldSchemas';
-import { useVersionedRecord } from '../forms/useVersionedRecord';
+import { useRecordForm } from '../forms/useRecordForm';
 
 export const STORE_KINDS = ['online', 'local', 'both'] as const;
+
+export function fetchStore(client: Client, id: string) {
+  return getCuratorStore({ client, path: { store_id: id } });
+}
 
 function toStoreValues(store?: StoreResponse) {
   return {
@@ -28,41 +29,30 @@ function toStoreValues(store?: StoreResponse) {
 }
 
 export function useStoreForm(initialStore: StoreResponse | undefined) {
-  const { t } = useTranslation(['common', 'curator']);
+  const { t } = useTranslation('curator');
   const client = useApiClient();
   const { requiredText, optionalChoice } = useFieldSchemas();
-  const form = useForm({
-    resolver: zodResolver(
-      z.object({
-        logo_url: optionalChoice,
-        name: requiredText,
-        website_url: requiredText,
-        kind: z.enum(STORE_KINDS),
-        alerts_supported: z.boolean(),
-      }),
-    ),
-    defaultValues: toStoreValues(initialStore),
-  });
-  const versions = useVersionedRecord({
-    form,
+  return useRecordForm({
+    schema: z.object({
+      logo_url: optionalChoice,
+      name: requiredText,
+      website_url: requiredText,
+      kind: z.enum(STORE_KINDS),
+      alerts_supported: z.boolean(),
+    }),
     initialRecord: initialStore,
     conflictCode: 'store_changed',
     toValues: toStoreValues,
-    fetchRecord: id => getCuratorStore({ client, path: { store_id: id } }),
+    fetchRecord: fetchStore,
+    async saveRecord(body, store) {
+      await (store
+        ? updateStore({
+            client,
+            path: { store_id: store.id },
+            body: { ...body, expected: store },
+          })
+        : createStore({ client, body }));
+      return { message: t('stores.saved') };
+    },
   });
-  const { record: store } = versions;
-  const saveStore = async (body: CuratorStoreFields) => {
-    await (store
-      ? updateStore({
-          client,
-          path: { store_id: store.id },
-          body: { ...body, expected: store },
-        })
-      : createStore({ client, body }));
-    return { message: t('curator:stores.saved') };
-  };
-  const editor = useEditor(form, body =>
-    saveStore(body).catch(versions.handleSaveError),
-  );
-  return { form, editor, versions };
 }

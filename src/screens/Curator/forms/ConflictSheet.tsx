@@ -19,7 +19,6 @@ import type { FieldChange } from './useVersionedRecord';
 interface ConflictSheetProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
   conflict: FieldChange<Values>[] | null;
-  /** By field name, for fields whose label is not the one in `curator:fields`. */
   labels?: Record<string, string>;
   onClose: () => void;
 }

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -10,25 +11,33 @@ import { FormError } from '../../../components/FormError';
 import { ContentColumn, Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { createStyles, radii, sizes, spacing } from '../../../libs/theme';
+import { ConflictSheet } from './ConflictSheet';
 import { useIsUploadingImage } from './ImageField';
-import type { Editor } from './useEditor';
+import type { RecordForm } from './useRecordForm';
 
-interface EditorLayoutProps extends PropsWithChildren {
+interface EditorLayoutProps<
+  Data,
+  Values extends FieldValues,
+  Output,
+> extends PropsWithChildren {
   title: string;
-  editor: Editor;
+  editor: RecordForm<Data, Values, Output>;
   /** An `ImageField`, which the fields overlap. */
   imageHeader?: ReactNode;
   /** The pinned buttons. The default is one that saves. */
   buttons?: ButtonProps[];
+  /** By field name, for fields whose label is not the one in `curator:fields`. */
+  fieldLabels?: Record<string, string>;
 }
 
-export function EditorLayout({
+export function EditorLayout<Data, Values extends FieldValues, Output>({
   title,
   editor,
   imageHeader,
   buttons,
+  fieldLabels,
   children,
-}: EditorLayoutProps) {
+}: EditorLayoutProps<Data, Values, Output>) {
   const styles = useStyles();
   const { t } = useTranslation(['curator', 'common']);
   const isUploadingImage = useIsUploadingImage();
@@ -61,6 +70,12 @@ export function EditorLayout({
           />
         ))}
       </ActionBar>
+      <ConflictSheet
+        form={editor.form}
+        conflict={editor.conflict}
+        labels={fieldLabels}
+        onClose={editor.closeConflict}
+      />
       <ConfirmDialog
         isVisible={editor.isConfirmingDiscard}
         isDestructive

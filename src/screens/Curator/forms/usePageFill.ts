@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
-import { fillForm, type FilledValues } from './fillForm';
+import { fillForm, type FilledValues } from './formValues';
 
 /**
  * Returns `fillForm` for the values of a product page. It first undoes what the previous page

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Category, Condition, StoreKind } from '../../../api';
+import { useProduct } from '../../../libs/hooks/useCatalog';
 import { useNow } from '../../../libs/hooks/useDevice';
 import { formatDate } from '../../../libs/utils/time';
 import { useStoreById } from '../hooks';
-import { useLinkedProduct } from '../Products/useProductSearch';
 import { useSourceLabels } from '../Sources/useSourceLabels';
 import { getDayTime } from './dates';
 
@@ -18,7 +18,7 @@ export function useValueLabel(
   const { formatInterval } = useSourceLabels();
   const id = typeof value === 'string' ? value : null;
   const store = useStoreById(id);
-  const product = useLinkedProduct(name === 'product_id' ? id : null);
+  const product = useProduct(name === 'product_id' ? id : null).data;
   if (typeof value === 'boolean') {
     return t(value ? 'conflict.on' : 'conflict.off');
   }

@@ -6,7 +6,15 @@ import type {
   UseFormReturn,
 } from 'react-hook-form';
 
+import type { Client } from '../../../api/client';
+import { useApiClient } from '../../../libs/hooks/useDependencies';
 import { getErrorCode } from '../../../services/http.service';
+import { getEditedValues, setEditedValues } from './formValues';
+
+export type RecordFetcher<Data> = (
+  client: Client,
+  id: string,
+) => Promise<{ data: Data }>;
 
 export interface FieldChange<Values extends FieldValues> {
   name: Path<Values>;
@@ -16,12 +24,13 @@ export interface FieldChange<Values extends FieldValues> {
   isContested: boolean;
 }
 
-interface VersionedRecordOptions<Data, Values extends FieldValues, Output> {
-  form: UseFormReturn<Values, unknown, Output>;
+export interface VersionedRecordOptions<Data, Values> {
+  /** Undefined for a new record. */
   initialRecord: Data | undefined;
+  /** The error code of a save from an outdated version. */
   conflictCode: string;
-  toValues: (record: Data) => Values;
-  fetchRecord: (id: string) => Promise<{ data: Data }>;
+  toValues: (record?: Data) => Values;
+  fetchRecord: RecordFetcher<Data>;
 }
 
 /** Tracks the saved version that a form edits, and merges in another curator's edit. */
@@ -29,13 +38,16 @@ export function useVersionedRecord<
   Data extends { id: string },
   Values extends FieldValues,
   Output,
->({
-  form,
-  initialRecord,
-  conflictCode,
-  toValues,
-  fetchRecord,
-}: VersionedRecordOptions<Data, Values, Output>) {
+>(
+  form: UseFormReturn<Values, unknown, Output>,
+  {
+    initialRecord,
+    conflictCode,
+    toValues,
+    fetchRecord,
+  }: VersionedRecordOptions<Data, Values>,
+) {
+  const client = useApiClient();
   const [record, setRecord] = useState(initialRecord);
   const [conflict, setConflict] = useState<FieldChange<Values>[] | null>(null);
 
@@ -49,24 +61,21 @@ export function useVersionedRecord<
 
   /** A three-way merge. A contested field keeps this curator's input until they choose. */
   const mergeLatestVersion = async (baseRecord: Data) => {
-    const { data: latestRecord } = await fetchRecord(baseRecord.id);
+    const { data: latestRecord } = await fetchRecord(client, baseRecord.id);
     const base = toValues(baseRecord);
     const theirs = toValues(latestRecord);
     const own = { ...form.getValues() };
-    const names = Object.keys(base) as Path<Values>[];
-    const editedNames = names.filter(name => own[name] !== base[name]);
+    const editedValues = getEditedValues(form);
     adoptRecord(latestRecord);
-    for (const name of editedNames) {
-      form.setValue(name, own[name], { shouldDirty: true });
-    }
+    setEditedValues(form, editedValues);
     setConflict(
-      names
+      (Object.keys(base) as Path<Values>[])
         .filter(name => theirs[name] !== base[name])
         .map(name => ({
           name,
           theirValue: theirs[name],
           ownValue: own[name],
-          isContested: editedNames.includes(name) && own[name] !== theirs[name],
+          isContested: name in editedValues && own[name] !== theirs[name],
         })),
     );
   };

@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../../components/IconButton';
 import { createStyles, shadows, sizes, spacing } from '../../../libs/theme';
 
-interface AddButtonProps {
+export interface AddButtonProps {
   label: string;
   onPress: () => void;
 }
@@ -11,18 +11,14 @@ interface AddButtonProps {
 /** Floats over the bottom corner of a list. */
 export function AddButton(props: AddButtonProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const position = {
-    bottom: insets.bottom + spacing.lg,
-    right: insets.right + spacing.xl,
-  };
+  const bottom = useSafeAreaInsets().bottom + spacing.lg;
   return (
     <IconButton
       {...props}
       icon="plus"
       size="lg"
       color="onAccentFill"
-      style={[styles.button, position]}
+      style={[styles.button, { bottom }]}
     />
   );
 }
@@ -30,6 +26,7 @@ export function AddButton(props: AddButtonProps) {
 const useStyles = createStyles(colors => ({
   button: {
     position: 'absolute',
+    right: spacing.listGutter,
     width: sizes.row,
     height: sizes.row,
     backgroundColor: colors.accentFill,

@@ -12,12 +12,15 @@ import { ProductRowSkeleton } from '../../../components/ProductRow';
 import { RefreshControl } from '../../../components/RefreshControl';
 import { usePullToRefresh } from '../../../libs/hooks/usePullToRefresh';
 import { createStyles, sizes } from '../../../libs/theme';
+import { AddButton, type AddButtonProps } from './AddButton';
 import type { RecordListState } from './useRecordList';
 
 interface RecordListProps<Item> {
   list: RecordListState<Item>;
   renderRow: (item: Item) => ReactElement;
   emptyState: ComponentProps<typeof EmptyState>;
+  /** The empty state's next step, and a floating button over the rows. */
+  addAction?: AddButtonProps;
 }
 
 export function RecordList<Item extends { id: string }>(
@@ -27,6 +30,9 @@ export function RecordList<Item extends { id: string }>(
   return (
     <View style={styles.list}>
       <ListContent {...props} />
+      {props.addAction && props.list.state.status === 'ready' && (
+        <AddButton {...props.addAction} />
+      )}
     </View>
   );
 }
@@ -35,6 +41,7 @@ function ListContent<Item extends { id: string }>({
   list: { state, hasRefreshFailed, refresh },
   renderRow,
   emptyState,
+  addAction,
 }: RecordListProps<Item>) {
   const { t } = useTranslation('curator');
   const pullToRefresh = usePullToRefresh(refresh);
@@ -46,7 +53,7 @@ function ListContent<Item extends { id: string }>({
     case 'error':
       return <ErrorState error={state.error} onRetry={state.retry} />;
     case 'empty':
-      return <EmptyState {...emptyState} />;
+      return <EmptyState action={addAction} {...emptyState} />;
     case 'ready':
       return (
         <>
