@@ -1,36 +1,21 @@
+import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
-import {
-  BinaryBitmap,
-  Code128Reader,
-  DecodeHintType,
-  HybridBinarizer,
-  RGBLuminanceSource,
-} from '@zxing/library';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { expect, test } from './support/fixtures';
 
 const LETTER_PAGE = { width: 816, height: 1056 };
 
-/** Scans a screenshot of the whole page, row by row. */
-async function decodeBarcode(page: Page): Promise<string> {
-  const screenshot = (await page.screenshot()).toString('base64');
-  const { width, height, luminances } = await page.evaluate(async base64 => {
-    const image = new Image();
-    image.src = `data:image/png;base64,${base64}`;
-    await image.decode();
-    const canvas = new OffscreenCanvas(image.width, image.height);
-    const context = canvas.getContext('2d')!;
-    context.drawImage(image, 0, 0);
-    const { data } = context.getImageData(0, 0, image.width, image.height);
-    return {
-      width: image.width,
-      height: image.height,
-      luminances: data.filter((_, index) => index % 4 === 1),
-    };
-  }, screenshot);
-  const source = new RGBLuminanceSource(luminances, width, height);
-  const bitmap = new BinaryBitmap(new HybridBinarizer(source));
-  const hints = new Map([[DecodeHintType.TRY_HARDER, true]]);
-  return new Code128Reader().decode(bitmap, hints).getText();
+// Without this, the library downloads its binary from a CDN.
+const wasmPath = require.resolve('zxing-wasm/reader/zxing_reader.wasm');
+prepareZXingModule({
+  overrides: { wasmBinary: new Uint8Array(readFileSync(wasmPath)).buffer },
+});
+
+async function decodeBarcode(page: Page): Promise<string | undefined> {
+  const [barcode] = await readBarcodes(await page.screenshot(), {
+    formats: ['Code128'],
+  });
+  return barcode?.text;
 }
 
 for (const code of ['BAY20', '4410-0050', '99304417']) {

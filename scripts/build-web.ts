@@ -48,4 +48,4 @@ execFileSync('expo', ['export', '--platform=web', '--source-maps=external'], {
 assertReleaseModules('web', listOutputFiles(/\.js\.map$/).flatMap(listModules));
 listOutputFiles(/\.map$/).forEach(filePath => rmSync(filePath));
 copyFileSync('assets/logo.svg', path.join(OUTPUT_DIRECTORY, 'logo.svg'));
-listOutputFiles(/\.(css|js|ttf)$/).forEach(compressFile);
+listOutputFiles(/\.(css|js|ttf|wasm)$/).forEach(compressFile);

@@ -5,5 +5,7 @@ const config = getDefaultConfig(__dirname);
 
 // src/ and node_modules/ are outside this project's root.
 config.watchFolders = [path.dirname(__dirname)];
+// The barcode decoder is served from this origin.
+config.resolver.assetExts.push('wasm');
 
 module.exports = config;

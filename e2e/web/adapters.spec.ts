@@ -1,5 +1,6 @@
 import { pressButton } from '../support/accounts';
 import { getDemoDeal } from '../support/catalog';
+import { replaceCameraLabel } from './support/camera';
 import {
   expect,
   getField,
@@ -10,6 +11,9 @@ import {
 } from './support/fixtures';
 
 const SPEAKER_HEADING = { name: /Roam Mini Bluetooth speaker/ };
+/** UPC-E 04252614, which abbreviates UPC-A 042100005264. */
+const UPC_E_MODULES =
+  '101 0011101 0010011 0111001 0011011 0101111 0011001 010101';
 const WORKER_TIMEOUT_MS = 90_000;
 
 test('the scanner reads a barcode from the camera', async ({
@@ -22,6 +26,15 @@ test('the scanner reads a barcode from the camera', async ({
   await pressButton(page, 'Scan a code');
 
   await expect(page.getByRole('heading', SPEAKER_HEADING)).toBeVisible();
+});
+
+test('the scanner reads a UPC-E barcode', async ({ page, context }) => {
+  await context.grantPermissions(['camera']);
+  await replaceCameraLabel(page, UPC_E_MODULES);
+
+  await page.goto('/app/scan');
+
+  await expect(page.getByRole('textbox')).toHaveValue('0042100005264');
 });
 
 test('the decoder is not downloaded before a scan', async ({ page }) => {

@@ -1,53 +1,44 @@
-import {
-  BarcodeFormat,
-  BinaryBitmap,
-  DecodeHintType,
-  HTMLCanvasElementLuminanceSource,
-  HybridBinarizer,
-  MultiFormatReader,
-  NotFoundException,
-} from '@zxing/library';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 
 import type { CodeFormat, ScannedCode } from '../../src/types/adapters';
 
-/** The library's UPC-E reader never returns its digits, so that format is absent. */
-const FORMATS = new Map<BarcodeFormat, CodeFormat>([
-  [BarcodeFormat.UPC_A, 'upc-a'],
-  [BarcodeFormat.EAN_13, 'ean-13'],
-  [BarcodeFormat.EAN_8, 'ean-8'],
-  [BarcodeFormat.QR_CODE, 'qr'],
-]);
+/** ZXing returns the digits of UPC-A and UPC-E in their EAN-13 form. */
+const FORMATS = {
+  UPCA: 'ean-13',
+  UPCE: 'ean-13',
+  EAN13: 'ean-13',
+  EAN8: 'ean-8',
+  QRCode: 'qr',
+} satisfies Record<string, CodeFormat>;
+const ZXING_FORMATS = Object.keys(FORMATS) as (keyof typeof FORMATS)[];
 
-/** Returns a function that reads the code in the current frame of `video`, if there is one. */
-export function createFrameDecoder(
+/** Downloads the decoder, and returns a function that reads the current frame of `video`. */
+export async function createFrameDecoder(
   video: HTMLVideoElement,
-): () => ScannedCode | null {
+): Promise<() => Promise<ScannedCode[]>> {
+  await prepareZXingModule({
+    // The default location is a third party's CDN.
+    overrides: { locateFile: () => wasmUrl },
+    fireImmediately: true,
+  });
   const canvas = document.createElement('canvas');
   const context = canvas.getContext('2d', { willReadFrequently: true });
-  const reader = new MultiFormatReader();
-  reader.setHints(
-    new Map([[DecodeHintType.POSSIBLE_FORMATS, [...FORMATS.keys()]]]),
-  );
 
-  return function decodeFrame() {
-    if (video.readyState < video.HAVE_CURRENT_DATA) {
-      return null;
+  return async function decodeFrame() {
+    if (!context || video.readyState < video.HAVE_CURRENT_DATA) {
+      return [];
     }
     canvas.width = video.videoWidth;
     canvas.height = video.videoHeight;
-    context?.drawImage(video, 0, 0);
-    const luminance = new HTMLCanvasElementLuminanceSource(canvas);
-    try {
-      const result = reader.decodeWithState(
-        new BinaryBitmap(new HybridBinarizer(luminance)),
-      );
-      const format = FORMATS.get(result.getBarcodeFormat());
-      return format ? { value: result.getText(), format } : null;
-    } catch (error) {
-      if (error instanceof NotFoundException) {
-        return null;
-      }
-      throw error;
-    }
+    context.drawImage(video, 0, 0);
+    const results = await readBarcodes(
+      context.getImageData(0, 0, canvas.width, canvas.height),
+      { formats: ZXING_FORMATS },
+    );
+    return results.flatMap(({ format, text }) => {
+      const name = ZXING_FORMATS.find(candidate => candidate === format);
+      return name ? [{ value: text, format: FORMATS[name] }] : [];
+    });
   };
 }

@@ -20,7 +20,7 @@ type TorchConstraints = MediaTrackConstraintSet & { torch: boolean };
 
 interface ScanCallbacks {
   onStart(track: MediaStreamTrack | undefined): void;
-  onCode(code: ScannedCode): void;
+  onCodes(codes: ScannedCode[]): void;
 }
 
 /** Shows the camera in `video` and decodes its frames until `signal` aborts. */
@@ -31,7 +31,7 @@ async function scanCodes(
 ) {
   // A separate chunk, which only a user who scans downloads.
   const { createFrameDecoder } = await import('./code-decoder');
-  const decodeFrame = createFrameDecoder(video);
+  const decodeFrame = await createFrameDecoder(video);
   const stream = await openCamera();
   try {
     if (!signal.aborted) {
@@ -42,9 +42,9 @@ async function scanCodes(
       if (!stream.active) {
         throw new Error('The camera stream has ended.');
       }
-      const code = decodeFrame();
-      if (code) {
-        callbacks.onCode(code);
+      const codes = await decodeFrame();
+      if (codes.length > 0 && !signal.aborted) {
+        callbacks.onCodes(codes);
       }
       await new Promise(resolve =>
         window.setTimeout(resolve, DECODE_INTERVAL_MS),
@@ -65,9 +65,7 @@ function CameraView({ isActive, isTorchOn, style, ...props }: CameraViewProps) {
     setTorchTrack(hasTorch ? track : undefined);
     props.onReady({ hasTorch });
   });
-  const reportCode = useEffectEvent((code: ScannedCode) =>
-    props.onCodesScanned([code]),
-  );
+  const reportCodes = useEffectEvent(props.onCodesScanned);
   const reportError = useEffectEvent((error: unknown) =>
     props.onUnavailable(
       hasErrorName(error, 'NotFoundError') ? 'no-camera' : 'error',
@@ -81,7 +79,7 @@ function CameraView({ isActive, isTorchOn, style, ...props }: CameraViewProps) {
     const controller = new AbortController();
     scanCodes(videoRef.current, controller.signal, {
       onStart: track => reportStart(track),
-      onCode: code => reportCode(code),
+      onCodes: codes => reportCodes(codes),
     }).catch(error => !controller.signal.aborted && reportError(error));
     return () => controller.abort();
   }, [isActive]);

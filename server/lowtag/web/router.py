@@ -19,7 +19,8 @@ from lowtag.web.service import LinkPreview
 CONTENT_SECURITY_POLICY = "; ".join(
     (
         "default-src 'none'",
-        "script-src 'self'",
+        # The barcode decoder is WebAssembly. JavaScript's eval stays blocked.
+        "script-src 'self' 'wasm-unsafe-eval'",
         # React Native Web, expo-image and expo-font insert style elements without a nonce.
         "style-src 'self' 'unsafe-inline'",
         # Product images are on the stores' hosts, and a picked file is a blob.

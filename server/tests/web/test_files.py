@@ -23,7 +23,7 @@ def test_page_allows_only_own_scripts(client, path):
     response = client.get(path)
 
     assert response.status_code == 200
-    assert "script-src 'self';" in response.headers["Content-Security-Policy"]
+    assert "script-src 'self' 'wasm-unsafe-eval';" in response.headers["Content-Security-Policy"]
 
 
 def test_hashed_file_is_immutable(client):
