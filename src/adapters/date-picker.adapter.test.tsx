@@ -24,3 +24,15 @@ test.each([0, 23])('a selection at hour %i reports its local day', hour => {
 
   expect(onSelect).toHaveBeenCalledWith('2027-04-09');
 });
+
+test('the picker keeps its handlers when the form renders again', () => {
+  const { onDismiss, onValueChange } = renderCalendar({ onDismiss: jest.fn() });
+
+  screen.rerender(
+    <datePicker.Calendar value="2027-03-05" onDismiss={jest.fn()} />,
+  );
+
+  const picker = screen.UNSAFE_getByType('DateTimePicker').props;
+  expect(picker.onDismiss).toBe(onDismiss);
+  expect(picker.onValueChange).toBe(onValueChange);
+});

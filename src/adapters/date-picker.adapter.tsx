@@ -1,4 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import type { CalendarProps, DatePicker } from '../types/adapters';
@@ -15,15 +16,20 @@ function formatLocalDate(date: Date): string {
 }
 
 function Calendar({ value, minimumDate, ...props }: CalendarProps) {
+  // A new handler resets the day that the user has tapped in Android's dialog.
+  const [handlers] = useState({
+    onDismiss: props.onDismiss,
+    onValueChange: (_event: unknown, date: Date) =>
+      props.onSelect(formatLocalDate(date)),
+  });
   return (
     <DateTimePicker
+      {...handlers}
       accentColor={props.accentColor}
       accessibilityLabel={props.accessibilityLabel}
       display={Platform.OS === 'ios' ? 'inline' : 'default'}
       minimumDate={minimumDate ? parseLocalDate(minimumDate) : undefined}
       mode="date"
-      onDismiss={props.onDismiss}
-      onValueChange={(_event, date) => props.onSelect(formatLocalDate(date))}
       themeVariant={props.colorScheme}
       value={parseLocalDate(value)}
     />

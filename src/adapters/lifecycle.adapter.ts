@@ -9,6 +9,8 @@ export const lifecycle: Lifecycle = {
     const subscription = AppState.addEventListener('change', state =>
       listener(state === 'active'),
     );
+    // iOS becomes active during launch, possibly after the caller read `isActive`.
+    listener(lifecycle.isActive());
     return () => subscription.remove();
   },
 };

@@ -7,14 +7,13 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
+import { createMutex } from '../services/sync/mutex';
 import type {
   KeyValueStorage,
   LocalNotification,
   Notifications,
 } from '../types/adapters';
-
-const SHOWN_IDS_KEY = 'notifications.shownIds';
-const MAX_SHOWN_ID_COUNT = 500;
+import { displayOnce } from './shown-notifications';
 
 function getUrl(notification?: Notification): string | null {
   const url = notification?.data?.url;
@@ -57,7 +56,7 @@ export function createNotifications(storage: KeyValueStorage): Notifications {
   const pressListeners = new Set<(url: string) => void>();
   // A press that launches the app can arrive before any screen has subscribed.
   let undeliveredUrl: string | null = null;
-  let displayQueue = Promise.resolve();
+  const runExclusive = createMutex();
 
   function takeUndeliveredUrl() {
     const url = undeliveredUrl;
@@ -75,27 +74,17 @@ export function createNotifications(storage: KeyValueStorage): Notifications {
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
 
-  async function displayOnce(notification: LocalNotification) {
-    const storedIds = await storage.getItem(SHOWN_IDS_KEY);
-    const shownIds: string[] = JSON.parse(storedIds ?? '[]');
-    if (!shownIds.includes(notification.id)) {
-      await displayNotification(notification);
-      const ids = [...shownIds, notification.id].slice(-MAX_SHOWN_ID_COUNT);
-      await storage.setItem(SHOWN_IDS_KEY, JSON.stringify(ids));
-    }
-  }
-
   return {
-    // Calls run in order, because each reads and rewrites the stored ids.
-    showNotification(notification) {
-      const result = displayQueue.then(() => displayOnce(notification));
-      displayQueue = result.catch(() => undefined);
-      return result;
-    },
+    showNotification: notification =>
+      runExclusive(() =>
+        displayOnce(storage, notification.id, () =>
+          displayNotification(notification),
+        ),
+      ),
 
     // A display that is still in progress would otherwise stay in the tray.
     clearNotifications: () =>
-      displayQueue.then(() => notifee.cancelDisplayedNotifications()),
+      runExclusive(() => notifee.cancelDisplayedNotifications()),
 
     async getInitialUrl() {
       const initial = await notifee.getInitialNotification();

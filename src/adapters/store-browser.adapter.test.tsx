@@ -49,6 +49,12 @@ test.each([
   expect(onError.mock.calls).toEqual(expectedCalls);
 });
 
+test('a link to a new window loads in the same view', () => {
+  const { webView } = renderPage();
+
+  expect(webView.setSupportMultipleWindows).toBe(false);
+});
+
 test('load progress is reported', () => {
   const { webView, onProgress } = renderPage();
 

@@ -47,6 +47,8 @@ function PageView({ ref, url, style, ...handlers }: PageViewProps) {
       onShouldStartLoadWithRequest={allowRequest}
       // The library opens addresses outside this list in other apps, unasked.
       originWhitelist={['*']}
+      // Otherwise Android opens a new window's address in another app, unchecked.
+      setSupportMultipleWindows={false}
       source={{ uri: url }}
     />
   );

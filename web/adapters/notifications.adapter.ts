@@ -1,3 +1,7 @@
+import {
+  displayOnce,
+  SHOWN_IDS_KEY,
+} from '../../src/adapters/shown-notifications';
 import type {
   LocalNotification,
   Notifications,
@@ -6,8 +10,6 @@ import { permissions } from './permissions.adapter';
 import { storage } from './storage.adapter';
 
 const WORKER_URL = '/app/notification-worker.js';
-const SHOWN_IDS_KEY = 'notifications.shownIds';
-const MAX_SHOWN_ID_COUNT = 500;
 
 /** Chrome on Android shows notifications only through a service worker. */
 async function displayNotification({
@@ -28,19 +30,11 @@ export const notifications: Notifications = {
       return;
     }
     // Every open tab receives the message. The lock lets exactly one show it.
-    await navigator.locks.request(SHOWN_IDS_KEY, async () => {
-      const ids: string[] = JSON.parse(
-        (await storage.getItem(SHOWN_IDS_KEY)) ?? '[]',
-      );
-      if (!ids.includes(notification.id)) {
-        await displayNotification(notification);
-        ids.push(notification.id);
-        await storage.setItem(
-          SHOWN_IDS_KEY,
-          JSON.stringify(ids.slice(-MAX_SHOWN_ID_COUNT)),
-        );
-      }
-    });
+    await navigator.locks.request(SHOWN_IDS_KEY, () =>
+      displayOnce(storage, notification.id, () =>
+        displayNotification(notification),
+      ),
+    );
   },
   async clearNotifications() {
     // Browsers withhold service workers from plain HTTP and some private windows.
