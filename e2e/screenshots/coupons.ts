@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { goOffline, LONG_TITLE } from '../support/catalog';
+import type { Api } from '../support/fixtures';
 import { defineScreenshots } from '../support/screenshots';
 
 async function openCoupons(page: Page, expectedText = 'STORAGE12') {
@@ -11,6 +12,16 @@ async function openSheet(page: Page, description: string) {
   await openCoupons(page);
   await page.getByRole('button', { name: description }).click();
   await page.getByRole('button', { name: 'Close' }).waitFor();
+}
+
+async function openExtremeCoupon(page: Page, api: Api) {
+  const [coupon] = (await api.getJson('/coupons')).items;
+  const code = 'SPRING-CINEMA-UPGRADE-EVENT-0123456789AB';
+  await api.stubResponse('/coupons', {
+    items: [{ ...coupon, description: LONG_TITLE, code }],
+    next_cursor: null,
+  });
+  await openCoupons(page, code);
 }
 
 defineScreenshots('coupons', {
@@ -26,14 +37,11 @@ defineScreenshots('coupons', {
     await page.getByText('Code copied').waitFor();
   },
   'sheet-without-code': ({ page }) => openSheet(page, 'Free setup'),
-  'extreme-content': async ({ page, api }) => {
-    const [coupon] = (await api.getJson('/coupons')).items;
-    const code = 'SPRING-CINEMA-UPGRADE-EVENT-0123456789AB';
-    await api.stubResponse('/coupons', {
-      items: [{ ...coupon, description: LONG_TITLE, code }],
-      next_cursor: null,
-    });
-    await openCoupons(page, code);
+  'extreme-content': ({ page, api }) => openExtremeCoupon(page, api),
+  'sheet-extreme-content': async ({ page, api }) => {
+    await openExtremeCoupon(page, api);
+    await page.getByRole('button', { name: LONG_TITLE }).click();
+    await page.getByRole('button', { name: 'Close' }).waitFor();
   },
   'no-results': async ({ page }) => {
     await openCoupons(page);

@@ -1,16 +1,12 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from '../support/accounts';
 import { goOffline, LONG_TITLE } from '../support/catalog';
+import { waitForText } from '../support/lists';
 import { defineScreenshots } from '../support/screenshots';
-
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).last().click();
-
-const waitForText = (page: Page, text: string | RegExp) =>
-  page.getByText(text).filter({ visible: true }).first().waitFor();
 
 async function grantLocation(page: Page) {
   await page.goto('/app/local');
-  await press(page, 'Use my location');
+  await pressButton(page, 'Use my location');
 }
 
 async function refuseLocation(page: Page) {
@@ -19,14 +15,14 @@ async function refuseLocation(page: Page) {
   await page.evaluate(() => {
     lowtagFakes.permissions.promptResults.location = 'blocked';
   });
-  await press(page, 'Use my location');
+  await pressButton(page, 'Use my location');
   await waitForText(page, 'Enter your ZIP code');
 }
 
 async function enterZip(page: Page, zip: string) {
   await refuseLocation(page);
   await page.getByRole('textbox', { name: 'ZIP code' }).fill(zip);
-  await press(page, 'Show nearby');
+  await pressButton(page, 'Show nearby');
 }
 
 async function openNearbyCoupons(page: Page) {
@@ -44,8 +40,6 @@ defineScreenshots('local', {
   'zip-error': async ({ page }) => {
     await enterZip(page, '09001');
     await waitForText(page, 'can’t place');
-    await press(page, 'Use my location');
-    await waitForText(page, 'Open Settings');
   },
   deals: async ({ page }) => {
     await enterZip(page, '10001');
@@ -54,12 +48,12 @@ defineScreenshots('local', {
   coupons: ({ page }) => openNearbyCoupons(page),
   'coupon-sheet': async ({ page }) => {
     await openNearbyCoupons(page);
-    await press(page, /^30% off one ink/);
+    await pressButton(page, /^30% off one ink/);
     await waitForText(page, 'Show this at the register');
   },
   'area-sheet': async ({ page }) => {
     await grantLocation(page);
-    await press(page, /^Change area/);
+    await pressButton(page, /^Change area/);
     await waitForText(page, 'GeoNames');
   },
   'extreme-content': async ({ page, api }) => {
@@ -98,7 +92,7 @@ defineScreenshots('local', {
   },
   search: async ({ page }) => {
     await page.goto('/app/search?q=laptop&local=true');
-    await press(page, 'Use my location');
+    await pressButton(page, 'Use my location');
     await waitForText(page, 'offers');
   },
   product: async ({ page, api }) => {
@@ -106,9 +100,9 @@ defineScreenshots('local', {
       '/products/search?q=laptop&local=true&zip=10001',
     );
     await page.goto(`/app/products/${items[0].id}`);
-    await press(page, 'Show distances');
-    await press(page, 'Use my location');
-    await waitForText(page, /Local · /);
+    await pressButton(page, 'Show distances to stores');
+    await pressButton(page, 'Use my location');
+    await waitForText(page, 'Local · ');
     await page.getByText('Copy').first().scrollIntoViewIfNeeded();
   },
 });

@@ -1,13 +1,11 @@
 import type { Page } from '@playwright/test';
+import { pressButton } from '../support/accounts';
 import { getDemoProduct, goOffline, LONG_TITLE } from '../support/catalog';
 import type { Api } from '../support/fixtures';
+import { waitForText } from '../support/lists';
 import { defineScreenshots } from '../support/screenshots';
 
 const UNKNOWN_UPC = '036000291452';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openScanner(page: Page) {
   await page.goto('/app/scan');
@@ -27,11 +25,7 @@ async function scanCode(page: Page, code: string, expectedText: string) {
     lowtagFakes.scanner.emitFrame(value);
     lowtagFakes.scanner.emitFrame(value);
   }, code);
-  await page
-    .getByText(expectedText)
-    .filter({ visible: true })
-    .first()
-    .waitFor();
+  await waitForText(page, expectedText);
 }
 
 async function startAdding(page: Page) {

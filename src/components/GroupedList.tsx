@@ -19,6 +19,8 @@ interface GroupedListProps<Item> {
   getGroupKey: (item: Item) => string | undefined;
   renderHeader: (item: Item) => ReactElement;
   renderItem: (item: Item) => ReactElement;
+  /** Skeleton blocks in the shape of one item. */
+  itemSkeleton: ReactElement;
   emptyState: ReactElement;
   endMessage: string;
   onRefresh: () => Promise<unknown>;
@@ -30,6 +32,7 @@ export function GroupedList<Item extends { id: string }>({
   getGroupKey,
   renderHeader,
   renderItem,
+  itemSkeleton,
   emptyState,
   endMessage,
   onRefresh,
@@ -40,7 +43,7 @@ export function GroupedList<Item extends { id: string }>({
   useScrollToTop(listRef);
 
   if (list.status === 'loading') {
-    return <GroupedListSkeleton />;
+    return <GroupedListSkeleton itemSkeleton={itemSkeleton} />;
   }
   if (list.status === 'error') {
     return <ErrorState error={list.error} onRetry={list.retry} />;
@@ -72,7 +75,9 @@ export function GroupedList<Item extends { id: string }>({
       ListFooterComponent={
         <ListFooter
           status={list.nextPageStatus}
-          skeleton={<GroupedListSkeleton groupCount={1} />}
+          skeleton={
+            <GroupedListSkeleton itemSkeleton={itemSkeleton} groupCount={1} />
+          }
           endMessage={endMessage}
           onRetry={list.loadNextPage}
         />
@@ -81,7 +86,15 @@ export function GroupedList<Item extends { id: string }>({
   );
 }
 
-export function GroupedListSkeleton({ groupCount = SKELETON_GROUP_COUNT }) {
+interface GroupedListSkeletonProps {
+  itemSkeleton: ReactElement;
+  groupCount?: number;
+}
+
+export function GroupedListSkeleton({
+  itemSkeleton,
+  groupCount = SKELETON_GROUP_COUNT,
+}: GroupedListSkeletonProps) {
   const styles = useStyles();
   return (
     <Skeleton style={styles.skeleton}>
@@ -91,8 +104,8 @@ export function GroupedListSkeleton({ groupCount = SKELETON_GROUP_COUNT }) {
             <SkeletonBlock width={avatarSizes.md} height={avatarSizes.md} />
             <SkeletonBlock width="45%" />
           </View>
-          <SkeletonBlock height={sizes.thumbnail} />
-          <SkeletonBlock height={sizes.thumbnail} />
+          {itemSkeleton}
+          {itemSkeleton}
         </View>
       ))}
     </Skeleton>

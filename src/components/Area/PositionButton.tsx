@@ -1,18 +1,31 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePositionRequest } from '../../libs/hooks/useArea';
-import { useAdapters } from '../../libs/hooks/useDependencies';
+import {
+  usePositionRequest,
+  type PositionFailure,
+} from '../../libs/hooks/useArea';
+import { useOpenSettings } from '../../libs/hooks/useOpenSettings';
 import { createStyles, spacing } from '../../libs/theme';
 import { Button } from '../Button';
 import { Text } from '../Text';
 
+interface PositionButtonProps {
+  /** Why the position is missing, before the button is pressed. */
+  earlierFailure?: PositionFailure;
+  onFound?: () => void;
+}
+
 /** "Use my location", with the cause of a failure and, after a refusal, a link to the settings. */
-export function PositionButton({ onFound }: { onFound?: () => void }) {
+export function PositionButton({
+  earlierFailure,
+  onFound,
+}: PositionButtonProps) {
   const styles = useStyles();
-  const { t } = useTranslation('local');
-  const { openSettings } = useAdapters().externalApps;
+  const { t } = useTranslation(['local', 'common']);
+  const openSettings = useOpenSettings();
   const { requestPosition, isLocating, failure } = usePositionRequest(onFound);
+  const lastFailure = failure ?? earlierFailure;
   return (
     <View style={styles.container}>
       <Button
@@ -28,13 +41,13 @@ export function PositionButton({ onFound }: { onFound?: () => void }) {
         color={failure ? 'danger' : 'textMuted'}
         align="center"
       >
-        {t(`position.${failure ?? 'privacy'}`)}
+        {t(`position.${lastFailure ?? 'privacy'}`)}
       </Text>
-      {failure === 'denied' && openSettings && (
+      {lastFailure === 'denied' && openSettings && (
         <Button
           variant="text"
-          label={t('position.settings')}
-          onPress={() => openSettings()}
+          label={t('common:actions.openSettings')}
+          onPress={openSettings}
         />
       )}
     </View>

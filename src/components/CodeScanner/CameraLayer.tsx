@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAdapters } from '../../libs/hooks/useDependencies';
-import { useToast } from '../../libs/hooks/useToast';
+import { useOpenSettings } from '../../libs/hooks/useOpenSettings';
 import { createStyles, radii, sizes, spacing } from '../../libs/theme';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -83,10 +82,7 @@ export function CameraProblemMessage({
 }: CameraProblemMessageProps) {
   const styles = useStyles();
   const { t } = useTranslation(['scanner', 'common']);
-  const { openSettings } = useAdapters().externalApps;
-  const showToast = useToast();
-  const reportFailure = () =>
-    showToast({ message: t('camera.settingsFailed') });
+  const openSettings = useOpenSettings();
   return (
     <ScrollView style={styles.problem} contentContainerStyle={styles.message}>
       <Icon name="camera-off-outline" size="xl" color="accentText" />
@@ -98,12 +94,17 @@ export function CameraProblemMessage({
       </Text>
       {problem !== 'error' && openSettings && (
         <Button
-          label={t('camera.openSettings')}
-          onPress={() => openSettings().catch(reportFailure)}
+          label={t('common:actions.openSettings')}
+          onPress={openSettings}
+          style={styles.action}
         />
       )}
       {problem === 'error' && (
-        <Button label={t('common:actions.retry')} onPress={onRetry} />
+        <Button
+          label={t('common:actions.retry')}
+          onPress={onRetry}
+          style={styles.action}
+        />
       )}
     </ScrollView>
   );
@@ -153,5 +154,6 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.sm,
   },
+  action: { minWidth: sizes.dialogMaxWidth / 2 },
   explanation: { maxWidth: sizes.dialogMaxWidth, marginBottom: spacing.sm },
 }));

@@ -152,5 +152,6 @@ export function LookupFailure({
 
 const useStyles = createStyles(() => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  fill: { flexGrow: 1, minWidth: '40%' },
+  // Two buttons share the row evenly; with large text each takes its own.
+  fill: { flexGrow: 1, minWidth: '47%' },
 }));

@@ -66,10 +66,16 @@ export function CouponCard({
           />
         )}
       </Touchable>
-      {coupon.code !== null && <CodeStub code={coupon.code} />}
-      <View style={styles.reports}>
-        <CouponCodeReports coupon={coupon} />
-      </View>
+      {coupon.code !== null && (
+        <>
+          <View style={styles.stubColumn}>
+            <CodeStub code={coupon.code} />
+          </View>
+          <View style={styles.reports}>
+            <CouponCodeReports coupon={coupon} />
+          </View>
+        </>
+      )}
     </View>
   );
 }
@@ -108,27 +114,36 @@ const useStyles = createStyles(colors => ({
   // A long code or large text wraps the stub to a line of its own.
   details: {
     flexGrow: 1,
-    flexBasis: '58%',
+    flexBasis: '56%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
   },
   text: { flex: 1, gap: spacing.xxs },
-  stub: {
+  stubColumn: {
     flexGrow: 1,
-    minWidth: '36%',
+    minWidth: '40%',
     maxWidth: '100%',
+    justifyContent: 'center',
+    padding: spacing.sm,
+  },
+  stub: {
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
     padding: spacing.sm,
-    borderRadius: radii.md,
+    borderRadius: radii.sm,
     borderWidth: sizes.border,
     borderStyle: 'dashed',
     borderColor: colors.accentFill,
     backgroundColor: colors.accentSurface,
   },
-  reports: { width: '100%', paddingLeft: spacing.md },
+  reports: {
+    width: '100%',
+    paddingLeft: spacing.md,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.background,
+  },
   copy: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

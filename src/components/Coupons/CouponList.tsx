@@ -2,8 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { CouponResponse } from '../../api';
+import { sizes } from '../../libs/theme';
 import { GroupedList } from '../GroupedList';
 import { OutdatedBanner } from '../OutdatedBanner';
+import { SkeletonBlock } from '../Skeleton';
 import { StoreHeader } from '../StoreHeader';
 import { CouponCard } from './CouponCard';
 import { CouponSheet } from './CouponSheet';
@@ -42,6 +44,7 @@ export function CouponList({ searchText, area, ...props }: CouponListProps) {
         renderItem={coupon => (
           <CouponCard coupon={coupon} onOpen={showCoupon} />
         )}
+        itemSkeleton={<SkeletonBlock height={sizes.thumbnailLarge} />}
         onRefresh={refresh}
       />
       {openCoupon && (

@@ -14,6 +14,8 @@ type Position = PositionResult | { status: 'unasked' };
 
 export type PositionStatus = Position['status'] | 'locating';
 
+export type PositionFailure = Exclude<PositionResult['status'], 'found'>;
+
 export interface ShopperArea {
   /** The chosen ZIP code, else the device's position, else the home ZIP code. */
   area: Area | null;
@@ -73,7 +75,7 @@ interface PositionRequest {
   requestPosition: () => void;
   isLocating: boolean;
   /** Why the last request found no position. */
-  failure: Exclude<PositionResult['status'], 'found'> | null;
+  failure: PositionFailure | null;
 }
 
 /** Asks for the permission if needed, and centers the area on the device's position. */

@@ -50,6 +50,16 @@ test('refusing the permission asks for a ZIP code', async () => {
   expect(await screen.findByText('Enter your ZIP code')).toBeOnTheScreen();
 });
 
+test('a blocked permission offers the system settings', async () => {
+  const device = createDevice();
+  device.permissions.statuses.location = 'blocked';
+  openLocal(device);
+
+  await press('button', 'Open Settings');
+
+  expect(device.externalApps.settingsOpenCount).toBe(1);
+});
+
 test('a denied permission falls back to the home ZIP code', async () => {
   await createDealAt(3);
   const device = createDevice();

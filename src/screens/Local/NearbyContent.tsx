@@ -53,5 +53,6 @@ const useStyles = createStyles(() => ({
     columnGap: spacing.sm,
     paddingHorizontal: spacing.listGutter,
     paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
   },
 }));

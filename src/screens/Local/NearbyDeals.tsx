@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { RowSkeleton } from '../../components/Area/RowSkeleton';
 import { GroupedList } from '../../components/GroupedList';
 import { OutdatedBanner } from '../../components/OutdatedBanner';
 import { StoreHeader } from '../../components/StoreHeader';
@@ -29,6 +30,7 @@ export function NearbyDeals({ area, ...props }: NearbyDealsProps) {
           <StoreHeader store={store} location={location} />
         )}
         renderItem={deal => <DealRow deal={deal} />}
+        itemSkeleton={<RowSkeleton />}
         onRefresh={refresh}
       />
     </>

@@ -136,7 +136,7 @@ describe('camera', () => {
   test('a denied permission offers the settings', async () => {
     const device = launchWithCamera({ permission: 'blocked' });
 
-    await pressControl('Open settings');
+    await pressControl('Open Settings');
 
     expect(device.externalApps.settingsOpenCount).toBe(1);
   });

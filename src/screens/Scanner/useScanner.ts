@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScanResponse } from '../../api';
 import { useAdapters } from '../../libs/hooks/useDependencies';
-import { useLists } from '../../libs/hooks/useLists';
+import { useList, useMergedListId } from '../../libs/hooks/useLists';
 import { useToast } from '../../libs/hooks/useToast';
 import { NO_FILTERS } from '../../libs/utils/searchCriteria';
 import type { StackScreenProps } from '../../types/routes';
@@ -18,7 +18,7 @@ export function useScanner({ navigation, route }: StackScreenProps<'Scanner'>) {
   const [listId, setListId] = useState(route.params?.listId);
   const [isAdding, setIsAdding] = useState(listId !== undefined);
   const [isPickingList, setIsPickingList] = useState(false);
-  const chosenList = useLists().find(({ id }) => id === listId);
+  const chosenList = useList(useMergedListId(listId ?? ''));
   const list = isAdding ? chosenList : undefined;
 
   function handleMatch({ product, deal_id: dealId }: ScanResponse) {

@@ -13,6 +13,7 @@ export const common = {
     clearText: 'Clear text',
     close: 'Close',
     done: 'Done',
+    openSettings: 'Open Settings',
     retry: 'Retry',
     save: 'Save',
     undo: 'Undo',
@@ -27,6 +28,7 @@ export const common = {
     crashMessage: 'Your saved items are safe. Try opening Lowtag again.',
     nextPageFailed: 'We couldn’t load more.',
     offlineTitle: 'You’re offline',
+    settingsFailed: 'Open your device’s settings and choose Lowtag.',
     outdated: 'Prices may be outdated',
   },
   age: {

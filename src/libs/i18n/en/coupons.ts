@@ -8,15 +8,14 @@ export const coupons = {
   end: 'That’s every coupon we have',
   empty: {
     title: 'No coupons right now',
-    message: 'New codes arrive often. Until then, see today’s deals.',
+    message: 'New codes arrive often. Check back soon.',
   },
   noResults: {
     title: 'No matching coupons',
-    message: 'Check the spelling, or try just the store’s name.',
+    message: 'Check the spelling, or try a store’s name.',
     action: 'Show all coupons',
   },
   sheet: {
-    code: 'Coupon code',
     noCode: 'No code needed',
     onlineHint: 'Enter the code at checkout.',
     automaticHint: 'The store applies it at checkout.',

@@ -13,15 +13,14 @@ export const local = {
   },
   zipPrompt: {
     title: 'Enter your ZIP code',
+    message: 'See deals at stores near it.',
     submit: 'Show nearby',
   },
   position: {
     request: 'Use my location',
-    settings: 'Open Settings',
     denied: 'Location access is off for Lowtag.',
     unavailable: 'Your location isn’t available right now.',
     timeout: 'Finding your location took too long.',
-    fallback: 'A ZIP code works just as well.',
     privacy: 'Used only to find nearby stores, and never saved.',
   },
   area: {

@@ -19,14 +19,13 @@ export const scanner = {
     'no-camera': {
       title: 'No camera found',
       message:
-        'It may be turned off in your settings. You can also type the number under the barcode.',
+        'Turn it on in your settings, or type the number under the barcode.',
     },
     error: {
       title: 'The camera didn’t start',
-      message: 'Another app may be using it. You can also type the number.',
+      message:
+        'Another app may be using it. Try again, or type the number under the barcode.',
     },
-    openSettings: 'Open settings',
-    settingsFailed: 'Open Settings and allow the camera for Lowtag.',
   },
   form: {
     label: 'Barcode number',
