@@ -15,26 +15,26 @@ ELECTRONICS = frozenset(
 CLOTHING = frozenset({Category.APPAREL, Category.SHOES})
 HOME = frozenset({Category.HOME})
 
-# ZIP: (neighborhood, street address, city, state, latitude, longitude).
+# ZIP: (neighborhood, house number, street, city, state, latitude, longitude).
 ADDRESSES = {
-    "10001": ("Chelsea", "248 W 27th St", "New York", "NY", 40.7468, -73.9954),
-    "10003": ("Union Square", "61 E 13th St", "New York", "NY", 40.7340, -73.9912),
-    "10023": ("Upper West Side", "2130 Broadway", "New York", "NY", 40.7803, -73.9812),
-    "11201": ("Downtown Brooklyn", "410 Fulton St", "Brooklyn", "NY", 40.6915, -73.9875),
-    "11375": ("Forest Hills", "7120 Austin St", "Forest Hills", "NY", 40.7196, -73.8430),
-    "07030": ("Hoboken", "315 Washington St", "Hoboken", "NJ", 40.7407, -74.0298),
-    "07652": ("Paramus", "180 Route 17", "Paramus", "NJ", 40.9330, -74.0712),
-    "10601": ("White Plains", "95 Main St", "White Plains", "NY", 41.0326, -73.7690),
-    "90012": ("Downtown LA", "420 S Grand Ave", "Los Angeles", "CA", 34.0512, -118.2524),
-    "90401": ("Santa Monica", "1340 4th St", "Santa Monica", "CA", 34.0172, -118.4960),
-    "60611": ("Streeterville", "155 E Ohio St", "Chicago", "IL", 41.8925, -87.6232),
-    "60614": ("Lincoln Park", "2260 N Clark St", "Chicago", "IL", 41.9232, -87.6390),
-    "77056": ("Uptown", "5110 Richmond Ave", "Houston", "TX", 29.7315, -95.4645),
-    "94103": ("SoMa", "870 Mission St", "San Francisco", "CA", 37.7832, -122.4055),
-    "98101": ("Downtown Seattle", "520 Pine St", "Seattle", "WA", 47.6120, -122.3356),
-    "02116": ("Back Bay", "585 Boylston St", "Boston", "MA", 42.3504, -71.0766),
-    "33130": ("Brickell", "75 SW 8th St", "Miami", "FL", 25.7666, -80.1950),
-    "30308": ("Midtown", "690 Peachtree St", "Atlanta", "GA", 33.7736, -84.3846),
+    "10001": ("Chelsea", 248, "W 27th St", "New York", "NY", 40.7468, -73.9954),
+    "10003": ("Union Square", 61, "E 13th St", "New York", "NY", 40.7340, -73.9912),
+    "10023": ("Upper West Side", 2130, "Broadway", "New York", "NY", 40.7803, -73.9812),
+    "11201": ("Downtown Brooklyn", 410, "Fulton St", "Brooklyn", "NY", 40.6915, -73.9875),
+    "11375": ("Forest Hills", 7120, "Austin St", "Forest Hills", "NY", 40.7196, -73.8430),
+    "07030": ("Hoboken", 315, "Washington St", "Hoboken", "NJ", 40.7407, -74.0298),
+    "07652": ("Paramus", 180, "Route 17", "Paramus", "NJ", 40.9330, -74.0712),
+    "10601": ("White Plains", 95, "Main St", "White Plains", "NY", 41.0326, -73.7690),
+    "90012": ("Downtown LA", 420, "S Grand Ave", "Los Angeles", "CA", 34.0512, -118.2524),
+    "90401": ("Santa Monica", 1340, "4th St", "Santa Monica", "CA", 34.0172, -118.4960),
+    "60611": ("Streeterville", 155, "E Ohio St", "Chicago", "IL", 41.8925, -87.6232),
+    "60614": ("Lincoln Park", 2260, "N Clark St", "Chicago", "IL", 41.9232, -87.6390),
+    "77056": ("Uptown", 5110, "Richmond Ave", "Houston", "TX", 29.7315, -95.4645),
+    "94103": ("SoMa", 870, "Mission St", "San Francisco", "CA", 37.7832, -122.4055),
+    "98101": ("Downtown Seattle", 520, "Pine St", "Seattle", "WA", 47.6120, -122.3356),
+    "02116": ("Back Bay", 585, "Boylston St", "Boston", "MA", 42.3504, -71.0766),
+    "33130": ("Brickell", 75, "SW 8th St", "Miami", "FL", 25.7666, -80.1950),
+    "30308": ("Midtown", 690, "Peachtree St", "Atlanta", "GA", 33.7736, -84.3846),
 }
 
 
@@ -120,13 +120,15 @@ def create_demo_store(session: Session, definition: DemoStore) -> Store:
         logo_url=definition.logo_glyph and build_logo_path(definition.logo_glyph),
     )
     for zip_code in definition.zips:
-        name, address, city, state, lat, lng = ADDRESSES[zip_code]
+        name, house_number, street, city, state, lat, lng = ADDRESSES[zip_code]
+        # Stores in one ZIP code are neighbors.
+        house_number += 2 * STORES.index(definition)
         session.add(
             StoreLocation(
                 store_id=store.id,
                 store_code=zip_code,
                 name=name,
-                address=address,
+                address=f"{house_number} {street}",
                 city=city,
                 state=state,
                 zip=zip_code,
