@@ -84,7 +84,8 @@ def session(session_factory):
 @pytest.fixture
 def app(settings, clock, session_factory):
     app = create_app(settings, clock, Fetcher(resolve=resolve_no_host))
-    for owner in (app.state, app.state.primary_executor, app.state.replica_executor):
+    state = app.state
+    for owner in (state, state.primary_executor, state.replica_executor, state.search_executor):
         owner.session_factory = session_factory
     return app
 

@@ -50,6 +50,11 @@ async def get_replica_executor(request: Request) -> QueryExecutor:
     return executor
 
 
+async def get_search_executor(request: Request) -> QueryExecutor:
+    executor: QueryExecutor = request.app.state.search_executor
+    return executor
+
+
 async def get_settings(request: Request) -> Settings:
     settings: Settings = request.app.state.settings
     return settings
@@ -62,9 +67,11 @@ async def get_request_time(request: Request) -> datetime:
 
 # scope="function" commits before the response is sent, so a failed commit answers 500.
 DatabaseSession = Annotated[Session, Depends(get_session, scope="function")]
-# For the token check and the poll, which must see the latest commit and never wait for a search.
+# For the token check and the poll, which must see the latest commit.
 PrimaryExecutor = Annotated[QueryExecutor, Depends(get_primary_executor)]
 # For reads that can lag. It connects to the primary if no replica is configured.
 ReplicaExecutor = Annotated[QueryExecutor, Depends(get_replica_executor)]
+# Also on the replica. With its own threads, a slow search delays no other route.
+SearchExecutor = Annotated[QueryExecutor, Depends(get_search_executor)]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 RequestTime = Annotated[datetime, Depends(get_request_time)]

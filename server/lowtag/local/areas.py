@@ -13,11 +13,9 @@ from sqlalchemy import (
     ColumnElement,
     Float,
     Row,
-    SQLColumnExpression,
     and_,
     bindparam,
     func,
-    or_,
     select,
     union_all,
 )
@@ -114,12 +112,3 @@ def is_location_in_area(area: Area) -> ColumnElement[bool]:
 def list_locations_in_area(session: Session, area: Area) -> Sequence[Row[UUID, UUID]]:
     """Return the `id` and `store_id` of each location in `area`."""
     return session.connection().execute(LOCATION_IDS_QUERY, area.build_parameters()).all()
-
-
-def is_available_in_area(
-    area: Area, store_id: SQLColumnExpression[Any], location_id: SQLColumnExpression[UUID | None]
-) -> ColumnElement[bool]:
-    """Whether a local offer or deal is in `area`. Without a location, any of its store's counts."""
-    locations = select(StoreLocation.id).where(is_location_in_area(area)).correlate(None)
-    store_ids = locations.with_only_columns(StoreLocation.store_id)
-    return or_(location_id.in_(locations), location_id.is_(None) & store_id.in_(store_ids))

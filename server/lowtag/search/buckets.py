@@ -7,6 +7,7 @@ import enum
 import re
 from bisect import bisect_right
 from typing import NamedTuple
+from zlib import crc32
 
 from lowtag.catalog.models import Category
 from lowtag.search.terms import MAX_TITLE_LENGTH, ProductText, extract_subject
@@ -64,15 +65,13 @@ def get_price_bucket(price_cents: int) -> int:
     return bisect_right(PRICE_BOUNDS, price_cents)
 
 
-def calculate_rank(
-    product: ProductText, offer_count: int, price_cents: int, text_hash: int
-) -> Rank:
+def calculate_rank(product: ProductText, offer_count: int, price_cents: int) -> Rank:
     """Order a class: new before used, a camera before its cheap extras, then the plainest name."""
     title = product.title[:MAX_TITLE_LENGTH].lower()
     subject = extract_subject(title, (product.brand or "").lower())
     is_accessory = " for " in title or not ACCESSORY_WORDS.isdisjoint(subject.split())
     rank_class = classify_rank(product.category, offer_count, is_accessory)
-    sample = bisect_right(SAMPLE_BOUNDS, text_hash % SAMPLE_BOUNDS[-1])
+    sample = bisect_right(SAMPLE_BOUNDS, crc32(title.encode()) % SAMPLE_BOUNDS[-1])
 
     key = len(title) + SUBJECT_CHARACTER_PENALTY * len(subject)
     if USED_PATTERN.search(title):

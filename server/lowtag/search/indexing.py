@@ -7,16 +7,21 @@ from hashlib import blake2b
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, func, select, text, update
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.bulk import build_row_source, get_driver_connection, is_any_of
-from lowtag.catalog.models import Product
+from lowtag.catalog.models import Offer, Product
 from lowtag.search.buckets import NO_PRICE_CENTS, calculate_rank, get_price_bucket
-from lowtag.search.models import SearchDocument
-from lowtag.search.terms import ProductText, extract_terms
-from lowtag.search.vocabulary import add_word_counts
+from lowtag.search.models import MATCHING_TERMS, MATCHING_WEIGHT, SearchDocument
+from lowtag.search.terms import LOCAL_TERM, ProductText, build_store_term, extract_terms
+from lowtag.search.vocabulary import add_word_counts, list_counted_keys
 
+LOCAL_STORE_IDS = (
+    select(func.array_agg(Offer.store_id.distinct()))
+    .where(Offer.product_id == Product.id, Offer.local, Offer.in_stock)
+    .scalar_subquery()
+)
 SELECT_PRODUCTS = select(
     Product.id,
     Product.title,
@@ -26,7 +31,8 @@ SELECT_PRODUCTS = select(
     Product.gtin,
     Product.lowest_total_cents,
     Product.offer_count,
-    SearchDocument.text_hash,
+    LOCAL_STORE_IDS.label("local_store_ids"),
+    SearchDocument.terms_hash,
     SearchDocument.rank_bucket,
     SearchDocument.price_cents,
 ).outerjoin(SearchDocument)
@@ -35,7 +41,7 @@ SELECT_PRODUCTS = select(
 COPY_DOCUMENTS = """
     COPY search_documents (
         product_id, rank_bucket, rank_key, price_cents, price_bucket,
-        text_hash, words, codes, ranking_terms
+        terms_hash, words, terms
     ) FROM STDIN
 """
 
@@ -52,7 +58,8 @@ class SortKeys:
 @dataclass(slots=True)
 class NewDocument:
     product: ProductText
-    text_hash: int
+    local_terms: list[str]
+    terms_hash: int
     sort_keys: SortKeys
 
 
@@ -61,7 +68,7 @@ def refresh_search_documents(
 ) -> None:
     """Index the current text and price of `product_ids`. The caller holds the catalog's lock.
 
-    Terms are derived only for a product whose text changed, or for all of them with `force`.
+    Terms are derived only for a product whose text or pickup stores changed, unless `force`.
     """
     if not product_ids:
         return
@@ -71,15 +78,16 @@ def refresh_search_documents(
     statement = SELECT_PRODUCTS.where(is_any_of(Product.id, product_ids))
     for row in session.connection().execute(statement).all():
         product = ProductText(row.title, row.category, row.brand, row.part_number, row.gtin)
-        text_hash = hash_product_text(product)
+        local_terms = list_local_terms(row.local_store_ids)
+        terms_hash = hash_term_sources(product, local_terms)
         price_cents = row.lowest_total_cents or NO_PRICE_CENTS
-        rank = calculate_rank(product, row.offer_count, price_cents, text_hash)
+        rank = calculate_rank(product, row.offer_count, price_cents)
         sort_keys = SortKeys(
             row.id, rank.bucket, rank.key, price_cents, get_price_bucket(price_cents)
         )
-        if force or text_hash != row.text_hash:
-            new_documents.append(NewDocument(product, text_hash, sort_keys))
-            if row.text_hash is not None:
+        if force or terms_hash != row.terms_hash:
+            new_documents.append(NewDocument(product, local_terms, terms_hash, sort_keys))
+            if row.terms_hash is not None:
                 outdated_product_ids.append(row.id)
         elif (rank.bucket, price_cents) != (row.rank_bucket, row.price_cents):
             changed_sort_keys.append(sort_keys)
@@ -95,35 +103,42 @@ def refresh_search_documents(
         update_sort_keys(session, changed_sort_keys)
 
 
-def hash_product_text(product: ProductText) -> int:
+def list_local_terms(store_ids: list[UUID] | None) -> list[str]:
+    return [LOCAL_TERM, *sorted(map(build_store_term, store_ids))] if store_ids else []
+
+
+def hash_term_sources(product: ProductText, local_terms: list[str]) -> int:
     fields = (product.title, product.category, product.brand, product.part_number, product.gtin)
-    digest = blake2b("\0".join(field or "" for field in fields).encode(), digest_size=7).digest()
-    return int.from_bytes(digest)
+    sources = "\0".join(field or "" for field in (*fields, *local_terms))
+    return int.from_bytes(blake2b(sources.encode(), digest_size=7).digest())
 
 
 def delete_documents(session: Session, product_ids: Collection[UUID]) -> Counter[str]:
-    """Return how many of the deleted documents had each word."""
+    """Return the vocabulary's counts of the deleted documents."""
     statement = (
         delete(SearchDocument)
         .where(is_any_of(SearchDocument.product_id, product_ids))
-        .returning(SearchDocument.words)
+        .returning(SearchDocument.words, func.tsvector_to_array(text(MATCHING_TERMS)))
     )
-    word_lists = session.connection().scalars(statement)
-    return Counter(word for words in word_lists for word in words.split())
+    rows = session.connection().execute(statement)
+    return Counter(key for words, terms in rows for key in list_counted_keys(words.split(), terms))
 
 
 def insert_documents(session: Session, documents: Sequence[NewDocument]) -> Counter[str]:
-    """Return how many of `documents` have each word."""
+    """Return the vocabulary's counts of `documents`."""
     word_counts: Counter[str] = Counter()
     with get_driver_connection(session).cursor() as cursor, cursor.copy(COPY_DOCUMENTS) as copy:
         for document in documents:
-            keys, terms = document.sort_keys, extract_terms(document.product)
-            word_counts.update(terms.words)
+            keys, product_terms = document.sort_keys, extract_terms(document.product)
+            terms = [*product_terms.words, *product_terms.codes, *document.local_terms]
+            word_counts.update(list_counted_keys(product_terms.words, terms))
+            weighted_terms = [term + MATCHING_WEIGHT for term in terms]
             copy.write_row(
                 (
                     *(keys.product_id, keys.rank_bucket, keys.rank_key),
-                    *(keys.price_cents, keys.price_bucket, document.text_hash),
-                    *map(" ".join, (terms.words, terms.codes, terms.ranking_terms)),
+                    *(keys.price_cents, keys.price_bucket, document.terms_hash),
+                    " ".join(product_terms.words),
+                    " ".join([*weighted_terms, *product_terms.ranking_terms]),
                 )
             )
     return word_counts

@@ -1,8 +1,8 @@
 """Decides whether one product or deal belongs to a saved search, without the index."""
 
 from lowtag.search.buckets import NO_PRICE_CENTS
+from lowtag.search.filters import get_price_range
 from lowtag.search.query import Keyword, parse_query
-from lowtag.search.scanning import get_price_range
 from lowtag.search.schemas import SearchFilters
 from lowtag.search.terms import (
     CATEGORY_BY_NOUN,

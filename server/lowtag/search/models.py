@@ -11,56 +11,55 @@ from sqlalchemy import (
     Text,
     text,
 )
+from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lowtag.core.database import Model
 from lowtag.search.buckets import BUCKETS_PER_PRICE_RANGE
 from lowtag.search.terms import PRICE_PREFIX
 
+MATCHING_WEIGHT = ":1A"
+"""Marks the terms that decide whether a product matches. The others only rank it."""
+MATCHING_TERMS = "ts_filter(terms, '{a}')"
+INDEXED_EXPRESSIONS = {
+    "search_documents_terms_idx": MATCHING_TERMS,
+    "search_documents_rank_idx": "prefix_terms(rank_bucket, terms || price_term)",
+    "search_documents_price_idx": f"prefix_terms(price_bucket, {MATCHING_TERMS})",
+}
+PRICE_TERM = f"'{PRICE_PREFIX}' || (price_bucket / {BUCKETS_PER_PRICE_RANGE})::text"
+
 
 class SearchDocument(Model):
     """One product's terms and sort keys. `refresh_search_documents` is the only writer."""
 
     __tablename__ = "search_documents"
-    __table_args__ = (
-        Index(
-            "search_documents_rank_idx",
-            text(
-                "prefix_terms(rank_bucket, VARIADIC ARRAY[words, codes, ranking_terms, price_term])"
-            ),
-            postgresql_using="gin",
-            postgresql_with={"fastupdate": "off"},
-        ),
-        Index(
-            "search_documents_price_idx",
-            text("prefix_terms(price_bucket, VARIADIC ARRAY[words, codes])"),
-            postgresql_using="gin",
-            postgresql_with={"fastupdate": "off"},
-        ),
+    __table_args__ = tuple(
+        Index(name, text(expression), postgresql_using="gin", postgresql_with={"fastupdate": "off"})
+        for name, expression in INDEXED_EXPRESSIONS.items()
     )
 
     product_id: Mapped[UUID] = mapped_column(
         ForeignKey("products.id", ondelete="CASCADE"), primary_key=True
     )
-    text_hash: Mapped[int] = mapped_column(BigInteger)
-    """A hash of the product's indexed columns, which tells whether the terms are current."""
-    # The three lists of `ProductTerms`, each joined by spaces.
-    words: Mapped[str]
-    codes: Mapped[str]
-    ranking_terms: Mapped[str]
-    price_term: Mapped[str] = mapped_column(
-        Computed(f"'{PRICE_PREFIX}' || (price_bucket / {BUCKETS_PER_PRICE_RANGE})::text", True)
-    )
-    """Lets the rank index skip most products outside a price filter."""
+    terms_hash: Mapped[int] = mapped_column(BigInteger)
+    """A hash of what the terms are derived from, which tells whether they are current."""
     rank_bucket: Mapped[int] = mapped_column(SmallInteger)
     rank_key: Mapped[int]
     price_cents: Mapped[int] = mapped_column(BigInteger)
     """The product's lowest price, or `NO_PRICE_CENTS` when nothing is in stock."""
     price_bucket: Mapped[int] = mapped_column(SmallInteger)
+    terms: Mapped[str] = mapped_column(TSVECTOR)
+    """All `ProductTerms`, and the stores that have the product for pickup."""
+    price_term: Mapped[str] = mapped_column(
+        TSVECTOR, Computed(f"array_to_tsvector(ARRAY[{PRICE_TERM}])", True)
+    )
+    """Lets the rank index skip most products outside a price filter."""
+    words: Mapped[str]
+    """The words alone, joined by spaces."""
 
 
 class SearchWord(Model):
-    """A stem of the catalog's vocabulary."""
+    """A stem of the catalog's vocabulary, or a key from `build_prefix_key`."""
 
     __tablename__ = "search_words"
 

@@ -4,21 +4,19 @@ import math
 from collections import Counter
 from itertools import combinations, pairwise
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Text, bindparam, cast, column, func, select, true
+from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.bulk import is_any_of
-from lowtag.search.buckets import NO_PRICE_CENTS
+from lowtag.catalog.models import Product
+from lowtag.search.expressions import match_all, match_any, match_term, remove_placeholders
 from lowtag.search.models import SearchDocument
-from lowtag.search.query import (
-    ParsedQuery,
-    exclude_earlier_passes,
-    match_all,
-    match_any,
-    match_term,
-)
-from lowtag.search.scanning import Match, ScanPosition, scan_by_rank
-from lowtag.search.schemas import ScanFilters, SearchSort
+from lowtag.search.planning import AnalyzedQuery
+from lowtag.search.query import ParsedQuery
+from lowtag.search.scanning import Match, Scan, ScanPosition
+from lowtag.search.schemas import SearchSort
+from lowtag.search.statements import IS_RESULT, RESULT_COLUMNS, TERMS_INDEX, Statement, is_in_area
 from lowtag.search.terms import is_code
 
 MIN_QUERY_WORD_COUNT = 3
@@ -35,60 +33,87 @@ MIN_RELATIVE_SCORE = 0.6
 EXTRA_WORD_PENALTY = 0.3
 SCORE_SCALE = 1_000_000
 
-SELECT_TERMS = select(SearchDocument.product_id, SearchDocument.words, SearchDocument.codes)
+
+def build_candidate_statement() -> Statement:
+    """Read the matches of each of `lookups` in turn. A product can be returned for several."""
+    lookups = (
+        func.unnest(bindparam("lookups", type_=ARRAY(Text)))
+        .table_valued(column("lookup", Text), with_ordinality="ordinal")
+        .render_derived("lookups")
+    )
+    terms = func.array_to_string(func.tsvector_to_array(TERMS_INDEX), " ")
+    candidates = (
+        select(*SearchDocument.__table__.c["product_id", "price_cents", "words"], terms)
+        .where(TERMS_INDEX.bool_op("@@")(cast(lookups.c.lookup, TSQUERY)), IS_RESULT)
+        .where(is_in_area(SearchDocument.product_id))
+        # Without a clause such as this, PostgreSQL is free to read the table first.
+        .offset(0)
+        .lateral("candidates")
+    )
+    return (
+        select(candidates)
+        .join_from(lookups, candidates, true())
+        .order_by(lookups.c.ordinal)
+        .limit(CANDIDATE_COUNT)
+    )
 
 
-def find_partial_matches(
-    session: Session,
-    query: ParsedQuery,
-    word_counts: Counter[str],
-    filters: ScanFilters,
-    sort: SearchSort,
-) -> list[Match]:
-    """Return the closest products in `sort` order, weighting each word by its rarity."""
-    if len(query.stems) < MIN_QUERY_WORD_COUNT:
+SELECT_CANDIDATES = build_candidate_statement()
+
+
+def find_partial_matches(session: Session, query: AnalyzedQuery, scan: Scan) -> list[Match]:
+    """Return the closest products, weighting each word by its rarity."""
+    parsed, word_counts = query.parsed, query.word_counts
+    if len(parsed.stems) < MIN_QUERY_WORD_COUNT:
         return []
-    words = {*query.stems, *(keyword.joined for keyword in query.keywords)}
+    words = {*parsed.stems, *(keyword.joined for keyword in parsed.keywords)}
     weights = {
         word: weigh_word(word_counts[word]) for word in words if word_counts[word] or is_code(word)
     }
-    passes = build_candidate_passes(
-        sorted(weights, key=lambda word: (word_counts[word], word)), word_counts
-    )
-    if not passes:
+    lookups = list_lookups(sorted(weights, key=lambda word: (word_counts[word], word)), word_counts)
+    if not lookups:
         return []
-    results = {
-        match.result.id: match.result
-        for match in scan_by_rank(session, passes, filters, CANDIDATE_COUNT)
-    }
-    statement = SELECT_TERMS.where(is_any_of(SearchDocument.product_id, results))
+    parameters = scan.filters.build_parameters(match_any(map(match_term, weights)))
+    parameters["lookups"] = list(map(remove_placeholders, lookups))
     scores = {
-        product_id: score_terms(query, weights, set(title_words.split()), set(codes.split()))
-        for product_id, title_words, codes in session.execute(statement)
+        (product_id, price_cents): score_terms(
+            parsed, weights, set(title_words.split()), set(terms.split())
+        )
+        for product_id, price_cents, title_words, terms in session.connection().execute(
+            SELECT_CANDIDATES, parameters
+        )
     }
 
     min_score = max(MIN_SCORE, MIN_RELATIVE_SCORE * max(scores.values(), default=0))
-    matches = []
-    for product_id, score in scores.items():
-        result = results[product_id]
-        if sort is SearchSort.LOWEST_PRICE:
-            sort_key = result.lowest_price_cents or NO_PRICE_CENTS
-        else:
-            sort_key = round(SCORE_SCALE * (1 - score))
-        if score >= min_score:
-            matches.append(Match(ScanPosition(0, sort_key, product_id), result))
-    return sorted(matches, key=lambda match: match.position)
+    is_by_price = scan.sort is SearchSort.LOWEST_PRICE
+    positions = [
+        ScanPosition(
+            0, price_cents if is_by_price else round(SCORE_SCALE * (1 - score)), product_id
+        )
+        for (product_id, price_cents), score in scores.items()
+        if score >= min_score
+    ]
+    return load_matches(
+        session, sorted(item for item in positions if item > scan.after)[: scan.limit]
+    )
 
 
-def build_candidate_passes(words_by_rarity: list[str], word_counts: Counter[str]) -> list[str]:
+def load_matches(session: Session, positions: list[ScanPosition]) -> list[Match]:
+    product_ids = [position.product_id for position in positions]
+    statement = select(*RESULT_COLUMNS).where(is_any_of(Product.id, product_ids))
+    products = {row["id"]: row for row in session.connection().execute(statement).mappings()}
+    return [Match(position, products[position.product_id]) for position in positions]
+
+
+def list_lookups(words_by_rarity: list[str], word_counts: Counter[str]) -> list[str]:
     """Match any rare word or part number, then fewer and fewer of the next rarest words."""
     rare_words = [word for word in words_by_rarity if word_counts[word] <= RARE_WORD_PRODUCT_COUNT]
     selective_words = words_by_rarity[len(rare_words) :][:SELECTIVE_WORD_COUNT]
     selective_terms = list(map(match_term, selective_words))
-    passes = [match_any(map(match_term, rare_words))] if rare_words else []
+    lookups = [match_any(map(match_term, rare_words))] if rare_words else []
     for size in range(len(selective_terms), 1, -1):
-        passes.append(match_any(map(match_all, combinations(selective_terms, size))))
-    return exclude_earlier_passes(passes)
+        lookups.append(match_any(map(match_all, combinations(selective_terms, size))))
+    return lookups
 
 
 def weigh_word(product_count: int) -> float:
@@ -96,10 +121,9 @@ def weigh_word(product_count: int) -> float:
 
 
 def score_terms(
-    query: ParsedQuery, weights: dict[str, float], title_words: set[str], codes: set[str]
+    query: ParsedQuery, weights: dict[str, float], title_words: set[str], terms: set[str]
 ) -> float:
     """Return the share of the query's weight that a product has, less a part for extra words."""
-    terms = title_words | codes
     joined_pairs = [pair for pair in pairwise(query.stems) if "".join(pair) in terms]
     shared_words = weights.keys() & terms.union(*joined_pairs)
     coverage = sum(weights[word] for word in shared_words) / sum(weights.values())

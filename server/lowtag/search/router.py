@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from lowtag.core.dependencies import ReplicaExecutor, RequestTime
+from lowtag.core.dependencies import RequestTime, SearchExecutor
 from lowtag.local.dependencies import ShopperPosition
 from lowtag.search import service
 from lowtag.search.schemas import SearchPage, SearchRequest
@@ -12,7 +12,7 @@ router = APIRouter(tags=["search"])
 
 @router.get("/products/search")
 async def search_products(
-    executor: ReplicaExecutor,
+    executor: SearchExecutor,
     request: Annotated[SearchRequest, Query()],
     position: ShopperPosition,
     now: RequestTime,

@@ -1,12 +1,11 @@
 import enum
 from uuid import UUID
 
-from pydantic import Field, SkipValidation
+from pydantic import Field
 
 from lowtag.catalog.models import MAX_PRICE_CENTS, Category, Condition
 from lowtag.core.schemas import Page, RequestSchema, ResponseSchema, SafeText
-from lowtag.insights.rating import PriceRating, RecentStep
-from lowtag.local.areas import Area
+from lowtag.insights.rating import PriceRating
 from lowtag.local.schemas import AreaQuery
 
 MAX_QUERY_LENGTH = 300
@@ -26,11 +25,6 @@ class SearchFilters(RequestSchema):
     local: bool | None = Field(None, description="Only products in stock at a store in the area.")
 
 
-class ScanFilters(SearchFilters):
-    area: Area | None = None
-    """Without it, `local` accepts a store anywhere."""
-
-
 class SearchRequest(SearchFilters, AreaQuery):
     q: SafeText = Field(
         "",
@@ -40,10 +34,6 @@ class SearchRequest(SearchFilters, AreaQuery):
     sort: SearchSort = SearchSort.BEST_MATCH
     cursor: str | None = Field(None, max_length=MAX_CURSOR_LENGTH)
     limit: int = Field(20, ge=1, le=MAX_PAGE_SIZE)
-
-
-class ResolvedRequest(SearchRequest, ScanFilters):
-    """A request with the area that its ZIP code or position resolves to."""
 
 
 class SearchResult(ResponseSchema):
@@ -58,7 +48,6 @@ class SearchResult(ResponseSchema):
     lowest_condition: Condition | None
     lowest_local: bool | None
     price_rating: PriceRating | None = Field(default=None, description="Of `lowest_price_cents`.")
-    recent_steps: SkipValidation[list[RecentStep] | None] = Field(exclude=True)
 
 
 class SearchPage(Page[SearchResult]):

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 from itertools import pairwise
+from uuid import UUID
 
 from lowtag.catalog.models import Category
 from lowtag.search.text import (
@@ -25,6 +26,8 @@ BRAND_PREFIX = "_brand."
 SUBJECT_PREFIX = "_subject."
 CATEGORY_PREFIX = "_category."
 PRICE_PREFIX = "_price."
+STORE_PREFIX = "_store."
+LOCAL_TERM = "_local"
 
 MIN_CODE_LENGTH = 4
 MAX_TITLE_LENGTH = 400
@@ -119,6 +122,11 @@ def extract_terms(product: ProductText) -> ProductTerms:
         *(TYPE_PREFIX + word for word in extract_type_words(subject, product.category)),
     }
     return ProductTerms(words, codes - words, ranking_terms)
+
+
+def build_store_term(store_id: UUID) -> str:
+    """Two stores can share a term, since a search also checks each result's offers."""
+    return STORE_PREFIX + store_id.hex[-8:]
 
 
 def extract_words(normalized_text: str) -> set[str]:

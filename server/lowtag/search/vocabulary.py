@@ -6,6 +6,8 @@ from collections.abc import Iterable
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
+MAX_COUNTED_PREFIX_LENGTH = 2
+
 # Words hold no spaces, and the driver sends one joined string much faster than an array.
 ADD_WORD_COUNTS = text("""
     INSERT INTO search_words AS existing (word, product_count)
@@ -27,6 +29,21 @@ SELECT_WORD_COUNTS = text("""
 """)
 
 
+def build_prefix_key(prefix: str) -> str:
+    """The key that counts the products with a term that starts with a short `prefix`."""
+    return f"*{prefix}"
+
+
+PRODUCT_COUNT_KEY = build_prefix_key("")
+
+
+def list_counted_keys(words: Iterable[str], terms: Iterable[str]) -> list[str]:
+    """Return the keys under which a document counts: its words, and its terms' short prefixes."""
+    lengths = range(MAX_COUNTED_PREFIX_LENGTH + 1)
+    prefixes = {term[:length] for term in terms for length in lengths}
+    return [*words, *map(build_prefix_key, prefixes)]
+
+
 def add_word_counts(session: Session, changes: Counter[str]) -> None:
     # In one order, concurrent transactions lock the rows without a deadlock.
     words = sorted(word for word, change in changes.items() if change)
@@ -42,4 +59,4 @@ def get_word_counts(
 ) -> Counter[str]:
     """Count `words`, and the `completion_count` most common words that extend `prefix`."""
     parameters = {"words": " ".join(words), "prefix": prefix, "completion_count": completion_count}
-    return Counter(dict(session.execute(SELECT_WORD_COUNTS, parameters).all()))
+    return Counter(dict(session.connection().execute(SELECT_WORD_COUNTS, parameters).all()))

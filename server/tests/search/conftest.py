@@ -1,5 +1,6 @@
 import pytest
 
+from lowtag.search import scanning
 from tests.catalog.factories import create_store, write_offer
 
 
@@ -14,6 +15,12 @@ def add_product(session):
         ).product_id
 
     return add
+
+
+@pytest.fixture(params=[scanning.MAX_CANDIDATE_COUNT, 0], ids=["candidates", "buckets"])
+def each_scan(request, monkeypatch):
+    """Runs a test twice: sorting all candidates, and scanning buckets as a large catalog does."""
+    monkeypatch.setattr(scanning, "MAX_CANDIDATE_COUNT", request.param)
 
 
 @pytest.fixture

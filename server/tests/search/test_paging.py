@@ -6,6 +6,8 @@ from lowtag.catalog.inputs import OfferInput
 from lowtag.catalog.writing import write_offers
 from tests.catalog.factories import NOW, create_store
 
+pytestmark = pytest.mark.usefixtures("each_scan")
+
 PRODUCT_COUNT = 120
 TITLES = ("Lamp {} - Brass", "Lamp Shade {}", "Bulb {} for Lamps", "Lampshade {}", "{} Desk Lamp")
 
