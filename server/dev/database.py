@@ -24,7 +24,11 @@ def connect_to_cluster(database_url: str) -> Iterator[tuple[Connection, str]]:
     """Yield a connection to the maintenance database, and the name of `database_url`'s database."""
     url = make_url(database_url)
     engine = create_engine(
-        url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
+        url.set(database="postgres"),
+        isolation_level="AUTOCOMMIT",
+        poolclass=NullPool,
+        # A cluster made in the C locale is SQL_ASCII, for which psycopg would return bytes.
+        client_encoding="utf8",
     )
     with engine.connect() as connection:
         yield connection, url.database or ""
