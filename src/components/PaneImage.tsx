@@ -1,13 +1,24 @@
+import type { Category } from '../api';
 import { createStyles, spacing } from '../libs/theme';
 import { wideSizes } from '../libs/theme/layout';
 import { ProductImage } from './ProductImage';
 import { Skeleton, SkeletonBlock } from './Skeleton';
 
-/** The large image in a detail screen's leading pane. `item` is undefined while loading. */
-export function PaneImage({ item }: { item?: { image_url: string | null } }) {
+interface PaneImageProps {
+  /** Undefined while loading. */
+  item?: { image_url: string | null; category: Category };
+}
+
+/** The large image in a detail screen's leading pane. */
+export function PaneImage({ item }: PaneImageProps) {
   const styles = useStyles();
   return item ? (
-    <ProductImage url={item.image_url} style={styles.image} />
+    <ProductImage
+      url={item.image_url}
+      category={item.category}
+      imageSize="detail"
+      style={styles.image}
+    />
   ) : (
     <Skeleton>
       <SkeletonBlock aspectRatio={wideSizes.paneImageRatio} />

@@ -35,7 +35,7 @@ export function StoreAvatar({
           alt=""
           contentFit="contain"
           onError={onError}
-          style={dimensions}
+          style={[styles.logo, dimensions]}
         />
       </View>
     );
@@ -62,6 +62,7 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.sm,
-    backgroundColor: colors.imageBackground,
   },
+  // Keeps a dark logo with a transparent background visible in the dark scheme.
+  logo: { backgroundColor: colors.imageBackground },
 }));

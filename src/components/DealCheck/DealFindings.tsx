@@ -73,7 +73,7 @@ export function DealFindings({ query }: { query: UseQueryResult<DealCheck> }) {
 }
 
 function CheaperOfferLink({ offer, saving_cents: savingCents }: CheaperOffer) {
-  const { t } = useTranslation('insights');
+  const { t } = useTranslation(['insights', 'catalog']);
   const { goToStore, storeNotice } = useGoToStore();
   const title = t('check.cheaper', {
     saving: formatPrice(savingCents),
@@ -82,7 +82,7 @@ function CheaperOfferLink({ offer, saving_cents: savingCents }: CheaperOffer) {
   const message = joinDetails(
     t('check.cheaperMessage', { total: formatPrice(offer.total_cents) }),
     useConditionLabel(offer.condition),
-    offer.local && t('inStore'),
+    offer.local && t('catalog:inStore'),
   );
   return (
     <>

@@ -2,12 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { checkDraftDeal, type DealCheckRequest } from '../../api';
+import { useDebouncedValue } from '../../libs/hooks/useDebouncedValue';
 import { useApiClient } from '../../libs/hooks/useDependencies';
 import { DealRating } from '../PriceRating/DealRating';
 import { Section } from '../Section';
 import { DealFindings } from './DealFindings';
-
-const DEBOUNCE_MS = 400;
 
 type RequiredField = 'product_id' | 'store_id' | 'deal_price_cents';
 type DraftFields = Omit<DealCheckRequest, RequiredField> & {
@@ -22,21 +21,19 @@ export function DraftDealCheck({ fields }: { fields: DraftFields }) {
   }
   return (
     <DraftFindings
-      request={{ ...fields, product_id, store_id, deal_price_cents }}
+      fields={{ ...fields, product_id, store_id, deal_price_cents }}
     />
   );
 }
 
-function DraftFindings({ request }: { request: DealCheckRequest }) {
+function DraftFindings({ fields }: { fields: DealCheckRequest }) {
   const { t } = useTranslation('insights');
   const client = useApiClient();
+  const request = useDebouncedValue(fields);
   const query = useQuery({
     queryKey: ['draftDealCheck', request],
-    async queryFn({ signal }) {
-      // The next keystroke aborts `signal`, so only the last value is sent.
-      await new Promise<void>(resolve => setTimeout(resolve, DEBOUNCE_MS));
-      return (await checkDraftDeal({ client, signal, body: request })).data;
-    },
+    queryFn: async ({ signal }) =>
+      (await checkDraftDeal({ client, signal, body: request })).data,
     gcTime: 0,
   });
   return (

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PriceRating } from '../../api';
-import { createStyles, sizes, spacing } from '../../libs/theme';
 import { formatPrice } from '../../libs/utils/money';
 import { Banner } from '../Banner';
 import { BottomSheet } from '../BottomSheet';
+import { FactRow } from '../FactRow';
 import { Text } from '../Text';
 import { Touchable, type TouchableProps } from '../Touchable';
 import {
@@ -45,18 +45,7 @@ export function RatingButton({ rating, label, ...props }: RatingButtonProps) {
 }
 
 function RatingExplanation({ rating }: { rating: PriceRating }) {
-  const styles = useStyles();
   const { t } = useTranslation('insights');
-  const days = rating.history_day_count;
-  const figures = [
-    [t('rating.sheet.total'), formatPrice(rating.total_cents)],
-    [
-      t(rating.tentative ? 'rating.tentative.median' : 'rating.sheet.usual'),
-      formatPrice(rating.median_total_cents),
-    ],
-    [t('rating.sheet.low'), formatPrice(rating.low_total_cents)],
-    [t('rating.sheet.days'), t('rating.sheet.dayCount', { days })],
-  ];
   return (
     <>
       <Banner
@@ -66,12 +55,24 @@ function RatingExplanation({ rating }: { rating: PriceRating }) {
       />
       {rating.tentative && <Text>{t('rating.tentative.note')}</Text>}
       <View>
-        {figures.map(([name, value]) => (
-          <View key={name} accessible style={styles.figure}>
-            <Text color="textMuted">{name}</Text>
-            <Text weight="semibold">{value}</Text>
-          </View>
-        ))}
+        <FactRow
+          label={t('rating.sheet.total')}
+          value={formatPrice(rating.total_cents)}
+        />
+        <FactRow
+          label={t(
+            rating.tentative ? 'rating.tentative.median' : 'rating.sheet.usual',
+          )}
+          value={formatPrice(rating.median_total_cents)}
+        />
+        <FactRow
+          label={t('rating.sheet.low')}
+          value={formatPrice(rating.low_total_cents)}
+        />
+        <FactRow
+          label={t('rating.sheet.days')}
+          value={t('rating.sheet.dayCount', { days: rating.history_day_count })}
+        />
       </View>
       <Text variant="footnote" color="textMuted">
         {t('rating.sheet.method')}
@@ -82,15 +83,3 @@ function RatingExplanation({ rating }: { rating: PriceRating }) {
     </>
   );
 }
-
-const useStyles = createStyles(colors => ({
-  figure: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    paddingVertical: spacing.md,
-    borderBottomWidth: sizes.border,
-    borderBottomColor: colors.border,
-  },
-}));

@@ -117,7 +117,7 @@ interface LineRowProps {
 }
 
 function LineRow({ line, onOpen }: LineRowProps) {
-  const { t } = useTranslation('insights');
+  const { t } = useTranslation(['insights', 'catalog']);
   const getTitle = useProductTitles();
   const { offer, quantity } = line;
   const detail = joinDetails(
@@ -129,7 +129,7 @@ function LineRow({ line, onOpen }: LineRowProps) {
           address: offer.location.address,
           miles: formatMiles(offer.location.distance_miles),
         })
-      : offer.local && t('inStore'),
+      : offer.local && t('catalog:inStore'),
   );
   return (
     <PlanRow

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,29 +6,15 @@ import { getDealCodeStatus, type CodeStatus } from '../../api';
 import { useApiClient } from '../../libs/hooks/useDependencies';
 import { useNow } from '../../libs/hooks/useDevice';
 import { createStyles, sizes, spacing } from '../../libs/theme';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../libs/utils/time';
+import { formatTimeAgo } from '../../libs/utils/time';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { useReport, type ReportTarget } from './useReport';
-
-const AGE_UNITS = [
-  ['day', DAY_MS],
-  ['hour', HOUR_MS],
-  ['minute', MINUTE_MS],
-] as const;
 
 const ANSWERS = [
   { kind: 'code_worked', icon: 'thumb-up-outline' },
   { kind: 'code_failed', icon: 'thumb-down-outline' },
 ] as const;
-
-/** "2 hours ago". */
-function formatReportAge(t: TFunction<'insights'>, ageMs: number): string {
-  const unit = AGE_UNITS.find(([, durationMs]) => ageMs >= durationMs);
-  return unit
-    ? t(`reports.ago.${unit[0]}`, { count: Math.floor(ageMs / unit[1]) })
-    : t('reports.justNow');
-}
 
 interface CouponCodeReportsProps {
   coupon: CodeStatus & { id: string; code: string | null };
@@ -76,6 +61,7 @@ interface CodeReportsProps {
 function CodeReports({ target, code, status }: CodeReportsProps) {
   const styles = useStyles();
   const { t } = useTranslation('insights');
+  const { t: translateCommon } = useTranslation();
   const now = useNow();
   const { ownKind, sendReport } = useReport(target, code);
   const ownAnswer = ANSWERS.find(({ kind }) => kind === ownKind);
@@ -86,7 +72,7 @@ function CodeReports({ target, code, status }: CodeReportsProps) {
         {!!status?.worked_at && (
           <Text variant="footnote" weight="semibold" color="success">
             {t('reports.worked', {
-              time: formatReportAge(t, now - Date.parse(status.worked_at)),
+              time: formatTimeAgo(translateCommon, status.worked_at, now),
             })}
           </Text>
         )}

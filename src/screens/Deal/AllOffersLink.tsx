@@ -6,23 +6,30 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useProduct } from '../../libs/hooks/useCatalog';
+import { useConditionLabel } from '../../libs/hooks/useConditionLabel';
 import { createStyles, radii, sizes, spacing } from '../../libs/theme';
 import { formatPrice } from '../../libs/utils/money';
-import { joinLabel } from '../../libs/utils/text';
+import { joinDetails, joinLabel } from '../../libs/utils/text';
 
 /** Loading the product for the summary also makes the comparison open at once. */
 export function AllOffersLink({ productId }: { productId: string }) {
   const styles = useStyles();
-  const { t } = useTranslation('deal');
+  const { t } = useTranslation(['deal', 'catalog']);
   const navigation = useNavigation();
   const { data: product } = useProduct(productId);
+  const lowestOffer = product?.offers.find(offer => offer.in_stock);
+  const condition = useConditionLabel(lowestOffer?.condition ?? null);
   const summary =
-    product && product.lowest_price_cents !== null
-      ? t('offerSummary', {
-          count: product.offer_count,
-          price: formatPrice(product.lowest_price_cents),
-        })
-      : undefined;
+    product &&
+    lowestOffer &&
+    joinDetails(
+      t('offerSummary', {
+        count: product.offer_count,
+        price: formatPrice(lowestOffer.total_cents),
+      }),
+      condition,
+      lowestOffer.local && t('catalog:inStore'),
+    );
   return (
     <Touchable
       role="button"

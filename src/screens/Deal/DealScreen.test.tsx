@@ -63,6 +63,18 @@ test('"Compare all offers" opens the product', async () => {
   expect(await screen.findByText('Totals include shipping')).toBeOnTheScreen();
 });
 
+test('"Compare all offers" names the condition of the lowest total', async () => {
+  const product = await createProduct({
+    offers: [{ store: 'Renewed', price_cents: 6000, condition: 'refurbished' }],
+  });
+
+  await openDeal({ product_id: product.id });
+
+  expect(
+    await screen.findByText('2 offers from $60.00 · Refurbished'),
+  ).toBeOnTheScreen();
+});
+
 test('a card opens its deal while offline', async () => {
   await createDeal({ title: 'Cached deal', coupon_code: 'QUIET20' });
   const { device } = launchApp();

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { LocatedOffer, ProductResponse } from '../../api';
 import { Badge } from '../../components/Badge';
+import { FactRow } from '../../components/FactRow';
 import { ProductImage } from '../../components/ProductImage';
 import { StoreAvatar } from '../../components/StoreAvatar';
 import { Text } from '../../components/Text';
@@ -63,7 +64,11 @@ export function OfferProof({ product, offer, now }: OfferProofProps) {
         />
       </View>
       <View style={styles.row}>
-        <ProductImage url={product.image_url} size={sizes.thumbnail} />
+        <ProductImage
+          url={product.image_url}
+          category={product.category}
+          size={sizes.thumbnail}
+        />
         <View style={styles.shrink}>
           <Text role="heading" aria-level={2} variant="headline" weight="bold">
             {product.title}
@@ -79,42 +84,36 @@ export function OfferProof({ product, offer, now }: OfferProofProps) {
         </View>
       </View>
       <View>
-        <Fact
+        <FactRow
           label={t('match.checked')}
           value={formatDateTime(offer.seen_at)}
         />
-        <Fact label={t('match.today')} value={formatDateTime(now)} />
+        <FactRow label={t('match.today')} value={formatDateTime(now)} />
         {offer.ends_at !== null && (
-          <Fact label={t('match.ends')} value={formatDateTime(offer.ends_at)} />
+          <FactRow
+            label={t('match.ends')}
+            value={formatDateTime(offer.ends_at)}
+          />
         )}
-        <Fact label={t('match.price')} value={formatPrice(offer.price_cents)} />
-        {!offer.local && <Fact label={t('match.shipping')} value={shipping} />}
+        <FactRow
+          label={t('match.price')}
+          value={formatPrice(offer.price_cents)}
+        />
+        {!offer.local && (
+          <FactRow label={t('match.shipping')} value={shipping} />
+        )}
         {location && (
-          <Fact
+          <FactRow
             label={t('match.location')}
             value={joinLabel(location.address, location.city)}
           />
         )}
         {!!couponCode && (
-          <Fact label={t('match.couponCode')} value={couponCode} />
+          <FactRow label={t('match.couponCode')} value={couponCode} />
         )}
-        <Fact label={t('match.website')} value={getSecureHost(offer.url)} />
+        <FactRow label={t('match.website')} value={getSecureHost(offer.url)} />
       </View>
     </>
-  );
-}
-
-function Fact({ label, value }: { label: string; value: string | null }) {
-  const styles = useStyles();
-  return (
-    <View accessible style={styles.fact}>
-      <Text variant="callout" color="textMuted">
-        {label}
-      </Text>
-      <Text variant="callout" weight="semibold" style={styles.shrink}>
-        {value}
-      </Text>
-    </View>
   );
 }
 
@@ -129,13 +128,4 @@ const useStyles = createStyles(colors => ({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   shrink: { flexShrink: 1 },
-  fact: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-    paddingVertical: spacing.md,
-    borderTopWidth: sizes.border,
-    borderTopColor: colors.border,
-  },
 }));

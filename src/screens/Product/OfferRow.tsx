@@ -64,8 +64,7 @@ export function OfferRow({
   onPress,
 }: OfferRowProps) {
   const styles = useStyles();
-  const { t } = useTranslation('product');
-  const { t: translateStore } = useTranslation('store');
+  const { t } = useTranslation(['product', 'store']);
   const { t: translateCommon } = useTranslation();
   const now = useNow();
   const isNarrow = useIsNarrow();
@@ -85,7 +84,7 @@ export function OfferRow({
   return (
     <Touchable
       role="button"
-      accessibilityHint={translateStore('goToStore')}
+      accessibilityHint={t('store:goToStore')}
       onPress={onPress}
       testID="offer"
       aria-label={joinLabel(

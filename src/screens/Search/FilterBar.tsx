@@ -17,10 +17,7 @@ interface FilterBarProps {
 }
 
 export function FilterBar({ criteria, area, onChange }: FilterBarProps) {
-  const { t } = useTranslation('search');
-  const { t: translateCatalog } = useTranslation('catalog');
-  const { t: translateLocal } = useTranslation('local');
-  const { t: translateCommon } = useTranslation();
+  const { t } = useTranslation(['search', 'catalog', 'common', 'local']);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => {
     Keyboard.dismiss();
@@ -29,9 +26,7 @@ export function FilterBar({ criteria, area, onChange }: FilterBarProps) {
   const filters = [
     {
       name: t('filters.category'),
-      value:
-        criteria.category &&
-        translateCatalog(`categories.${criteria.category}`),
+      value: criteria.category && t(`catalog:categories.${criteria.category}`),
       removal: { category: undefined },
     },
     {
@@ -56,7 +51,7 @@ export function FilterBar({ criteria, area, onChange }: FilterBarProps) {
                 key={name}
                 isSelected
                 label={value}
-                aria-label={translateCommon('actions.removeFilter', {
+                aria-label={t('common:actions.removeFilter', {
                   name: value,
                 })}
                 trailingIcon="close"
@@ -66,7 +61,7 @@ export function FilterBar({ criteria, area, onChange }: FilterBarProps) {
         )}
         <Chip
           role="checkbox"
-          label={translateLocal('localOnly')}
+          label={t('local:localOnly')}
           isSelected={!!criteria.local}
           onPress={() => {
             Keyboard.dismiss();

@@ -37,17 +37,20 @@ export function SearchResults({ search }: { search: Search }) {
   );
 
   const listRef = useRef<FlashListRef<SearchResult>>(null);
+  // `openProduct` reads the query from a ref, so that a new query re-renders no row.
+  const queryRef = useRef(criteria.q);
   useEffect(() => {
+    queryRef.current = criteria.q;
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [criteria]);
 
   const openProduct = useCallback(
     (product: SearchResult) => {
       Keyboard.dismiss();
-      addRecentQuery(criteria.q ?? '');
+      addRecentQuery(queryRef.current ?? '');
       navigation.navigate('Product', { productId: product.id });
     },
-    [addRecentQuery, criteria.q, navigation],
+    [addRecentQuery, navigation],
   );
   const renderRow = useCallback<ListRenderItem<SearchResult>>(
     ({ item }) => <ProductRow product={item} onPress={openProduct} />,

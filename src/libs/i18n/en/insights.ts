@@ -64,7 +64,6 @@ export const insights = {
     passed: 'No store we track is cheaper',
     failed: 'The deal check didn’t load.',
   },
-  inStore: 'In store',
   plans: {
     caption_one: 'Cheapest way to buy 1 item',
     caption_other: 'Cheapest way to buy {{count}} items',
@@ -101,15 +100,6 @@ export const insights = {
     worked: 'Worked {{time}}',
     failures_one: 'Didn’t work for 1 shopper',
     failures_other: 'Didn’t work for {{count}} shoppers',
-    justNow: 'just now',
-    ago: {
-      minute_one: '1 minute ago',
-      minute_other: '{{count}} minutes ago',
-      hour_one: '1 hour ago',
-      hour_other: '{{count}} hours ago',
-      day_one: '1 day ago',
-      day_other: '{{count}} days ago',
-    },
     question: 'Did this code work?',
     answers: {
       code_worked: 'Code {{code}} worked',
