@@ -8,6 +8,7 @@ import { useListProducts } from '../../libs/hooks/useLists';
 import {
   createStyles,
   fixedHeightFontScale,
+  iconSizes,
   radii,
   spacing,
 } from '../../libs/theme';
@@ -82,7 +83,11 @@ export function PlanDetails({ plans, plan, kind, onOpen }: PlanDetailsProps) {
             <Text weight="bold" style={styles.storeName}>
               {store.name}
             </Text>
-            <Text weight="bold">{formatPrice(totalCents)}</Text>
+            {lines.length > 1 && (
+              <Text weight="bold" style={styles.orderTotal}>
+                {formatPrice(totalCents)}
+              </Text>
+            )}
           </View>
           {lines.map(line => (
             <LineRow key={line.offer.product_id} line={line} onOpen={onOpen} />
@@ -151,4 +156,6 @@ const useStyles = createStyles(colors => ({
   },
   orderHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   storeName: { flex: 1 },
+  // Aligns it with the lines' totals, which an icon follows.
+  orderTotal: { marginRight: iconSizes.sm + spacing.sm },
 }));

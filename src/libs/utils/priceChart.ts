@@ -76,12 +76,17 @@ function getTicks(lowCents: number, highCents: number): ChartScales['ticks'] {
   // At least a tenth of the price, so that a change of cents does not look like a sale.
   const span = Math.max(highCents - lowCents, highCents / 10, 100);
   const magnitude = 10 ** Math.floor(Math.log10(span / 2));
-  const first = Math.floor(lowCents / magnitude) * magnitude;
-  const multiplier = TICK_MULTIPLIERS.find(
-    candidate => 2 * candidate * magnitude >= Math.max(highCents - first, span),
+  const candidates = TICK_MULTIPLIERS.map(
+    (multiplier): ChartScales['ticks'] => {
+      const interval = multiplier * magnitude;
+      const first = Math.floor(lowCents / interval) * interval;
+      return [first, first + interval, first + 2 * interval];
+    },
   );
-  const interval = (multiplier ?? 1) * magnitude;
-  return [first, first + interval, first + 2 * interval];
+  // The largest interval exceeds `span`, so a candidate always matches.
+  return candidates.find(
+    ([first, , last]) => last >= highCents && last - first >= span,
+  )!;
 }
 
 /** Maps the series onto a `width` by `height` plot, keeping `inset` free for markers. */

@@ -20,7 +20,7 @@ import { DealSummary } from './DealSummary';
 export function DealDetails({ deal }: { deal: DealResponse }) {
   const { t } = useTranslation(['deal', 'catalog']);
   const isExpired = isDealExpired(deal, useNow());
-  const isComparable = !isExpired && deal.product_id !== null;
+  const isRated = !isExpired && deal.product_id !== null && !deal.price_changed;
   const { isWide } = useWindowLayout();
   return (
     <>
@@ -32,7 +32,7 @@ export function DealDetails({ deal }: { deal: DealResponse }) {
           message={t('expiredMessage')}
         />
       )}
-      {isComparable && !deal.price_changed && <DealRating deal={deal} />}
+      {isRated && <DealRating deal={deal} />}
       {!isExpired && deal.price_changed && (
         <Banner
           tone="danger"
@@ -48,10 +48,10 @@ export function DealDetails({ deal }: { deal: DealResponse }) {
         </View>
       )}
       {isWide && <DealActionBar deal={deal} />}
-      {isComparable && <PublishedDealCheck dealId={deal.id} />}
       {deal.product_id !== null && (
         <>
           {!isWide && <PriceHistory productId={deal.product_id} />}
+          {!isExpired && <PublishedDealCheck dealId={deal.id} />}
           <AllOffersLink productId={deal.product_id} />
         </>
       )}

@@ -8,8 +8,9 @@ import { TwoPanes } from '../../components/TwoPanes';
 import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { ProductActionBar } from './ProductActionBar';
 import { ProductSummary } from './ProductSummary';
+import { RelatedCoupons } from './RelatedCoupons';
 
-/** Puts the product, its history and its actions around `children`, or beside them in a wide window. */
+/** Surrounds the offers in `children` with the product's other sections, in one or two panes. */
 export function ProductLayout({
   product,
   children,
@@ -28,6 +29,7 @@ export function ProductLayout({
       }
     >
       {children}
+      <RelatedCoupons product={product} />
     </TwoPanes>
   ) : (
     <>
@@ -35,6 +37,7 @@ export function ProductLayout({
         <ProductSummary product={product} />
         {children}
         <PriceHistory productId={product.id} />
+        <RelatedCoupons product={product} />
       </ScreenContent>
       <ProductActionBar product={product} />
     </>

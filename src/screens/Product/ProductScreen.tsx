@@ -16,7 +16,6 @@ import { NotifiedPrice } from './NotifiedPrice';
 import { OfferList } from './OfferList';
 import { ProductLayout } from './ProductLayout';
 import { ProductSkeleton } from './ProductSkeleton';
-import { RelatedCoupons } from './RelatedCoupons';
 import { ShelfPriceCheck } from './ShelfPriceCheck';
 
 export function ProductScreen({ route }: StackScreenProps<'Product'>) {
@@ -63,7 +62,6 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
               <ShelfPriceCheck product={product} />
             )}
             <OfferList product={product} />
-            <RelatedCoupons product={product} />
           </ProductLayout>
         </>
       )}

@@ -10,6 +10,6 @@ export const deal = {
   priceChangedMessage: 'The store now charges more, or it’s out of stock.',
   notFound: {
     title: 'Deal not found',
-    message: 'The link may be wrong, or the deal was removed.',
+    message: 'It was removed, or the link is wrong.',
   },
 } as const;

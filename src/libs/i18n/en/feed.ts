@@ -12,8 +12,7 @@ export const feed = {
   },
   emptyFiltered: {
     title: 'No deals here right now',
-    message:
-      'Nothing matches this filter at the moment. New deals arrive all day.',
+    message: 'Try another filter, or check back later.',
     action: 'Show all deals',
   },
 } as const;

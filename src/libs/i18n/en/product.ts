@@ -12,10 +12,9 @@ export const product = {
   checked: 'Checked {{age}}',
   allCoupons: 'Show all {{count}} coupons',
   outOfStockEverywhere: 'Out of stock at every store we track',
-  noOffersMessage:
-    'None of the stores we track lists a price for this product.',
+  noOffersMessage: 'No store we track lists a price for it.',
   notFound: {
     title: 'Product not found',
-    message: 'The link may be wrong, or the product was removed.',
+    message: 'It was removed, or the link is wrong.',
   },
 } as const;
