@@ -1,53 +1,30 @@
-import type { Page } from '@playwright/test';
-import { getDemoDeal, goOffline, LONG_TITLE } from '../support/catalog';
-import type { Api } from '../support/fixtures';
+import { goOffline, LONG_TITLE } from '../support/catalog';
+import { openDemoDeal } from '../support/deals';
 import { defineScreenshots } from '../support/screenshots';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
-async function openDeal(
-  page: Page,
-  api: Api,
-  changes: Record<string, unknown> = {},
-) {
-  const deal = await getDemoDeal(api);
-  await api.stubResponse(`/deals/${deal.id}`, { ...deal, ...changes });
-  await page.goto(`/app/deals/${deal.id}`);
-  await page
-    .getByRole('heading', { name: String(changes.title ?? deal.title) })
-    .waitFor();
-}
-
-function waitForChart(page: Page) {
-  return page.getByText('Lowest total:').waitFor();
-}
-
 defineScreenshots('deal', {
-  loaded: async ({ page, api }) => {
-    await openDeal(page, api);
-    await waitForChart(page);
-  },
+  loaded: fixtures => openDemoDeal(fixtures),
   scrolled: async ({ page, api }) => {
-    await openDeal(page, api, {
-      note: 'The lowest price we have seen for these. '.repeat(9),
-      source_site: 'Deal Digest',
-    });
-    await waitForChart(page);
+    await openDemoDeal(
+      { page, api },
+      {
+        note: 'The lowest price we have seen for these. '.repeat(9),
+        source_site: 'Deal Digest',
+      },
+    );
     await page.getByText('Found on').scrollIntoViewIfNeeded();
   },
   'code-copied': async ({ page, api }) => {
-    await openDeal(page, api);
-    await waitForChart(page);
+    await openDemoDeal({ page, api });
     await page.getByRole('button', { name: 'Copy code' }).click();
     await page.getByText('Code QUIET20 copied').waitFor();
   },
-  expired: async ({ page, api }) => {
-    await openDeal(page, api, { state: 'expired' });
-    await waitForChart(page);
-  },
+  expired: fixtures => openDemoDeal(fixtures, { state: 'expired' }),
+  'price-changed': fixtures => openDemoDeal(fixtures, { price_changed: true }),
   offline: async ({ page, api }) => {
-    await openDeal(page, api);
-    await waitForChart(page);
+    await openDemoDeal({ page, api });
     await goOffline(page);
     await page
       .getByText('Prices may be outdated')
@@ -55,14 +32,17 @@ defineScreenshots('deal', {
       .waitFor();
   },
   'extreme-content': ({ page, api }) =>
-    openDeal(page, api, {
-      title: LONG_TITLE,
-      product_id: null,
-      image_url: null,
-      condition: 'open_box',
-      deal_price_cents: 1299999,
-      list_price_cents: 2199999,
-    }),
+    openDemoDeal(
+      { page, api },
+      {
+        title: LONG_TITLE,
+        product_id: null,
+        image_url: null,
+        condition: 'open_box',
+        deal_price_cents: 1299999,
+        list_price_cents: 2199999,
+      },
+    ),
   loading: async ({ page, api }) => {
     await api.stallRequests(`/deals/${UNKNOWN_ID}`);
     await page.goto(`/app/deals/${UNKNOWN_ID}`);

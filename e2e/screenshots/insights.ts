@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { pressButton, startSignedIn } from '../support/accounts';
 import { getDemoDeal, getDemoProduct } from '../support/catalog';
 import { openCuratorMode } from '../support/curator';
+import { openDemoDeal } from '../support/deals';
 import type { Api } from '../support/fixtures';
 import { addFeedDeals, openList, waitForText } from '../support/lists';
 import { defineScreenshots } from '../support/screenshots';
@@ -20,13 +21,6 @@ const HIGH_RATING = {
   history_day_count: 61,
   tentative: false,
 };
-
-async function openDeal({ page, api }: Fixtures, changes: object = {}) {
-  const deal = await getDemoDeal(api);
-  await api.stubResponse(`/deals/${deal.id}`, { ...deal, ...changes });
-  await page.goto(`/app/deals/${deal.id}`);
-  await waitForText(page, 'Lowest total:');
-}
 
 async function stubDealRoute(api: Api, route: string, json: object) {
   const deal = await getDemoDeal(api);
@@ -57,20 +51,22 @@ async function openPlan({ page, api }: Fixtures, name: string) {
 
 defineScreenshots('insights', {
   'rating-sheet': async fixtures => {
-    await openDeal(fixtures);
+    await openDemoDeal(fixtures);
     await pressButton(fixtures.page, /below its usual/);
     await waitForText(fixtures.page, 'Days with a price');
   },
-  'rating-high': fixtures => openDeal(fixtures, { price_rating: HIGH_RATING }),
+  'rating-high': fixtures =>
+    openDemoDeal(fixtures, { price_rating: HIGH_RATING }),
   'rating-tentative': async fixtures => {
     const rating = { ...HIGH_RATING, history_day_count: 30, tentative: true };
-    await openDeal(fixtures, { price_rating: rating });
-    await pressButton(fixtures.page, /we saw before/);
+    await openDemoDeal(fixtures, { price_rating: rating });
+    await pressButton(fixtures.page, /above the earlier/);
     await waitForText(fixtures.page, 'Days with a price');
   },
-  'rating-no-history': fixtures => openDeal(fixtures, { price_rating: null }),
+  'rating-no-history': fixtures =>
+    openDemoDeal(fixtures, { price_rating: null }),
   'rating-refurbished': fixtures =>
-    openDeal(fixtures, { price_rating: null, condition: 'refurbished' }),
+    openDemoDeal(fixtures, { price_rating: null, condition: 'refurbished' }),
   'check-findings': async fixtures => {
     const { offers } = await getDemoProduct(fixtures.api);
     await stubDealRoute(fixtures.api, 'check', {
@@ -88,13 +84,13 @@ defineScreenshots('insights', {
         raised_at: new Date().toISOString(),
       },
     });
-    await openDeal(fixtures);
+    await openDemoDeal(fixtures);
     await scrollToText(fixtures.page, 'We haven’t seen it');
   },
   'check-error': async fixtures => {
     const deal = await getDemoDeal(fixtures.api);
     await fixtures.api.failRequests(`/deals/${deal.id}/check`);
-    await openDeal(fixtures);
+    await openDemoDeal(fixtures);
     await scrollToText(fixtures.page, 'The deal check didn’t load');
   },
   'check-draft': async ({ page, api }) => {
@@ -133,14 +129,14 @@ defineScreenshots('insights', {
     await waitForText(page, '3 say it ended');
   },
   'report-confirmation': async fixtures => {
-    await openDeal(fixtures);
+    await openDemoDeal(fixtures);
     await pressButton(fixtures.page, 'Report that this deal has ended');
     await waitForText(fixtures.page, 'Has this deal ended?');
   },
   'report-sent': async fixtures => {
     const { page, api } = fixtures;
     await startSignedIn(page, api);
-    await openDeal(fixtures);
+    await openDemoDeal(fixtures);
     await pressButton(page, 'Code QUIET20 worked');
     await waitForText(page, 'Worked just now');
     await pressButton(page, 'Report that this deal has ended');

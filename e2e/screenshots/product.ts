@@ -55,6 +55,7 @@ defineScreenshots('product', {
       price_rating: null,
     });
     await api.stubResponse(`/products/${product.id}/history`, { items: [] });
+    await api.stubResponse(`/products/${product.id}/coupons`, { items: [] });
     await openProduct(page, product.id, 'No price changes yet');
   },
   'extreme-content': async ({ page, api }) => {

@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Category } from '../api';
 import { useImageSource, type ImageSize } from '../libs/hooks/useImageSource';
-import { createStyles, radii, spacing, ThemeProvider } from '../libs/theme';
+import { createStyles, radii, spacing } from '../libs/theme';
 import { CATEGORY_ICONS } from './categoryIcons';
 import { Icon } from './Icon';
 
@@ -31,7 +31,12 @@ export function ProductImage({
   return (
     <View
       aria-hidden
-      style={[styles.frame, { width: size, height: size }, style]}
+      style={[
+        styles.frame,
+        !source && styles.placeholder,
+        { width: size, height: size },
+        style,
+      ]}
     >
       {source ? (
         <Image
@@ -43,10 +48,11 @@ export function ProductImage({
           style={styles.image}
         />
       ) : (
-        // `imageBackground` is light in both schemes.
-        <ThemeProvider scheme="light">
-          <Icon name={CATEGORY_ICONS[category]} size="lg" color="textMuted" />
-        </ThemeProvider>
+        <Icon
+          name={CATEGORY_ICONS[category]}
+          size={size === undefined ? 'xl' : 'lg'}
+          color="textMuted"
+        />
       )}
     </View>
   );
@@ -61,5 +67,6 @@ const useStyles = createStyles(colors => ({
     borderRadius: radii.md,
     backgroundColor: colors.imageBackground,
   },
+  placeholder: { backgroundColor: colors.surface },
   image: { width: '100%', height: '100%' },
 }));

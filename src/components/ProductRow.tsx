@@ -35,6 +35,7 @@ export const ProductRow = memo(function ProductRowContent({
   const condition = useConditionLabel(product.lowest_condition);
   const ratingLabel = useRatingLabel(product.price_rating);
   const { lowest_price_cents: lowestCents, offer_count: offerCount } = product;
+  const identifiers = joinDetails(product.brand, product.part_number);
   const availability =
     lowestCents === null
       ? t('nothingInStock')
@@ -64,9 +65,9 @@ export const ProductRow = memo(function ProductRowContent({
         <Text weight="semibold" numberOfLines={2}>
           {product.title}
         </Text>
-        {!!product.part_number && (
+        {!!identifiers && (
           <Text variant="footnote" color="textMuted" numberOfLines={1}>
-            {product.part_number}
+            {identifiers}
           </Text>
         )}
         <View style={styles.priceLine}>

@@ -5,6 +5,7 @@ import {
   buildAreaPath,
   buildLinePath,
   getPriceAt,
+  isLowCurrent,
   type ChartScales,
   type PriceSeries,
 } from '../../libs/utils/priceChart';
@@ -34,10 +35,9 @@ export function PricePlot({
     strokeWidth: sizes.borderThick,
   };
   // A low that still holds is marked at the end of the line, on the current price.
-  const lowTime =
-    lowStep.endTime === series.endTime
-      ? lowStep.endTime
-      : (lowStep.startTime + lowStep.endTime) / 2;
+  const lowTime = isLowCurrent(series)
+    ? lowStep.endTime
+    : (lowStep.startTime + lowStep.endTime) / 2;
   return (
     <Svg width={width} height={sizes.chart}>
       {scales.ticks.map(cents => (

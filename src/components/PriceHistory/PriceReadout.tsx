@@ -3,7 +3,11 @@ import { View } from 'react-native';
 
 import { createStyles, radii, spacing } from '../../libs/theme';
 import { formatPrice } from '../../libs/utils/money';
-import { getPriceAt, type PriceSeries } from '../../libs/utils/priceChart';
+import {
+  getPriceAt,
+  isLowCurrent,
+  type PriceSeries,
+} from '../../libs/utils/priceChart';
 import { formatDate } from '../../libs/utils/time';
 import { Text } from '../Text';
 
@@ -32,7 +36,7 @@ export function PriceReadout({ series, selectedTime }: PriceReadoutProps) {
     <View style={styles.legend}>
       <View style={styles.marker} />
       <Text variant="footnote" color="textMuted" style={styles.label}>
-        {t('history.low', {
+        {t(isLowCurrent(series) ? 'history.currentLow' : 'history.low', {
           price: formatPrice(series.lowStep.cents),
           date: formatDate(series.lowStep.startTime, series.endTime),
         })}

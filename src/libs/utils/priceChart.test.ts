@@ -113,3 +113,14 @@ test('the ticks enclose any series', () => {
 
   expect(failures).toEqual([]);
 });
+
+test('the ticks are multiples of their interval', () => {
+  const series = buildSeries([
+    [1, 19999],
+    [2, 11900],
+  ]);
+
+  const { ticks } = createChartScales(series, 300, 100, 0);
+
+  expect(ticks).toEqual([10000, 15000, 20000]);
+});

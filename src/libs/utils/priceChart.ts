@@ -72,6 +72,11 @@ export function getPriceAt(series: PriceSeries, time: number): number | null {
   return step?.cents ?? null;
 }
 
+/** Whether the series ends at its low. */
+export function isLowCurrent(series: PriceSeries): boolean {
+  return series.lowStep.endTime === series.endTime;
+}
+
 function getTicks(lowCents: number, highCents: number): ChartScales['ticks'] {
   // At least a tenth of the price, so that a change of cents does not look like a sale.
   const span = Math.max(highCents - lowCents, highCents / 10, 100);

@@ -9,3 +9,8 @@ export function joinDetails(...parts: TextPart[]): string {
 export function joinLabel(...parts: TextPart[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+/** Replaces each space with a no-break space. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}

@@ -80,12 +80,14 @@ export function DealLayout({
         <View style={[styles.hero, topPadding]}>
           <View style={{ height: heroHeight }}>
             {deal && (
-              <ProductImage
-                url={deal.image_url}
-                category={deal.category}
-                imageSize="detail"
-                style={styles.image}
-              />
+              <ThemeProvider scheme="light">
+                <ProductImage
+                  url={deal.image_url}
+                  category={deal.category}
+                  imageSize="detail"
+                  style={styles.image}
+                />
+              </ThemeProvider>
             )}
           </View>
         </View>
@@ -116,7 +118,11 @@ const useStyles = createStyles(colors => ({
     pointerEvents: 'box-none',
   },
   hero: { paddingBottom: radii.sheet, backgroundColor: colors.imageBackground },
-  image: { flex: 1, paddingVertical: spacing.md },
+  image: {
+    flex: 1,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.transparent,
+  },
   sheet: {
     marginTop: -radii.sheet,
     overflow: 'hidden',

@@ -43,6 +43,20 @@ test('"Today only" shows the deals that end by midnight', async () => {
   await waitFor(() => expect(getListedTitles()).toEqual(['Daily deal']));
 });
 
+test('the first page has 20 cards', async () => {
+  for (let index = 0; index < 21; index++) {
+    await createDeal({ title: `Deal ${index}` });
+  }
+  const apiUrl = await startProxy(url =>
+    url.includes('cursor') ? 503 : undefined,
+  );
+
+  launchApp({ device: createDevice({ apiUrl }) });
+
+  await screen.findByText('Deal 20');
+  expect(getListedTitles()).toHaveLength(20);
+});
+
 test('the second page has no repeat or gap after a deal is published', async () => {
   const titles = Array.from({ length: 22 }, (_, index) => `Deal ${index}`);
   for (const title of titles) {

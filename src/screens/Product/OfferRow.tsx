@@ -19,7 +19,11 @@ import {
   spacing,
 } from '../../libs/theme';
 import { formatPrice } from '../../libs/utils/money';
-import { joinDetails, joinLabel } from '../../libs/utils/text';
+import {
+  joinDetails,
+  joinLabel,
+  preventLineBreaks,
+} from '../../libs/utils/text';
 import { formatTimeAgo } from '../../libs/utils/time';
 import { useIsNarrow } from './useIsNarrow';
 import { useOfferChannel } from './useOfferChannel';
@@ -45,12 +49,12 @@ function formatShipping(t: TFunction<'product'>, offer: OfferResponse): string {
 }
 
 function formatRank(
-  t: TFunction<'product'>,
+  t: TFunction<['product', 'catalog']>,
   offer: OfferResponse,
   lowestCents: number | null,
 ): string {
   if (!offer.in_stock || lowestCents === null) {
-    return t('outOfStock');
+    return t('catalog:outOfStock');
   }
   return offer.total_cents === lowestCents
     ? t('lowest')
@@ -64,7 +68,7 @@ export function OfferRow({
   onPress,
 }: OfferRowProps) {
   const styles = useStyles();
-  const { t } = useTranslation(['product', 'store']);
+  const { t } = useTranslation(['product', 'catalog', 'store']);
   const { t: translateCommon } = useTranslation();
   const now = useNow();
   const isNarrow = useIsNarrow();
@@ -117,7 +121,9 @@ export function OfferRow({
           {condition && <Badge size="sm" label={condition} />}
         </View>
         <Text variant="footnote" color="textMuted">
-          {shipping ? joinDetails(dealLabel, shipping, age) : checked}
+          {shipping
+            ? joinDetails(dealLabel, shipping, preventLineBreaks(age))
+            : checked}
         </Text>
       </View>
       <View style={styles.total}>
@@ -160,6 +166,7 @@ const useStyles = createStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+    rowGap: spacing.xxs,
     marginBottom: spacing.xxs,
   },
   total: { marginLeft: 'auto', alignItems: 'flex-end' },

@@ -109,6 +109,14 @@ test('the chart has a summary for screen readers', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a low that still holds is dated from its start', async () => {
+  await openProductWithHistory();
+
+  expect(
+    await screen.findByText(/^Lowest total: \$400.00 since /),
+  ).toBeOnTheScreen();
+});
+
 test('touching the chart between two prices reads the earlier one', async () => {
   await openProductWithHistory();
   const plot = await screen.findByTestId('price-plot');

@@ -9,10 +9,18 @@ import { createStyles, sizes, spacing } from '../../libs/theme';
 import { joinDetails } from '../../libs/utils/text';
 import { useIsNarrow } from './useIsNarrow';
 
+/** A longer title takes more than three lines beside the large image. */
+const MAX_SHORT_TITLE_LENGTH = 64;
+
 export function ProductSummary({ product }: { product: ProductResponse }) {
   const styles = useStyles();
   const { isWide } = useWindowLayout();
-  const imageSize = useIsNarrow() ? sizes.thumbnail : sizes.thumbnailLarge;
+  const isNarrow = useIsNarrow();
+  const isTitleLong = product.title.length > MAX_SHORT_TITLE_LENGTH;
+  const imageSize =
+    isNarrow || isTitleLong ? sizes.thumbnail : sizes.thumbnailLarge;
+  const titleVariant = isTitleLong ? 'body' : 'headline';
+  const identifiers = joinDetails(product.brand, product.part_number);
   return (
     <View style={styles.summary}>
       {!isWide && product.image_url !== null && (
@@ -23,13 +31,15 @@ export function ProductSummary({ product }: { product: ProductResponse }) {
         />
       )}
       <View style={styles.text}>
-        <Text variant="footnote" color="textMuted" selectable>
-          {joinDetails(product.brand, product.part_number)}
-        </Text>
+        {!!identifiers && (
+          <Text variant="footnote" color="textMuted" selectable>
+            {identifiers}
+          </Text>
+        )}
         <Text
           role="heading"
           aria-level={2}
-          variant={isWide ? 'title' : 'headline'}
+          variant={isWide ? 'title' : titleVariant}
           weight="bold"
           selectable
         >

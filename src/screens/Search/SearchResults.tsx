@@ -20,6 +20,7 @@ import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { wideSizes } from '../../libs/theme/layout';
 import { hasFilters, NO_FILTERS } from '../../libs/utils/searchCriteria';
 import { ResultsHeader } from './ResultsHeader';
+import { SaveSearchButton } from './SaveSearchButton';
 import type { Search } from './useSearch';
 
 export function SearchResults({ search }: { search: Search }) {
@@ -124,6 +125,8 @@ function NoResults({
               onPress: () => updateCriteria({ q: undefined }),
             }
       }
-    />
+    >
+      <SaveSearchButton criteria={criteria} />
+    </EmptyState>
   );
 }

@@ -139,6 +139,14 @@ test('"Clear filters" repeats an empty search without its filters', async () => 
   expect(await screen.findByText('Norvik Air laptop')).toBeOnTheScreen();
 });
 
+test('a search without results can be saved for later', async () => {
+  launchApp({ path: '/app/search?q=norvik&max=100' });
+
+  await screen.findByText('No results');
+
+  expect(screen.getByRole('button', { name: 'Save search' })).toBeOnTheScreen();
+});
+
 test('invalid filters in a link are ignored', async () => {
   launchApp({
     path: '/app/search?q=norvik&max=cheap&min=99999999999&category=boats',

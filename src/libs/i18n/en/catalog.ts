@@ -47,6 +47,7 @@ export const catalog = {
     },
     today: 'Today',
     low: 'Lowest total: {{price}} on {{date}}',
+    currentLow: 'Lowest total: {{price}} since {{date}}',
     selection: '{{price}} on {{date}}',
     selectionOutOfStock: 'No in-stock price seen on {{date}}',
     summary:

@@ -1,7 +1,6 @@
 export const product = {
   title: 'Compare prices',
   totalsNote: 'Totals include shipping',
-  outOfStock: 'Out of stock',
   deal: 'Deal',
   preferred: 'Preferred',
   lowest: 'Lowest',
