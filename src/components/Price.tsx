@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { createStyles } from '../libs/theme';
+import { createStyles, fixedHeightFontScale } from '../libs/theme';
 import { formatPrice } from '../libs/utils/money';
 import { Text, type TextProps } from './Text';
 
@@ -10,7 +10,15 @@ interface PriceProps extends Omit<TextProps, 'children' | 'style'> {
 
 export function Price({ cents, variant = 'title', ...props }: PriceProps) {
   return (
-    <Text variant={variant} weight="bold" {...props}>
+    <Text
+      variant={variant}
+      weight="bold"
+      // At 200%, "$12,999.99" in the display size is wider than a phone.
+      maxFontSizeMultiplier={
+        variant === 'display' ? fixedHeightFontScale : undefined
+      }
+      {...props}
+    >
       {formatPrice(cents)}
     </Text>
   );

@@ -7,7 +7,11 @@ import { useConditionLabel } from '../../libs/hooks/useConditionLabel';
 import { useNow } from '../../libs/hooks/useDevice';
 import { createStyles, radii, sizes, spacing } from '../../libs/theme';
 import { formatPrice } from '../../libs/utils/money';
-import { joinDetails, joinLabel } from '../../libs/utils/text';
+import {
+  joinDetails,
+  joinLabel,
+  preventLineBreaks,
+} from '../../libs/utils/text';
 import { formatDate } from '../../libs/utils/time';
 import { useGoToStore } from '../GoToStore/useGoToStore';
 import { Icon } from '../Icon';
@@ -64,7 +68,7 @@ export function DealFindings({ query }: { query: UseQueryResult<DealCheck> }) {
           message={t('check.increaseMessage', {
             previous: formatPrice(increase.previous_price_cents),
             price: formatPrice(increase.price_cents),
-            date: formatDate(increase.raised_at, now),
+            date: preventLineBreaks(formatDate(increase.raised_at, now)),
           })}
         />
       )}

@@ -5,13 +5,7 @@ import { View } from 'react-native';
 import type { PurchaseOffer } from '../../api';
 import { useConditionLabel } from '../../libs/hooks/useConditionLabel';
 import { useListProducts } from '../../libs/hooks/useLists';
-import {
-  createStyles,
-  fixedHeightFontScale,
-  iconSizes,
-  radii,
-  spacing,
-} from '../../libs/theme';
+import { createStyles, iconSizes, radii, spacing } from '../../libs/theme';
 import { formatMiles } from '../../libs/utils/area';
 import { formatPrice } from '../../libs/utils/money';
 import {
@@ -66,11 +60,7 @@ export function PlanDetails({ plans, plan, kind, onOpen }: PlanDetailsProps) {
     <>
       {hasLines && (
         <View>
-          <Price
-            maxFontSizeMultiplier={fixedHeightFontScale}
-            variant="display"
-            cents={plan.totalCents}
-          />
+          <Price variant="display" cents={plan.totalCents} />
           <Text variant="footnote" color="textMuted">
             {describeSaving(t, plan, plans)}
           </Text>

@@ -2,12 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  createStyles,
-  fixedHeightFontScale,
-  sizes,
-  spacing,
-} from '../../libs/theme';
+import { createStyles, sizes, spacing } from '../../libs/theme';
 import { formatPrice } from '../../libs/utils/money';
 import {
   calculateExtraCents,
@@ -62,11 +57,7 @@ export function PurchasePlanCard({ listId }: { listId: string }) {
         {t('plans.caption', { count: split.lines.length })}
       </Text>
       <View style={styles.total}>
-        <Price
-          maxFontSizeMultiplier={fixedHeightFontScale}
-          variant="display"
-          cents={split.totalCents}
-        />
+        <Price variant="display" cents={split.totalCents} />
         {savingCents > 0 && (
           <Text variant="footnote" weight="semibold" color="success">
             {t('plans.saves', { amount: formatPrice(savingCents) })}
