@@ -1,5 +1,6 @@
 """The API's entry point: `uvicorn lowtag.main:create_app --factory`."""
 
+import gc
 import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -77,6 +78,8 @@ def create_app(
     if settings is None:
         settings = Settings()
         configure_logging(settings.log_level)
+        # A full garbage collection would otherwise stall a request to visit every imported object.
+        gc.freeze()
     timeout_seconds = settings.statement_timeout_seconds
     replica_url = settings.database_replica_url or settings.database_url
     engine = create_request_engine(settings.database_url, timeout_seconds)

@@ -29,7 +29,7 @@ from lowtag.search.planning import (
 from lowtag.search.query import find_named_category
 from lowtag.search.scanning import Match, Scan, ScanPosition, ScanResult, scan_index
 from lowtag.search.schemas import SearchPage, SearchRequest, SearchResult, SearchSort
-from lowtag.search.spelling import correct_spelling
+from lowtag.search.spelling import list_corrections
 
 MAX_STEP = 1000
 
@@ -93,7 +93,7 @@ def find_first_page(session: Session, text: str, scan: Scan) -> tuple[Interpreta
     typed_query = analyze_query(session, text)
     if page := try_query(session, typed_query, scan, corrected_query=None):
         return page
-    if corrected_text := correct_spelling(session, text, typed_query.word_counts):
+    for corrected_text in list_corrections(session, text, typed_query.word_counts):
         corrected_query = analyze_query(session, corrected_text)
         if page := try_query(session, corrected_query, scan, corrected_text):
             return page

@@ -2,6 +2,7 @@
 
 from collections import Counter
 from difflib import get_close_matches
+from itertools import islice, product
 from string import ascii_lowercase
 
 from sqlalchemy.orm import Session
@@ -13,33 +14,41 @@ MIN_CORRECTED_LENGTH = 3
 MAX_CORRECTED_LENGTH = 20
 MAX_CORRECTED_WORD_COUNT = 4
 # A word that some title has is replaced only by a word that is this many times more common.
-CORRECTION_RATIO = 50
+CORRECTION_RATIO = 20
 # The first letter is rarely the mistyped one, so corrections that keep it count this many times.
 FIRST_LETTER_WEIGHT = 10
+# A shopper can omit or swap a letter in one way, but add or replace it in many. So a correction
+# that undoes an omission or a swap counts this many times.
+OMISSION_WEIGHT = 10
+MAX_CORRECTION_COUNT = 3
 MIN_DISTANT_WORD_LENGTH = 6
 DISTANT_CANDIDATE_COUNT = 200
 MIN_DISTANT_SIMILARITY = 0.75
 
 
-def correct_spelling(session: Session, text: str, word_counts: Counter[str]) -> str | None:
-    """Return `text` with its typos fixed, or None. `word_counts` covers the stems of `text`."""
+def list_corrections(session: Session, text: str, word_counts: Counter[str]) -> list[str]:
+    """Return `text` with its typos fixed, likeliest first. `word_counts` covers its stems."""
     normalized_text = normalize_text(text)
     words = sorted(
         filter(is_correctable, dict.fromkeys(split_words(normalized_text))),
         key=lambda word: word_counts[stem_word(word)],
     )
     unknown_words = [word for word in words if not word_counts[stem_word(word)]]
-    corrections = {
-        word: correction
+    corrections_by_word = {
+        word: corrections
         for word in unknown_words[:MAX_CORRECTED_WORD_COUNT] or words[:1]
-        if (correction := correct_word(session, word)) != word
+        if (corrections := list_word_corrections(session, word))
     }
-    if not corrections:
-        return None
-    corrected_text = WORD_PATTERN.sub(
-        lambda match: corrections.get(match[0], match[0]), normalized_text
-    )
-    return " ".join(corrected_text.split())
+    if not corrections_by_word:
+        return []
+    return [
+        replace_words(normalized_text, dict(zip(corrections_by_word, choice, strict=True)))
+        for choice in islice(product(*corrections_by_word.values()), MAX_CORRECTION_COUNT)
+    ]
+
+
+def replace_words(text: str, replacements: dict[str, str]) -> str:
+    return " ".join(WORD_PATTERN.sub(lambda word: replacements.get(word[0], word[0]), text).split())
 
 
 def is_correctable(word: str) -> bool:
@@ -52,7 +61,7 @@ def is_correctable(word: str) -> bool:
     )
 
 
-def correct_word(session: Session, word: str) -> str:
+def list_word_corrections(session: Session, word: str) -> list[str]:
     """Try one edit, then a missing space, then a similar word with the same first two letters."""
     edits = {edit: stem_word(edit) for edit in generate_edits(word)} if word.isalpha() else {}
     splits = [(word[:index], word[index:]) for index in range(2, len(word))]
@@ -60,24 +69,33 @@ def correct_word(session: Session, word: str) -> str:
     split_stems = [stem_word(part) for split in splits for part in split]
     counts = get_word_counts(session, {stem_word(word), *edits.values(), *split_stems})
 
-    def score_edit(edit: str) -> tuple[int, bool]:
-        weight = FIRST_LETTER_WEIGHT if edit[0] == word[0] else 1
-        return counts[edits[edit]] * weight, edit == edits[edit]
-
-    best_edit = max(sorted(edits), key=score_edit, default=word)
     typed_count = counts[stem_word(word)]
-    if counts[stem_word(best_edit)] > CORRECTION_RATIO * typed_count:
-        return best_edit
-    if typed_count:
-        return word
+    min_count = CORRECTION_RATIO * typed_count
+    known_edits = [edit for edit, stem in edits.items() if counts.get(stem, 0) > min_count]
+    if known_edits or typed_count:
+        # Of the edits with one stem, the shortest is kept.
+        known_edits.sort(key=lambda edit: (len(edit), edit), reverse=True)
+        return sorted(
+            {edits[edit]: edit for edit in known_edits}.values(),
+            key=lambda edit: counts[edits[edit]] * weigh_edit(word, edit),
+            reverse=True,
+        )
 
     def score_split(split: tuple[str, str]) -> int:
         return min(counts[stem_word(part)] for part in split)
 
     best_split = max(splits, key=score_split, default=None)
     if best_split is not None and score_split(best_split):
-        return " ".join(best_split)
-    return find_similar_word(session, word) or word
+        return [" ".join(best_split)]
+    return list_similar_words(session, word)
+
+
+def weigh_edit(word: str, edit: str) -> int:
+    """Return how likely a shopper who means `edit` is to type `word`, relative to other edits."""
+    weight = FIRST_LETTER_WEIGHT if edit[0] == word[0] else 1
+    if len(edit) > len(word) or sorted(edit) == sorted(word):
+        weight *= OMISSION_WEIGHT
+    return weight
 
 
 def generate_edits(word: str) -> set[str]:
@@ -93,9 +111,8 @@ def generate_edits(word: str) -> set[str]:
     return edits - {word}
 
 
-def find_similar_word(session: Session, word: str) -> str | None:
+def list_similar_words(session: Session, word: str) -> list[str]:
     if len(word) < MIN_DISTANT_WORD_LENGTH or not word.isalpha():
-        return None
+        return []
     candidates = get_word_counts(session, [], word[:2], DISTANT_CANDIDATE_COUNT)
-    matches = get_close_matches(stem_word(word), candidates, 1, MIN_DISTANT_SIMILARITY)
-    return matches[0] if matches else None
+    return get_close_matches(stem_word(word), candidates, 1, MIN_DISTANT_SIMILARITY)

@@ -4,6 +4,7 @@ import pytest
 
 from lowtag.catalog.inputs import OfferInput
 from lowtag.catalog.writing import write_offers
+from lowtag.search.statements import MIN_SAMPLED_MATCH_COUNT
 from tests.catalog.factories import NOW, create_store
 
 pytestmark = pytest.mark.usefixtures("each_scan")
@@ -44,6 +45,20 @@ def test_pages_hold_every_match_once(search, query, sort):
     ids = [item["id"] for item in read_all_pages(search, query, sort=sort, limit=17)]
 
     assert (len(ids), len(set(ids))) == (PRODUCT_COUNT, PRODUCT_COUNT)
+
+
+def test_pages_of_a_class_that_is_read_in_samples_hold_every_match_once(session, search):
+    store_id = create_store(session, "Cable Store").id
+    titles = [f"Braided Cable {index}" for index in range(32 * MIN_SAMPLED_MATCH_COUNT)]
+    write_offers(
+        session,
+        [OfferInput(store_id=store_id, title=title, price_cents=999) for title in titles],
+        NOW,
+    )
+
+    items = read_all_pages(search, "braided", limit=50)
+
+    assert sorted(item["title"] for item in items) == sorted(titles)
 
 
 def test_order_does_not_depend_on_the_page_size(search):

@@ -27,6 +27,7 @@ def test_new_product_precedes_a_refurbished_one(add_product, search_titles):
     assert search_titles("boxplay")[0] == "Boxplay 500GB Console - Black"
 
 
+@pytest.mark.usefixtures("each_scan")
 def test_named_model_precedes_its_variants(add_product, search_titles):
     for size in range(40):
         add_product(f"Nova 6 Plus {size}GB - Red", 60_000, **PHONE)
@@ -35,6 +36,7 @@ def test_named_model_precedes_its_variants(add_product, search_titles):
     assert search_titles("nova 6")[0] == "Nova 6 16GB - Space Gray"
 
 
+@pytest.mark.usefixtures("each_scan")
 def test_watch_precedes_its_cases_and_compatible_watches(add_product, search_titles):
     watch = "Nova Watch Sport 42mm Silver Aluminum Case - Blue Band"
     add_product("Watch for Nova", 30_000)
