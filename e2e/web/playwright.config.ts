@@ -25,8 +25,6 @@ export default defineConfig<Options>({
       args: [
         ...(launchOptions?.args ?? []),
         '--use-fake-device-for-media-stream',
-        // Without this, the headless shell refuses the camera even with the permission.
-        '--use-fake-ui-for-media-stream',
         `--use-file-for-fake-video-capture=${CAMERA_VIDEO_PATH}`,
       ],
     },
