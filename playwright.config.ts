@@ -1,7 +1,11 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium, findHeadlessShell } from './e2e/support/chromium';
 import type { Options } from './e2e/support/fixtures';
 import { VARIANTS } from './e2e/support/variants';
+
+// The workers share one server process.
+const MAX_WORKER_COUNT = 6;
 
 // The demo's daily deals end at the server's midnight, so the server shares the browser's zone.
 process.env.TZ = 'America/New_York';
@@ -11,7 +15,7 @@ export default defineConfig<Options>({
   testIgnore: 'e2e/web/**',
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
-  workers: '100%',
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 60_000,

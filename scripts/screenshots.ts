@@ -28,7 +28,7 @@ async function captureScreenshots(): Promise<void> {
     allowPositionals: true,
     options: {
       variant: { type: 'string', multiple: true, default: ['phone'] },
-      workers: { type: 'string', default: '100%' },
+      workers: { type: 'string' },
     },
   });
   rmSync(SCREENSHOT_DIRECTORY, { recursive: true, force: true });
@@ -37,7 +37,7 @@ async function captureScreenshots(): Promise<void> {
     [
       'test',
       `--grep=${positionals.join('|') || '.'}`,
-      `--workers=${values.workers}`,
+      ...(values.workers ? [`--workers=${values.workers}`] : []),
       ...values.variant.map(variant => `--project=${variant}`),
     ],
     { stdio: 'inherit' },
