@@ -1,6 +1,6 @@
 """Schemathesis generates requests from openapi.json, each sent with the role that its route needs.
 
-CONTRACT_EXAMPLE_COUNT raises the number of requests for each route.
+CONTRACT_EXAMPLE_COUNT sets the number of requests for each route, and CONTRACT_SEED selects them.
 """
 
 import os
@@ -23,6 +23,7 @@ from tests.deals.factories import create_live_deal
 from tests.sources.factories import create_source
 
 EXAMPLE_COUNT = int(os.environ.get("CONTRACT_EXAMPLE_COUNT", "10"))
+SEED = int(os.environ.get("CONTRACT_SEED", "0"))
 CHECKS = [not_a_server_error, content_type_conformance, response_schema_conformance]
 SCHEMA = schemathesis.openapi.from_path(OPENAPI_PATH)
 OPERATIONS = {result.ok().label: result.ok() for result in SCHEMA.get_all_operations()}
@@ -58,6 +59,13 @@ def replace_ids(value, ids):
     return value
 
 
+def build_case_strategy(operation):
+    """Valid and invalid requests. The client cannot encode an invalid multipart body."""
+    is_upload = any(body.media_type == "multipart/form-data" for body in operation.body)
+    modes = [GenerationMode.POSITIVE] if is_upload else GenerationMode
+    return strategies.one_of([operation.as_strategy(mode) for mode in modes])
+
+
 def send_case(client, case):
     if case.media_type == "multipart/form-data":
         # The client cannot encode the additional properties that Schemathesis invents.
@@ -79,6 +87,7 @@ def test_response_is_no_server_error_and_matches_the_schema(
     sign_in_as(get_required_role(route))
     operation = OPERATIONS[route]
 
+    @hypothesis.seed(SEED)
     @hypothesis.given(data=strategies.data())
     @hypothesis.settings(
         max_examples=EXAMPLE_COUNT,
@@ -86,7 +95,7 @@ def test_response_is_no_server_error_and_matches_the_schema(
         suppress_health_check=list(hypothesis.HealthCheck),
     )
     def check_request(data):
-        case = data.draw(operation.as_strategy(GenerationMode.POSITIVE))
+        case = data.draw(build_case_strategy(operation))
         if data.draw(strategies.sampled_from([True, True, False]), label="uses existing ids"):
             case.path_parameters = replace_ids(case.path_parameters, existing_ids)
             case.body = replace_ids(case.body, existing_ids)
