@@ -15,7 +15,7 @@ from lowtag.alerts.decision import Price
 from lowtag.catalog.bulk import is_any_of
 from lowtag.catalog.models import Condition, Offer, Store, StoreLocation
 from lowtag.catalog.queries import OFFER_TOTAL
-from lowtag.local.areas import build_zip_area, is_location_in_area
+from lowtag.local.areas import IS_LOCATION_IN_AREA, build_zip_area
 
 MAX_LOCAL_DISTANCE_MILES = 25
 
@@ -74,9 +74,12 @@ class LocationIndex:
 
     def load_nearby_locations(self, home_zip: str) -> dict[UUID, UUID]:
         """Return the store id of each location near `home_zip`, by location id."""
-        is_near = is_location_in_area(build_zip_area(home_zip, MAX_LOCAL_DISTANCE_MILES))
-        query = select(StoreLocation.id, StoreLocation.store_id).where(self.is_indexed, is_near)
-        return {row.id: row.store_id for row in self.session.execute(query)}
+        area = build_zip_area(home_zip, MAX_LOCAL_DISTANCE_MILES)
+        query = select(StoreLocation.id, StoreLocation.store_id).where(
+            self.is_indexed, IS_LOCATION_IN_AREA
+        )
+        rows = self.session.execute(query, area.build_parameters())
+        return {row.id: row.store_id for row in rows}
 
 
 class OfferIndex:
