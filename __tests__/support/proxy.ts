@@ -24,6 +24,8 @@ export async function startProxy(
       outgoing.writeHead(response.statusCode!, response.headers);
       response.pipe(outgoing);
     });
+    // A delayed request can be released after its client has disconnected.
+    upstream.on('error', () => outgoing.destroy());
     incoming.pipe(upstream);
   });
   stopFunctions.push(() => {
