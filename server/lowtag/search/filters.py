@@ -7,18 +7,20 @@ from sqlalchemy.orm import Session
 
 from lowtag.catalog.models import Category
 from lowtag.local.areas import Area, list_locations_in_area
-from lowtag.search.buckets import NO_PRICE_CENTS
+from lowtag.search.buckets import BUCKETS_PER_PRICE_RANGE, NO_PRICE_CENTS, get_price_bucket
+from lowtag.search.conjunctions import Clause
 from lowtag.search.expressions import (
     match_all,
     match_any,
-    match_category,
     match_term,
     remove_placeholders,
 )
 from lowtag.search.schemas import SearchFilters
-from lowtag.search.terms import LOCAL_TERM, build_store_term
+from lowtag.search.terms import CATEGORY_PREFIX, LOCAL_TERM, PRICE_PREFIX, build_store_term
 
 ANY_PRICE = (0, NO_PRICE_CENTS)
+PRICE_TERM_SHARE = 0.12
+"""About this share of a catalog has each price term. Prices change too often to count them."""
 
 
 @dataclass(frozen=True)
@@ -29,20 +31,32 @@ class ScanFilters:
     store_ids_by_location: dict[UUID, UUID] | None = None
     """The locations in the shopper's area. Without an area, `is_local` accepts any store."""
 
-    def restrict_expression(self, expression: str) -> str:
-        expressions = [expression]
-        if self.category:
-            expressions.append(match_category(self.category))
+    def list_term_groups(self) -> list[list[str]]:
+        """A product that passes has a term of each group."""
+        groups = [[CATEGORY_PREFIX + self.category]] if self.category else []
         if self.is_local:
-            store_terms = map(build_store_term, (self.store_ids_by_location or {}).values())
-            expressions.append(match_any(map(match_term, list(store_terms) or [LOCAL_TERM])))
-        return match_all(expressions)
+            store_ids = set((self.store_ids_by_location or {}).values())
+            groups.append(sorted(map(build_store_term, store_ids)) or [LOCAL_TERM])
+        return groups
+
+    def list_terms(self) -> list[str]:
+        return [term for terms in self.list_term_groups() for term in terms]
+
+    def build_price_clause(self, catalog_size: int) -> Clause:
+        """Match every price in the range, and some that are up to a factor of 2 outside it."""
+        first, last = (
+            get_price_bucket(cents) // BUCKETS_PER_PRICE_RANGE for cents in self.price_range
+        )
+        terms = [f"{PRICE_PREFIX}{index}" for index in range(first, last + 1)]
+        share = min(PRICE_TERM_SHARE * len(terms), 1)
+        return Clause(match_any(map(match_term, terms)), round(share * catalog_size))
 
     def build_parameters(self, condition: str) -> dict[str, object]:
         """Return the parameters of `IS_RESULT` and `is_in_area`."""
         locations = self.store_ids_by_location
+        groups = (match_any(map(match_term, terms)) for terms in self.list_term_groups())
         return {
-            "condition": remove_placeholders(self.restrict_expression(condition)),
+            "condition": remove_placeholders(match_all([condition, *groups])),
             "min_cents": self.price_range[0],
             "max_cents": self.price_range[1],
             "location_ids": locations and list(locations),

@@ -7,13 +7,13 @@ from hashlib import blake2b
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, text, update
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.bulk import build_row_source, get_driver_connection, is_any_of
 from lowtag.catalog.models import Offer, Product
 from lowtag.search.buckets import NO_PRICE_CENTS, calculate_rank, get_price_bucket
-from lowtag.search.models import MATCHING_TERMS, MATCHING_WEIGHT, SearchDocument
+from lowtag.search.models import MATCHING_WEIGHT, SearchDocument
 from lowtag.search.terms import LOCAL_TERM, ProductText, build_store_term, extract_terms
 from lowtag.search.vocabulary import add_word_counts, list_counted_keys
 
@@ -118,7 +118,7 @@ def delete_documents(session: Session, product_ids: Collection[UUID]) -> Counter
     statement = (
         delete(SearchDocument)
         .where(is_any_of(SearchDocument.product_id, product_ids))
-        .returning(SearchDocument.words, func.tsvector_to_array(text(MATCHING_TERMS)))
+        .returning(SearchDocument.words, func.tsvector_to_array(SearchDocument.terms))
     )
     rows = session.connection().execute(statement)
     return Counter(key for words, terms in rows for key in list_counted_keys(words.split(), terms))
@@ -131,7 +131,9 @@ def insert_documents(session: Session, documents: Sequence[NewDocument]) -> Coun
         for document in documents:
             keys, product_terms = document.sort_keys, extract_terms(document.product)
             terms = [*product_terms.words, *product_terms.codes, *document.local_terms]
-            word_counts.update(list_counted_keys(product_terms.words, terms))
+            word_counts.update(
+                list_counted_keys(product_terms.words, [*terms, *product_terms.ranking_terms])
+            )
             weighted_terms = [term + MATCHING_WEIGHT for term in terms]
             copy.write_row(
                 (

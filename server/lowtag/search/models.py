@@ -59,7 +59,7 @@ class SearchDocument(Model):
 
 
 class SearchWord(Model):
-    """A stem of the catalog's vocabulary, or a key from `build_prefix_key`."""
+    """A key from `list_counted_keys`: a stem, another term that is no part number, or a prefix."""
 
     __tablename__ = "search_words"
 

@@ -4,6 +4,7 @@ A query with few candidates sorts them all. Any other reads one bucket at a time
 until the page is full. So a common word costs about as much as a rare one, and no match is cut off.
 """
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import zip_longest
 from typing import NamedTuple
@@ -18,9 +19,10 @@ from lowtag.search.buckets import (
     get_price_bucket,
     list_rank_classes,
 )
-from lowtag.search.expressions import match_all, match_price_range, remove_placeholders
+from lowtag.search.conjunctions import Clause
+from lowtag.search.expressions import remove_placeholders
 from lowtag.search.filters import ANY_PRICE, ScanFilters
-from lowtag.search.planning import SearchPlan
+from lowtag.search.planning import SearchPlan, match_any_term
 from lowtag.search.schemas import SearchSort
 from lowtag.search.statements import (
     BUCKETS_BY_PRICE,
@@ -28,7 +30,9 @@ from lowtag.search.statements import (
     CANDIDATES_BY_PRICE,
     CANDIDATES_BY_RANK,
     PASS_PARAMETERS,
+    Statement,
 )
+from lowtag.search.vocabulary import PRODUCT_COUNT_KEY
 
 MAX_CANDIDATE_COUNT = 250
 
@@ -64,54 +68,66 @@ class Scan:
 
 def scan_index(session: Session, plan: SearchPlan, scan: Scan) -> ScanResult:
     is_by_price = scan.sort is SearchSort.LOWEST_PRICE
+    pass_expressions = [remove_placeholders(item.expression) for item in plan.passes]
     parameters = {
-        **scan.filters.build_parameters(plan.condition),
-        **dict(zip_longest(PASS_PARAMETERS, map(remove_placeholders, plan.passes))),
-        "pass_count": len(plan.passes),
+        **scan.filters.build_parameters(plan.condition.expression),
+        **dict(zip_longest(PASS_PARAMETERS, pass_expressions)),
         **scan.after._asdict(),
+        "pass_count": len(plan.passes),
         "limit": scan.limit,
     }
+    filter_clauses = [
+        match_any_term(terms, plan.word_counts) for terms in scan.filters.list_term_groups()
+    ]
+    lookup = plan.condition.choose_lookup(filter_clauses, plan.word_counts[PRODUCT_COUNT_KEY])
     is_bucketed = scan.is_bucketed
     if is_bucketed is None:
-        is_bucketed = plan.lookup_count > MAX_CANDIDATE_COUNT
+        is_bucketed = lookup.estimated_count > MAX_CANDIDATE_COUNT
 
     if not is_bucketed:
-        statement = CANDIDATES_BY_PRICE if is_by_price else CANDIDATES_BY_RANK
-        lookup = {"lookup": remove_placeholders(plan.lookup)}
-        limit = {"max_candidate_count": MAX_CANDIDATE_COUNT}
-        rows = session.connection().execute(statement, parameters | lookup | limit).mappings().all()
+        parameters["lookup"] = remove_placeholders(lookup.expression)
+        parameters["max_candidate_count"] = MAX_CANDIDATE_COUNT
+        rows = load_rows(
+            session, CANDIDATES_BY_PRICE if is_by_price else CANDIDATES_BY_RANK, parameters
+        )
         if rows[0]["candidate_count"] <= MAX_CANDIDATE_COUNT:
             return ScanResult([build_match(row) for row in rows if row["id"]], is_bucketed=False)
 
-    statement = BUCKETS_BY_PRICE if is_by_price else BUCKETS_BY_RANK
-    lookups, steps = (list_price_steps if is_by_price else list_rank_steps)(plan, scan.filters)
-    parameters["lookups"] = " ".join(map(scan.filters.restrict_expression, lookups))
+    if is_by_price:
+        first_bucket, last_bucket = map(get_price_bucket, scan.filters.price_range)
+        lookups, steps = [lookup.expression], list(range(first_bucket, last_bucket + 1))
+    else:
+        lookups, steps = list_rank_steps(plan, scan.filters, filter_clauses)
+    parameters["lookups"] = " ".join(lookups)
     # The cursor can be in a later sample of a step's class.
     parameters["steps"] = [step for step in steps if step + SAMPLE_COUNT > scan.after.step]
-    rows = session.connection().execute(statement, parameters).mappings().all()
+    rows = load_rows(session, BUCKETS_BY_PRICE if is_by_price else BUCKETS_BY_RANK, parameters)
     return ScanResult(list(map(build_match, rows)), is_bucketed=True)
+
+
+def load_rows(
+    session: Session, statement: Statement, parameters: dict[str, object]
+) -> Sequence[RowMapping]:
+    return session.connection().execute(statement, parameters).mappings().all()
 
 
 def build_match(row: RowMapping) -> Match:
     return Match(ScanPosition(row["step"], row["sort_key"], row["id"]), row)
 
 
-def list_price_steps(plan: SearchPlan, filters: ScanFilters) -> tuple[list[str], list[int]]:
-    """Return the lookup of the only pass, and the steps."""
-    first_bucket, last_bucket = map(get_price_bucket, filters.price_range)
-    return [plan.lookup], list(range(first_bucket, last_bucket + 1))
-
-
-def list_rank_steps(plan: SearchPlan, filters: ScanFilters) -> tuple[list[str], list[int]]:
-    """Return the lookup of each pass, and the steps."""
-    lookups = [*plan.passes, plan.lookup]
+def list_rank_steps(
+    plan: SearchPlan, filters: ScanFilters, filter_clauses: list[Clause]
+) -> tuple[list[str], list[int]]:
+    """Return the lookup of each pass, and the steps that can have a match."""
+    catalog_size = plan.word_counts[PRODUCT_COUNT_KEY]
     if has_price_filter := filters.price_range != ANY_PRICE:
-        price_expression = match_price_range(*filters.price_range)
-        lookups = [match_all([lookup, price_expression]) for lookup in lookups]
+        filter_clauses = [*filter_clauses, filters.build_price_clause(catalog_size)]
+    passes = [*plan.passes, plan.condition]
     rank_classes = list_rank_classes(filters.category, has_price_filter)
     steps = [
         pass_index * RANK_BUCKET_COUNT + rank_class * SAMPLE_COUNT
-        for pass_index in range(len(lookups))
+        for pass_index, conjunction in enumerate(passes)
+        if not conjunction.is_empty
         for rank_class in rank_classes
     ]
-    return lookups, steps
+    return [item.choose_lookup(filter_clauses, catalog_size).expression for item in passes], steps

@@ -2,7 +2,6 @@
 
 from dataclasses import replace
 from datetime import datetime
-from math import inf
 from uuid import UUID
 
 from pydantic import BaseModel, Field
@@ -16,20 +15,22 @@ from lowtag.core.schemas import SafeText
 from lowtag.insights.rating import rate_price
 from lowtag.local.areas import Point
 from lowtag.search.buckets import NO_PRICE_CENTS
-from lowtag.search.expressions import list_type_passes, match_any
+from lowtag.search.conjunctions import Conjunction
 from lowtag.search.filters import ScanFilters, load_scan_filters
 from lowtag.search.partial import find_partial_matches
 from lowtag.search.planning import (
     AnalyzedQuery,
     SearchPlan,
     analyze_query,
-    plan_category_listing,
+    list_type_passes,
+    match_any_term,
     plan_search,
 )
 from lowtag.search.query import find_named_category
 from lowtag.search.scanning import Match, Scan, ScanPosition, ScanResult, scan_index
 from lowtag.search.schemas import SearchPage, SearchRequest, SearchResult, SearchSort
 from lowtag.search.spelling import list_corrections
+from lowtag.search.terms import CATEGORY_PREFIX
 
 MAX_STEP = 1000
 
@@ -90,11 +91,11 @@ def build_result(product: RowMapping, now: datetime) -> SearchResult:
 
 
 def find_first_page(session: Session, text: str, scan: Scan) -> tuple[Interpretation, list[Match]]:
-    typed_query = analyze_query(session, text)
+    typed_query = analyze_query(session, text, scan.filters.list_terms())
     if page := try_query(session, typed_query, scan, corrected_query=None):
         return page
     for corrected_text in list_corrections(session, text, typed_query.word_counts):
-        corrected_query = analyze_query(session, corrected_text)
+        corrected_query = analyze_query(session, corrected_text, scan.filters.list_terms())
         if page := try_query(session, corrected_query, scan, corrected_text):
             return page
     matches = find_partial_matches(session, typed_query, scan)
@@ -103,7 +104,9 @@ def find_first_page(session: Session, text: str, scan: Scan) -> tuple[Interpreta
 
 def find_later_page(session: Session, text: str, scan: Scan, cursor: SearchCursor) -> list[Match]:
     interpretation = cursor.interpretation
-    query = analyze_query(session, interpretation.corrected_query or text)
+    query = analyze_query(
+        session, interpretation.corrected_query or text, scan.filters.list_terms()
+    )
     after = ScanPosition(cursor.step, cursor.sort_key, cursor.product_id)
     scan = replace(scan, after=after, is_bucketed=interpretation.is_bucketed)
     if interpretation.is_partial_match:
@@ -136,9 +139,9 @@ def infer_category(session: Session, query: AnalyzedQuery, scan: Scan) -> Catego
     if scan.sort is not SearchSort.LOWEST_PRICE or scan.filters.category or category is None:
         return None
     # Only the bucket scan's index has the terms of the type passes.
-    lookup = match_any(list_type_passes(query.parsed))
-    plan = SearchPlan(plan_search(query).condition, lookup, lookup_count=inf)
-    return category if scan_index(session, plan, Scan(ScanFilters(category), 1)).matches else None
+    probe = Scan(ScanFilters(category), limit=1, is_bucketed=True)
+    plans = (SearchPlan(type_pass, query.word_counts) for type_pass in list_type_passes(query))
+    return category if any(scan_index(session, plan, probe).matches for plan in plans) else None
 
 
 def find_matches(
@@ -155,7 +158,8 @@ def find_matches(
         is_by_price = scan.sort is SearchSort.LOWEST_PRICE
         plan = plan_search(query, extends_last_word=not (is_by_price and is_whole))
     elif scan.filters.category:
-        plan = plan_category_listing(scan.filters.category)
+        category = match_any_term([CATEGORY_PREFIX + scan.filters.category], query.word_counts)
+        plan = SearchPlan(Conjunction([category]), query.word_counts)
     else:
         return ScanResult([])
     return scan_index(session, plan, scan)

@@ -1,10 +1,12 @@
-"""How many products have each word. Completion, spelling and partial matches read it."""
+"""How many products have each term. Planning, completion, spelling and partial matches read it."""
 
 from collections import Counter
 from collections.abc import Iterable
 
 from sqlalchemy import text
 from sqlalchemy.orm import Session
+
+from lowtag.search.terms import CODE_PREFIX
 
 MAX_COUNTED_PREFIX_LENGTH = 2
 
@@ -37,11 +39,17 @@ def build_prefix_key(prefix: str) -> str:
 PRODUCT_COUNT_KEY = build_prefix_key("")
 
 
-def list_counted_keys(words: Iterable[str], terms: Iterable[str]) -> list[str]:
-    """Return the keys under which a document counts: its words, and its terms' short prefixes."""
-    lengths = range(MAX_COUNTED_PREFIX_LENGTH + 1)
-    prefixes = {term[:length] for term in terms for length in lengths}
-    return [*words, *map(build_prefix_key, prefixes)]
+def list_counted_keys(words: Iterable[str], terms: Iterable[str]) -> set[str]:
+    """Return the keys under which a document counts. Part numbers count only by their prefixes."""
+    keys = {PRODUCT_COUNT_KEY, *words}
+    for term in terms:
+        if not term.startswith("_"):
+            keys.update(
+                (build_prefix_key(term[:1]), build_prefix_key(term[:MAX_COUNTED_PREFIX_LENGTH]))
+            )
+        elif not term.startswith(CODE_PREFIX):
+            keys.add(term)
+    return keys
 
 
 def add_word_counts(session: Session, changes: Counter[str]) -> None:
