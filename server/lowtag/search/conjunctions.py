@@ -6,15 +6,16 @@ products of the brand is faster than reading the entries of a third of the catal
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from math import prod
 from typing import NamedTuple
 
 from lowtag.search.expressions import match_all, match_any
 
 # Checking a row takes as long as reading about this many index entries of a term, or of a prefix.
-TERM_ENTRIES_PER_ROW = 200
-PREFIX_ENTRIES_PER_ROW = 20
+TERM_ENTRIES_PER_ROW = 80
+PREFIX_ENTRIES_PER_ROW = 8
 # The clauses of a query hold together about this many times as often as chance would have it.
-CORRELATION = 3
+CORRELATION = 5
 
 
 class Clause(NamedTuple):
@@ -49,17 +50,22 @@ class Conjunction:
         return match_any([*expressions, *self.alternatives])
 
     def choose_lookup(self, filter_clauses: Sequence[Clause], catalog_size: int) -> Lookup:
-        """Start with the rarest clause, and add each that saves more rows than it costs."""
         if not self.clauses:
             return Lookup(self.expression, 0)
-        rarest, *others = sorted(
-            [*self.clauses, *filter_clauses], key=lambda item: item.product_count
-        )
-        chosen_clauses, row_count = [rarest], float(rarest.product_count)
-        for clause in others:
-            share = clause.product_count / max(catalog_size, 1)
+        lowest_count = min(clause.product_count for clause in (*self.clauses, *filter_clauses))
+
+        def get_share(clause: Clause) -> float:
+            return clause.product_count / max(catalog_size, 1)
+
+        def saves_time(clause: Clause) -> bool:
             entries_per_row = PREFIX_ENTRIES_PER_ROW if clause.has_prefix else TERM_ENTRIES_PER_ROW
-            if clause.product_count <= entries_per_row * row_count * (1 - share):
-                chosen_clauses.append(clause)
-                row_count *= min(CORRELATION * share, (1 + share) / 2)
-        return Lookup(self.join_clauses(chosen_clauses), row_count)
+            saved_row_count = lowest_count * (1 - get_share(clause))
+            return clause.product_count <= max(lowest_count, entries_per_row * saved_row_count)
+
+        own_clauses = list(filter(saves_time, self.clauses))
+        chosen_filters = list(filter(saves_time, filter_clauses))
+        expressions = [self.join_clauses(own_clauses)] if own_clauses else []
+        expressions += [clause.expression for clause in chosen_filters]
+        _, *other_shares = sorted(map(get_share, [*own_clauses, *chosen_filters]))
+        count = lowest_count * prod(min(CORRELATION * share, 1) for share in other_shares)
+        return Lookup(match_all(expressions), count)

@@ -34,7 +34,7 @@ from lowtag.search.statements import (
 )
 from lowtag.search.vocabulary import PRODUCT_COUNT_KEY
 
-MAX_CANDIDATE_COUNT = 250
+MAX_CANDIDATE_COUNT = 200
 
 
 class ScanPosition(NamedTuple):
