@@ -61,6 +61,7 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-evenly',
     gap: spacing.md,
     paddingHorizontal: spacing.detailGutter,
   },

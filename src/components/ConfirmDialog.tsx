@@ -70,6 +70,8 @@ const useStyles = createStyles(colors => ({
     maxWidth: sizes.dialogMaxWidth,
     maxHeight: '80%',
     borderRadius: radii.sheet,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
     backgroundColor: colors.background,
   },
   content: { gap: spacing.sm, padding: spacing.xxl },

@@ -15,6 +15,8 @@ export interface TextFieldProps
   extends FieldFrameProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   prefix?: string;
+  /** Starts several lines high. Use it with `multiline`. */
+  isTall?: boolean;
   /** A control at the end of the field. */
   trailing?: ReactNode;
 }
@@ -24,6 +26,7 @@ export function TextField({
   error,
   hint,
   prefix,
+  isTall = false,
   trailing,
   onFocus,
   onBlur,
@@ -53,7 +56,11 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          isTall && styles.tall,
+        ]}
       />
       {trailing}
     </FieldFrame>
@@ -72,9 +79,6 @@ const useStyles = createStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: {
-    minHeight: sizes.multilineField,
-    paddingVertical: spacing.md,
-    textAlignVertical: 'top',
-  },
+  multiline: { paddingVertical: spacing.md, textAlignVertical: 'top' },
+  tall: { minHeight: sizes.multilineField },
 }));

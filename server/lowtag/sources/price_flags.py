@@ -25,7 +25,7 @@ def select_dismissal(column: SQLColumnExpression[object]) -> SQLColumnExpression
 
 
 CONFIRMED_AT = func.coalesce(select_dismissal(FlagDismissal.dismissed_at), Deal.published_at)
-"""When a curator last vouched for the deal: by publishing it, or by dismissing its flag."""
+"""When a curator last confirmed the deal, by publishing it or by dismissing its flag."""
 IS_DEAL_PAGE = (PageCheck.store_id == Deal.store_id) & (PageCheck.url == Deal.url) & ~Deal.local
 
 

@@ -26,9 +26,9 @@ export const lightColors = {
 };
 
 export type ColorName = keyof typeof lightColors;
-export type Colors = Record<ColorName, string>;
+export type Palette = Record<ColorName, string>;
 
-export const darkColors: Colors = {
+export const darkColors: Palette = {
   ...lightColors,
   background: '#1A1A1A',
   surface: '#2A2A2A',

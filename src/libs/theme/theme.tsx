@@ -1,13 +1,13 @@
 import { createContext, useContext, type PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { darkColors, lightColors, type Colors } from './colors';
+import { darkColors, lightColors, type Palette } from './colors';
 
 export type ColorScheme = 'light' | 'dark';
 
 export interface Theme {
   scheme: ColorScheme;
-  colors: Colors;
+  colors: Palette;
 }
 
 const themes: Record<ColorScheme, Theme> = {
@@ -31,7 +31,7 @@ export function useTheme(): Theme {
 
 /** Builds one style sheet per scheme and returns a hook that selects the active one. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  buildStyles: (colors: Colors) => Styles,
+  buildStyles: (colors: Palette) => Styles,
 ): () => Styles {
   const styleSheets = {
     light: StyleSheet.create(buildStyles(lightColors)),

@@ -144,7 +144,7 @@ export const curator = {
     kinds: { online: 'Online', local: 'In store', both: 'Online and in store' },
     noAlerts: 'No alerts',
     websiteHint: 'Links to this site are matched to the store.',
-    alertsHint: 'When off, this store’s prices never trigger an alert',
+    alertsHint: 'Its prices can trigger shoppers’ alerts',
     empty: {
       title: 'No stores yet',
       message: 'Every deal, coupon and price belongs to a store.',
@@ -159,11 +159,10 @@ export const curator = {
     pickerHint: 'Adds price history, comparison and alerts to the deal.',
     pickerIdle: 'Search by name or part number, or scan the barcode.',
     scannedDeal: 'That code is for a deal without a product.',
-    upcHint: 'The digits under the barcode. Shoppers can then scan it.',
+    upcHint: 'The digits under the barcode.',
     idle: {
       title: 'Find a product',
-      message:
-        'Search or scan to correct it or its prices, or add one that’s missing.',
+      message: 'Correct its details and prices, or add one that’s missing.',
     },
     empty: {
       title: 'No products found',
@@ -177,7 +176,7 @@ export const curator = {
     saved: 'Price saved',
     shipping: '{{price}} shipping',
     seen: 'Checked {{age}}',
-    shippingHint: '0 is free. Leave empty if not listed.',
+    shippingHint: 'Empty if not listed.',
     effect:
       'Shoppers see this at once, and a drop can trigger alerts. The store’s next feed or recheck replaces it.',
     empty: {

@@ -13,6 +13,7 @@ import {
   PriceField,
   StoreField,
   SwitchField,
+  TitleField,
 } from '../forms/fields';
 import { fillForm } from '../forms/formValues';
 import { OptionField } from '../forms/OptionField';
@@ -33,12 +34,7 @@ export function MainFields({ form }: FieldGroupProps) {
   });
   return (
     <>
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('fields.title')}
-        maxLength={300}
-      />
+      <TitleField control={control} name="title" />
       <StoreField
         control={control}
         name="store_id"
@@ -97,6 +93,7 @@ export function DetailFields({ form: { control } }: FieldGroupProps) {
         name="note"
         label={t('fields.note')}
         multiline
+        isTall
         maxLength={4000}
       />
       <FormTextField

@@ -4,6 +4,7 @@ import type { CuratorDeal } from '../../../api';
 import { Badge } from '../../../components/Badge';
 import { ListPrice, Price } from '../../../components/Price';
 import { ProductImage } from '../../../components/ProductImage';
+import { Text } from '../../../components/Text';
 import { useNow } from '../../../libs/hooks/useDevice';
 import { sizes } from '../../../libs/theme';
 import {
@@ -80,6 +81,11 @@ export function DealRow({ deal }: { deal: CuratorDeal }) {
         <Price cents={deal.deal_price_cents} variant="headline" />
       )}
       {listPriceCents !== null && <ListPrice cents={listPriceCents} />}
+      {deal.percent_off !== null && (
+        <Text variant="footnote" weight="semibold" color="accentText">
+          {t('catalog:percentOff', { percent: deal.percent_off })}
+        </Text>
+      )}
       {publishingError && (
         <Badge
           tone="accent"

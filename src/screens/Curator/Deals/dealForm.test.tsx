@@ -53,6 +53,18 @@ describe('the deal form', () => {
     expect(screen.getByText('Hot')).toBeOnTheScreen();
   });
 
+  test('saves a pasted line break in the title as a space', async () => {
+    const { headers } = await launchAsCurator('/app/curator/deal-form');
+    await fillField('Title', 'Steel\nkettle');
+
+    await pressButton('Save draft');
+
+    await screen.findByText('Draft saved');
+    expect(
+      (await getJson('/curator/deals?state=draft', headers)).items,
+    ).toMatchObject([{ title: 'Steel kettle' }]);
+  });
+
   test('keeps the input when leaving is cancelled', async () => {
     await launchAsCurator('/app/curator/deal-form');
     await fillField('Title', 'Kettle');

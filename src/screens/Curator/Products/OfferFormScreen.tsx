@@ -4,7 +4,6 @@ import type { CuratorOffer } from '../../../api';
 import { ListRow } from '../../../components/ListRow';
 import { StoreAvatar } from '../../../components/StoreAvatar';
 import { Text } from '../../../components/Text';
-import { useProduct } from '../../../libs/hooks/useCatalog';
 import { joinDetails } from '../../../libs/utils/text';
 import type { CuratorScreenProps } from '../../../types/curatorRoutes';
 import { EditorLayout, FieldPair } from '../forms/EditorLayout';
@@ -16,6 +15,7 @@ import {
   UrlField,
 } from '../forms/fields';
 import { FormLoader } from '../forms/FormLoader';
+import { ProductHeading } from './ProductHeading';
 import { fetchOffer, useOfferForm } from './useOfferForm';
 
 interface OfferEditorProps {
@@ -40,7 +40,6 @@ export function OfferFormScreen({ route }: CuratorScreenProps<'OfferForm'>) {
 
 function OfferEditor({ productId, offer }: OfferEditorProps) {
   const { t } = useTranslation(['curator', 'catalog']);
-  const product = useProduct(productId).data;
   const editor = useOfferForm(productId, offer);
   const { control } = editor.form;
   return (
@@ -48,9 +47,7 @@ function OfferEditor({ productId, offer }: OfferEditorProps) {
       title={t(offer ? 'offers.edit' : 'offers.add')}
       editor={editor}
     >
-      <Text variant="headline" numberOfLines={3}>
-        {product?.title}
-      </Text>
+      <ProductHeading productId={productId} />
       {offer ? (
         <ListRow
           leading={<StoreAvatar store={offer.store} />}

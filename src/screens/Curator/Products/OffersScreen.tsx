@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { listProductOffers, type CuratorOffer } from '../../../api';
 import { BackButton } from '../../../components/BackButton';
 import { Badge } from '../../../components/Badge';
+import { ContentWidth } from '../../../components/ContentWidth';
 import { IconButton } from '../../../components/IconButton';
 import { Price } from '../../../components/Price';
 import { Screen } from '../../../components/Screen';
@@ -10,6 +12,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { StoreAvatar } from '../../../components/StoreAvatar';
 import { useConditionLabel } from '../../../libs/hooks/useConditionLabel';
 import { useNow } from '../../../libs/hooks/useDevice';
+import { createStyles, spacing } from '../../../libs/theme';
 import { formatPrice } from '../../../libs/utils/money';
 import { joinDetails } from '../../../libs/utils/text';
 import { formatTimeAgo } from '../../../libs/utils/time';
@@ -23,6 +26,7 @@ export function OffersScreen({
   route,
   navigation,
 }: CuratorScreenProps<'Offers'>) {
+  const styles = useStyles();
   const { t } = useTranslation('curator');
   const { productId } = route.params;
   const list = useRecordList(['offers', productId], options =>
@@ -33,18 +37,23 @@ export function OffersScreen({
   const addOffer = { label: t('offers.add'), onPress: () => openForm() };
   return (
     <Screen>
-      <ScreenHeader
-        title={t('offers.title')}
-        left={<BackButton />}
-        right={
-          <IconButton
-            icon="pencil-outline"
-            label={t('products.edit')}
-            onPress={() => navigation.navigate('ProductForm', { productId })}
+      <ScreenHeader title={t('offers.title')} left={<BackButton />} />
+      <ContentWidth>
+        <View style={styles.heading}>
+          <ProductHeading
+            productId={productId}
+            trailing={
+              <IconButton
+                icon="pencil-outline"
+                label={t('products.edit')}
+                onPress={() =>
+                  navigation.navigate('ProductForm', { productId })
+                }
+              />
+            }
           />
-        }
-      />
-      <ProductHeading productId={productId} />
+        </View>
+      </ContentWidth>
       <RecordList
         list={list}
         renderRow={offer => (
@@ -89,3 +98,7 @@ function OfferCard({
     </RecordRow>
   );
 }
+
+const useStyles = createStyles(() => ({
+  heading: { padding: spacing.listGutter, paddingBottom: spacing.xs },
+}));

@@ -4,7 +4,7 @@ import type { CuratorProduct } from '../../../api';
 import { FormTextField } from '../../../components/FormTextField';
 import type { CuratorScreenProps } from '../../../types/curatorRoutes';
 import { EditorLayout, FieldPair } from '../forms/EditorLayout';
-import { CategoryField } from '../forms/fields';
+import { CategoryField, TitleField } from '../forms/fields';
 import { FormLoader } from '../forms/FormLoader';
 import { ImageField } from '../forms/ImageField';
 import { PageLinkField } from '../forms/PageLinkField';
@@ -55,12 +55,7 @@ function ProductEditor({ product, shouldOpenOffers }: ProductEditorProps) {
         }
         onPageRead={fillFromPage}
       />
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('fields.title')}
-        maxLength={300}
-      />
+      <TitleField control={control} name="title" />
       <FieldPair>
         <FormTextField
           control={control}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ProductImage } from '../../../components/ProductImage';
@@ -6,7 +7,12 @@ import { useProduct } from '../../../libs/hooks/useCatalog';
 import { createStyles, sizes, spacing } from '../../../libs/theme';
 import { joinDetails } from '../../../libs/utils/text';
 
-export function ProductHeading({ productId }: { productId: string }) {
+interface ProductHeadingProps {
+  productId: string;
+  trailing?: ReactNode;
+}
+
+export function ProductHeading({ productId, trailing }: ProductHeadingProps) {
   const styles = useStyles();
   const product = useProduct(productId).data;
   if (!product) {
@@ -28,21 +34,12 @@ export function ProductHeading({ productId }: { productId: string }) {
           {joinDetails(product.brand, product.part_number)}
         </Text>
       </View>
+      {trailing}
     </View>
   );
 }
 
 const useStyles = createStyles(() => ({
-  heading: {
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.listGutter,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.xs,
-  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 }));

@@ -6,10 +6,11 @@ import {
   setStoreRecheck,
   type StoreRecheckResponse,
 } from '../../../api';
+import { ContentWidth } from '../../../components/ContentWidth';
 import { SwitchRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../libs/hooks/useDevice';
-import { createStyles, sizes, spacing } from '../../../libs/theme';
+import { createStyles, spacing } from '../../../libs/theme';
 import { joinDetails } from '../../../libs/utils/text';
 import { formatTimeAgo } from '../../../libs/utils/time';
 import { useCuratorNavigation } from '../hooks';
@@ -35,9 +36,11 @@ export function RecheckList() {
   });
   return (
     <>
-      <Text variant="footnote" color="textMuted" style={styles.explanation}>
-        {t('rechecks.explanation')}
-      </Text>
+      <ContentWidth>
+        <Text variant="footnote" color="textMuted" style={styles.explanation}>
+          {t('rechecks.explanation')}
+        </Text>
+      </ContentWidth>
       <RecordList
         list={list}
         renderRow={recheck => <RecheckRow recheck={recheck} />}
@@ -94,9 +97,6 @@ function RecheckRow({ recheck }: { recheck: StoreRecheckResponse }) {
 
 const useStyles = createStyles(() => ({
   explanation: {
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth,
-    alignSelf: 'center',
     paddingHorizontal: spacing.listGutter,
     paddingVertical: spacing.sm,
   },

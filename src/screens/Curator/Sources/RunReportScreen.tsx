@@ -22,7 +22,7 @@ import { RunBanner } from './RunBanner';
 import { COUNT_NAMES } from './useSourceLabels';
 import { getRunPollInterval } from './useSource';
 
-const ALWAYS_SHOWN_COUNT_TOTAL = 4;
+const MIN_TILE_COUNT = 4;
 const PROBLEM_PAGE_SIZE = 50;
 
 export function RunReportScreen({ route }: CuratorScreenProps<'RunReport'>) {
@@ -62,7 +62,7 @@ function CountTiles({ counts }: { counts: RunCounts }) {
   const styles = useStyles();
   const { t } = useTranslation('sources');
   const names = COUNT_NAMES.filter(
-    (name, index) => index < ALWAYS_SHOWN_COUNT_TOTAL || counts[name] > 0,
+    (name, index) => index < MIN_TILE_COUNT || counts[name] > 0,
   );
   return (
     <View style={styles.tiles}>

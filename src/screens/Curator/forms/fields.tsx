@@ -24,6 +24,7 @@ const CONDITIONS = [
   'refurbished',
   'used',
 ] as const satisfies readonly Condition[];
+const MAX_TITLE_LENGTH = 300;
 const MAX_URL_LENGTH = 2000;
 
 export interface FieldProps<Values extends FieldValues, Output, Value> {
@@ -37,6 +38,23 @@ type PresetOptionProps<Values extends FieldValues, Output> = Omit<
   OptionFieldProps<Values, Output>,
   'label' | 'options'
 >;
+
+/** Wraps, since a title from a feed is rarely short enough for one line. */
+export function TitleField<Values extends FieldValues, Output>(
+  props: Omit<FormTextFieldProps<Values, Output>, 'label'>,
+) {
+  const { t } = useTranslation('curator');
+  return (
+    <FormTextField
+      label={t('fields.title')}
+      multiline
+      enterKeyHint="done"
+      submitBehavior="blurAndSubmit"
+      maxLength={MAX_TITLE_LENGTH}
+      {...props}
+    />
+  );
+}
 
 export function PriceField<Values extends FieldValues, Output>(
   props: FormTextFieldProps<Values, Output>,

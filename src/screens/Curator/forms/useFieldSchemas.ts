@@ -15,7 +15,12 @@ export function useFieldSchemas(isRequired: () => boolean = () => true) {
   const isPresent = (value: unknown) => Boolean(value) || !isRequired();
   const optionalPrice = price.refine(cents => cents !== 0, t('form.zeroPrice'));
   return {
-    requiredText: z.string().trim().refine(isPresent, t('form.required')),
+    // A field that wraps accepts pasted line breaks.
+    requiredText: z
+      .string()
+      .overwrite(text => text.replace(/\s+/g, ' '))
+      .trim()
+      .refine(isPresent, t('form.required')),
     optionalText: z
       .string()
       .trim()

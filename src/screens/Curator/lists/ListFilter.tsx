@@ -38,6 +38,7 @@ const useStyles = createStyles(() => ({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.listGutter,
+    paddingBottom: spacing.xs,
   },
   control: { flexGrow: 1 },
 }));

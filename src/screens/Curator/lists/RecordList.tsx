@@ -8,11 +8,11 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { ListFooter } from '../../../components/ListFooter';
 import { OutdatedBanner } from '../../../components/OutdatedBanner';
-import { ProductRowSkeleton } from '../../../components/ProductRow';
 import { RefreshControl } from '../../../components/RefreshControl';
 import { usePullToRefresh } from '../../../libs/hooks/usePullToRefresh';
 import { createStyles, sizes } from '../../../libs/theme';
 import { AddButton, type AddButtonProps } from './AddButton';
+import { RecordRowSkeleton } from './RecordRow';
 import type { RecordListState } from './useRecordList';
 
 interface RecordListProps<Item> {
@@ -49,7 +49,7 @@ function ListContent<Item extends { id: string }>({
   const paddingBottom = useSafeAreaInsets().bottom + sizes.row;
   switch (state.status) {
     case 'loading':
-      return <ProductRowSkeleton rowCount={6} />;
+      return <RecordRowSkeleton rowCount={6} />;
     case 'error':
       return <ErrorState error={state.error} onRetry={state.retry} />;
     case 'empty':
@@ -75,7 +75,7 @@ function ListContent<Item extends { id: string }>({
             ListFooterComponent={
               <ListFooter
                 status={state.nextPageStatus}
-                skeleton={<ProductRowSkeleton rowCount={1} />}
+                skeleton={<RecordRowSkeleton rowCount={1} />}
                 endMessage={t('listEnd')}
                 onRetry={state.loadNextPage}
               />

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
+import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { createStyles, radii, sizes, spacing } from '../../../libs/theme';
@@ -45,6 +46,24 @@ export function RecordRow({
   );
 }
 
+export function RecordRowSkeleton({ rowCount }: { rowCount: number }) {
+  const styles = useStyles();
+  return (
+    <Skeleton style={styles.skeleton}>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <View key={index} style={[styles.card, styles.record]}>
+          <SkeletonBlock width={sizes.thumbnail} height={sizes.thumbnail} />
+          <View style={[styles.text, styles.skeletonText]}>
+            <SkeletonBlock width="85%" />
+            <SkeletonBlock width="60%" />
+            <SkeletonBlock width="35%" height={spacing.xl} />
+          </View>
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
 const useStyles = createStyles(colors => ({
   card: {
     marginHorizontal: spacing.listGutter,
@@ -61,6 +80,8 @@ const useStyles = createStyles(colors => ({
     paddingRight: spacing.xs,
   },
   text: { flex: 1, gap: spacing.xxs },
+  skeleton: { flexShrink: 1, overflow: 'hidden' },
+  skeletonText: { gap: spacing.sm },
   details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -72,8 +93,8 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-around',
-    columnGap: spacing.lg,
-    paddingHorizontal: spacing.md,
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderTopWidth: sizes.border,
     borderTopColor: colors.border,
   },
