@@ -171,6 +171,6 @@ defineScreenshots('curator', {
     await clickButton(page, 'Save draft');
     await page.getByText('Your input is kept').waitFor();
     await clickButton(page, 'Sign in');
-    await page.getByText('finish what you were editing').waitFor();
+    await page.getByText('finish your edit').waitFor();
   },
 });

@@ -42,6 +42,7 @@ export function Badge({
         variant={size === 'sm' ? 'caption' : 'footnote'}
         weight={size === 'sm' ? 'semibold' : 'bold'}
         color={foreground}
+        style={styles.label}
       >
         {label}
       </Text>
@@ -51,6 +52,7 @@ export function Badge({
 
 const useStyles = createStyles(colors => ({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,
@@ -62,5 +64,6 @@ const useStyles = createStyles(colors => ({
     borderWidth: sizes.border,
     borderColor: colors.borderStrong,
   },
+  label: { flexShrink: 1 },
   md: { borderRadius: radii.full },
 }));

@@ -94,6 +94,8 @@ const useStyles = createStyles(colors => ({
     paddingTop: spacing.md,
     paddingBottom: spacing.xl,
     borderRadius: radii.sheet,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
   },
   handle: {
     alignSelf: 'center',
@@ -109,7 +111,7 @@ const useStyles = createStyles(colors => ({
     paddingLeft: spacing.detailGutter,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.detailGutter,

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../libs/hooks/useDependencies';
 import { createStyles, radii, shadows, sizes, spacing } from '../libs/theme';
+import { wideSizes } from '../libs/theme/layout';
 import type { Toast } from '../stores/toast.store';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -100,7 +101,7 @@ const useStyles = createStyles(colors => ({
   },
   toast: {
     width: '100%',
-    maxWidth: sizes.contentMaxWidth,
+    maxWidth: wideSizes.sheetMaxWidth,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radii.md,

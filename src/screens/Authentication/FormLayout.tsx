@@ -14,6 +14,7 @@ import { Text } from '../../components/Text';
 import type { FormSubmit } from '../../libs/hooks/useFormSubmit';
 import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { createStyles, radii, sizes, spacing } from '../../libs/theme';
+import { wideSizes } from '../../libs/theme/layout';
 
 interface FormLayoutProps extends PropsWithChildren {
   icon: IconName;
@@ -21,7 +22,7 @@ interface FormLayoutProps extends PropsWithChildren {
   message: string;
   submitLabel: string;
   form: FormSubmit;
-  /** Links to other screens. In a wide window they follow the button. */
+  /** Secondary actions. In a wide window they follow the button. */
   footer?: ReactNode;
 }
 
@@ -37,7 +38,9 @@ export function FormLayout({
 }: FormLayoutProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { isWide } = useWindowLayout();
+  const { isWide, contentWidth } = useWindowLayout();
+  // On the smallest phones the icon would push the links out of view.
+  const hasIcon = contentWidth >= sizes.regularWidth;
   const actionBar = (
     <ActionBar isInline={isWide}>
       <View style={styles.actions}>
@@ -53,11 +56,13 @@ export function FormLayout({
   return (
     <Screen>
       <ScreenHeader title={t('appName')} left={<BackButton />} />
-      <ScreenContent>
+      <ScreenContent contentContainerStyle={isWide && styles.wideContent}>
         <View style={styles.heading}>
-          <View style={styles.icon}>
-            <Icon name={icon} size="lg" color="onAccentFill" />
-          </View>
+          {hasIcon && (
+            <View style={styles.icon}>
+              <Icon name={icon} size="lg" color="onAccentFill" />
+            </View>
+          )}
           <CenteredMessage title={title} message={message} />
         </View>
         {children}
@@ -80,13 +85,20 @@ export function FormLink({ prompt, label, onPress }: FormLinkProps) {
   const styles = useStyles();
   return (
     <View style={styles.link}>
-      <Text color="textMuted">{prompt}</Text>
+      <Text color="textMuted" align="center">
+        {prompt}
+      </Text>
       <Button variant="text" label={label} onPress={onPress} />
     </View>
   );
 }
 
 const useStyles = createStyles(colors => ({
+  wideContent: {
+    width: '100%',
+    maxWidth: wideSizes.sheetMaxWidth,
+    alignSelf: 'center',
+  },
   heading: { alignItems: 'center', gap: spacing.xs },
   icon: {
     width: sizes.row,

@@ -73,6 +73,16 @@ function CodeStep({ email, onChangeEmail }: CodeStepProps) {
       message={t('reset.codeMessage', { email })}
       submitLabel={t('reset.submit')}
       form={form}
+      footer={
+        <View>
+          <ResendCodeButton sendCode={form.sendCode} />
+          <Button
+            variant="text"
+            label={t('reset.changeEmail')}
+            onPress={onChangeEmail}
+          />
+        </View>
+      }
     >
       <CodeField control={form.control} name="code" />
       <PasswordField
@@ -82,14 +92,6 @@ function CodeStep({ email, onChangeEmail }: CodeStepProps) {
         label={t('fields.newPassword')}
         onSubmitEditing={form.submitForm}
       />
-      <View>
-        <ResendCodeButton sendCode={form.sendCode} />
-        <Button
-          variant="text"
-          label={t('reset.changeEmail')}
-          onPress={onChangeEmail}
-        />
-      </View>
     </FormLayout>
   );
 }

@@ -21,7 +21,7 @@ const SLIDES = [
   { name: 'track', Illustration: TrackIllustration },
 ] as const;
 
-/** The illustration's share of the window's height. */
+/** The illustration's largest share of the window's height. */
 const ILLUSTRATION_HEIGHT_RATIO = 0.36;
 
 export function IntroductionScreen({ onFinish }: { onFinish: () => void }) {
@@ -72,7 +72,7 @@ export function IntroductionScreen({ onFinish }: { onFinish: () => void }) {
               aria-hidden
               style={[
                 styles.illustration,
-                { height: height * ILLUSTRATION_HEIGHT_RATIO },
+                { maxHeight: height * ILLUSTRATION_HEIGHT_RATIO },
               ]}
             >
               <Illustration />
@@ -130,7 +130,13 @@ const useStyles = createStyles(colors => ({
     gap: spacing.sm,
     paddingHorizontal: spacing.xxl,
   },
-  illustration: { width: '100%', marginBottom: spacing.lg },
+  // It grows into the space that the text leaves.
+  illustration: {
+    width: '100%',
+    height: sizes.stateIcon,
+    flexGrow: 1,
+    marginBottom: spacing.lg,
+  },
   message: { maxWidth: sizes.dialogMaxWidth },
   dots: { flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   dot: {

@@ -58,7 +58,7 @@ export const authentication = {
     title: 'You’ve been signed out',
     message: 'Sign in again to see your lists and sync your changes.',
     formToast: 'You’ve been signed out. Your input is kept.',
-    formMessage: 'Sign in again to finish what you were editing.',
+    formMessage: 'Sign in again to finish your edit.',
   },
   errors: {
     email_taken: 'This email already has an account. Sign in instead.',

@@ -185,7 +185,22 @@ export const curator = {
     },
   },
   review: {
-    reports: { label: 'Reports' },
+    reports: {
+      label: 'Reports',
+      types: { deal: 'Deal', coupon: 'Coupon' },
+      ended_one: '1 says it ended',
+      ended_other: '{{count}} say it ended',
+      codeFailed: '{{code}} failed for {{count}}',
+      codeWorked: 'Worked for {{count}}',
+      dismiss: 'Dismiss',
+      dismissLabel: 'Dismiss the reports on {{title}}',
+      dismissed: 'Reports dismissed',
+      empty: {
+        title: 'No reports to review',
+        message:
+          'Deals and codes that shoppers report as ended or failing appear here.',
+      },
+    },
     prices: {
       label: 'Held prices',
       usualPrice: 'usually {{price}}',

@@ -38,7 +38,7 @@ export const curatorForms = {
     required: 'Fill this in',
     requiredChoice: 'Choose one',
     zeroPrice: 'Enter a price above $0',
-    checkFields: 'Check the fields marked in red.',
+    checkFields: 'Check the marked fields.',
     choose: 'Choose',
     clear: 'Clear {{label}}',
     filter: 'Find',
@@ -73,8 +73,7 @@ export const curatorForms = {
   },
   conflict: {
     title: 'Changed while you edited',
-    message:
-      'Another curator or a source saved first. Your input is kept. Check their changes, then save again.',
+    message: 'Someone else saved first. Check their changes, then save again.',
     own: 'Yours',
     theirs: 'Theirs',
     applied: 'Their change, now in your form',

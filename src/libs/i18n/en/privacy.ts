@@ -13,7 +13,7 @@ export const privacy = {
     },
     account: {
       title: 'With an account',
-      text: 'We store your email address, a hash of your password, your lists and the purchases you note on them, your alerts, saved searches and preferences (including a home ZIP code, if you set one), the notifications we sent you and whether you read them, and the deals and codes you report. Curators see how many people reported something, not who. For each signed-in device we keep a random id and its kind (iOS, Android or web), so that alerts reach it. We email you only for alerts you asked for and for confirmation or reset codes.',
+      text: 'We store your email address, a hash of your password, your lists and the purchases you note on them, your alerts, saved searches and preferences (including a home ZIP code, if you set one), the notifications we sent you and whether you read them, and the deals and codes you report. Curators see how many people reported something, not who.\n\nFor each signed-in device we keep a random id and its kind (iOS, Android or web), so that alerts reach it. We email you only for alerts you asked for and for confirmation or reset codes.',
     },
     location: {
       title: 'Location and camera',

@@ -47,7 +47,7 @@ export const sources = {
     not_modified: 'Nothing new',
     failed: 'Failed',
   },
-  total: '{{total}} {{label}}',
+  total: '{{total}}\u00a0{{label}}',
   counts: {
     created_count: 'new',
     updated_count: 'updated',

@@ -52,7 +52,7 @@ export function DealRow({ deal }: { deal: CuratorDeal }) {
       leading={
         <ProductImage
           url={deal.image_url ?? deal.product_image_url}
-          size={sizes.thumbnail}
+          size={sizes.row}
         />
       }
       title={deal.title || t('curator:deals.untitled')}

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressButton } from '../../../../__tests__/support/accounts';
+import {
+  createAccount,
+  fillField,
+  pressButton,
+} from '../../../../__tests__/support/accounts';
 import {
   createDeal,
   createProduct,
@@ -101,6 +105,20 @@ describe('a deal whose store raised the price', () => {
       { price_changed: false },
     ]);
   });
+});
+
+test('a reported deal that the curator expires leaves the feed', async () => {
+  const { id } = await createDeal();
+  const { headers } = await createAccount();
+  await server.post(`/deals/${id}/reports`, { kind: 'ended' }, { headers });
+  await launchAsCurator('/app/curator?section=review');
+  await selectOption(/^Reports/);
+
+  await pressButton('Expire');
+  await pressButton('Expire deal');
+
+  await screen.findByText('No reports to review');
+  expect((await getJson('/deals')).items).toEqual([]);
 });
 
 describe('a pasted product link', () => {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { ContentWidth } from '../../../components/ContentWidth';
 import { EmptyState } from '../../../components/EmptyState';
-import { ProductRow } from '../../../components/ProductRow';
+import { ProductRow, ProductRowSkeleton } from '../../../components/ProductRow';
 import { useCuratorNavigation } from '../hooks';
 import { RecordList } from '../lists/RecordList';
 import { ProductSearchField } from './ProductSearchField';
@@ -20,7 +21,9 @@ export function ProductsSection() {
   };
   return (
     <>
-      <ProductSearchField search={search} onScan={openOffers} />
+      <ContentWidth>
+        <ProductSearchField search={search} onScan={openOffers} />
+      </ContentWidth>
       {search.isIdle ? (
         <EmptyState
           icon="package-variant-closed"
@@ -34,6 +37,7 @@ export function ProductsSection() {
           renderRow={product => (
             <ProductRow product={product} onPress={openOffers} />
           )}
+          RowSkeleton={ProductRowSkeleton}
           addAction={addProduct}
           emptyState={{
             icon: 'magnify',

@@ -32,7 +32,7 @@ export function PriceReviewRow({ review }: { review: PriceReviewResponse }) {
   const details = { price: formatPrice(review.price_cents), store: store.name };
   return (
     <RecordRow
-      leading={<ProductImage url={product.image_url} size={sizes.thumbnail} />}
+      leading={<ProductImage url={product.image_url} size={sizes.row} />}
       title={product.title}
       caption={joinDetails(
         store.name,

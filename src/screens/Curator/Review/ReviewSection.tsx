@@ -1,16 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listCuratorDeals, listPriceReviews } from '../../../api';
-import { ReportQueue } from '../../../components/Reports/ReportQueue';
-import { ScreenContent } from '../../../components/Screen';
+import {
+  listCuratorDeals,
+  listPriceReviews,
+  listReportedTargets,
+} from '../../../api';
 import { joinDetails } from '../../../libs/utils/text';
 import { DealRow } from '../Deals/DealRow';
-import { useCuratorNavigation, useSummary } from '../hooks';
+import { useSummary } from '../hooks';
 import { ListFilter } from '../lists/ListFilter';
 import { RecordList } from '../lists/RecordList';
 import { useRecordList } from '../lists/useRecordList';
 import { PriceReviewRow } from './PriceReviewRow';
+import { ReportRow } from './ReportRow';
 
 const QUEUES = [
   { name: 'prices', countField: 'price_review_count', List: HeldPrices },
@@ -84,16 +87,18 @@ function FlaggedDeals() {
 }
 
 function ShopperReports() {
-  const navigation = useCuratorNavigation();
+  const { t } = useTranslation('curator');
+  const list = useRecordList(['reports'], options =>
+    listReportedTargets(options),
+  );
   return (
-    <ScreenContent>
-      <ReportQueue
-        onOpen={({ type, id }) =>
-          type === 'deal'
-            ? navigation.navigate('DealForm', { dealId: id })
-            : navigation.navigate('CouponForm', { couponId: id })
-        }
-      />
-    </ScreenContent>
+    <RecordList
+      list={list}
+      renderRow={target => <ReportRow target={target} />}
+      emptyState={{
+        icon: 'check-decagram-outline',
+        ...t('review.reports.empty', { returnObjects: true }),
+      }}
+    />
   );
 }

@@ -1,17 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { listSources, type SourceResponse } from '../../../api';
 import { Badge } from '../../../components/Badge';
-import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useNow } from '../../../libs/hooks/useDevice';
-import { avatarSizes, createStyles, radii } from '../../../libs/theme';
+import { createStyles } from '../../../libs/theme';
 import { joinDetails } from '../../../libs/utils/text';
 import { formatTimeAgo } from '../../../libs/utils/time';
 import { useCuratorNavigation } from '../hooks';
 import { ListFilter } from '../lists/ListFilter';
+import { RecordIcon } from '../lists/RecordIcon';
 import { RecordList } from '../lists/RecordList';
 import { RecordRow } from '../lists/RecordRow';
 import { useRecordList } from '../lists/useRecordList';
@@ -67,12 +66,9 @@ function SourceCard({ source }: { source: SourceResponse }) {
   return (
     <RecordRow
       leading={
-        <View style={styles.icon}>
-          <Icon
-            name={source.kind === 'deal_feed' ? 'rss' : 'table-large'}
-            color="accentText"
-          />
-        </View>
+        <RecordIcon
+          name={source.kind === 'deal_feed' ? 'rss' : 'table-large'}
+        />
       }
       title={source.name}
       caption={joinDetails(
@@ -101,14 +97,4 @@ function SourceCard({ source }: { source: SourceResponse }) {
   );
 }
 
-const useStyles = createStyles(colors => ({
-  icon: {
-    width: avatarSizes.lg,
-    height: avatarSizes.lg,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.sm,
-    backgroundColor: colors.accentSurface,
-  },
-  result: { flexShrink: 1 },
-}));
+const useStyles = createStyles(() => ({ result: { flexShrink: 1 } }));

@@ -18,6 +18,8 @@ import type { RecordListState } from './useRecordList';
 interface RecordListProps<Item> {
   list: RecordListState<Item>;
   renderRow: (item: Item) => ReactElement;
+  /** For rows that are not a `RecordRow`. */
+  RowSkeleton?: typeof RecordRowSkeleton;
   emptyState: ComponentProps<typeof EmptyState>;
   /** The empty state's next step, and a floating button over the rows. */
   addAction?: AddButtonProps;
@@ -42,6 +44,7 @@ function ListContent<Item extends { id: string }>({
   renderRow,
   emptyState,
   addAction,
+  RowSkeleton = RecordRowSkeleton,
 }: RecordListProps<Item>) {
   const { t } = useTranslation('curator');
   const pullToRefresh = usePullToRefresh(refresh);
@@ -49,7 +52,7 @@ function ListContent<Item extends { id: string }>({
   const paddingBottom = useSafeAreaInsets().bottom + sizes.row;
   switch (state.status) {
     case 'loading':
-      return <RecordRowSkeleton rowCount={6} />;
+      return <RowSkeleton rowCount={6} />;
     case 'error':
       return <ErrorState error={state.error} onRetry={state.retry} />;
     case 'empty':
@@ -75,7 +78,7 @@ function ListContent<Item extends { id: string }>({
             ListFooterComponent={
               <ListFooter
                 status={state.nextPageStatus}
-                skeleton={<RecordRowSkeleton rowCount={1} />}
+                skeleton={<RowSkeleton rowCount={1} />}
                 endMessage={t('listEnd')}
                 onRetry={state.loadNextPage}
               />

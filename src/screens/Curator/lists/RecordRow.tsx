@@ -52,7 +52,7 @@ export function RecordRowSkeleton({ rowCount }: { rowCount: number }) {
     <Skeleton style={styles.skeleton}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={[styles.card, styles.record]}>
-          <SkeletonBlock width={sizes.thumbnail} height={sizes.thumbnail} />
+          <SkeletonBlock width={sizes.row} height={sizes.row} />
           <View style={[styles.text, styles.skeletonText]}>
             <SkeletonBlock width="85%" />
             <SkeletonBlock width="60%" />
