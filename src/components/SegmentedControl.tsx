@@ -1,6 +1,13 @@
 import { View } from 'react-native';
 
-import { createStyles, radii, shadows, sizes, spacing } from '../libs/theme';
+import {
+  createStyles,
+  fixedHeightFontScale,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../libs/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -38,6 +45,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="footnote"
                 weight="semibold"
                 align="center"
+                maxFontSizeMultiplier={fixedHeightFontScale}
                 color={isSelected ? 'text' : 'textMuted'}
               >
                 {option.label}
