@@ -1,10 +1,11 @@
 """Reads records from delimited text and from workbooks."""
 
 import csv
+import zlib
 from collections.abc import Iterable, Iterator, Sequence
 from itertools import chain, islice
 from typing import BinaryIO, NamedTuple, TextIO
-from zipfile import BadZipFile, ZipFile
+from zipfile import BadZipFile
 
 from python_calamine import CalamineError, CalamineWorkbook, CellError, SheetVisibleEnum
 
@@ -16,13 +17,12 @@ from lowtag.imports.columns import (
     select_values,
 )
 from lowtag.imports.errors import UnreadableFileError, quote_value
+from lowtag.imports.workbook_limits import check_workbook_size
 
 DELIMITERS = ",\t;|"
 MAX_HEADER_LINE = 30
 MAX_LINE_LENGTH = 1_000_000
 MAX_COLUMN_COUNT = 1000
-# The library loads a whole sheet, so this limit is what bounds memory.
-MAX_WORKBOOK_BYTES = 100 * 1024 * 1024
 
 
 class Header(NamedTuple):
@@ -69,22 +69,22 @@ def read_delimited_records(text: TextIO, schema: FileSchema) -> Iterator[Record]
 def read_workbook_records(file: BinaryIO, schema: FileSchema) -> Iterator[Record]:
     """Read the first visible sheet that has a header."""
     try:
-        if sum(entry.file_size for entry in ZipFile(file).infolist()) > MAX_WORKBOOK_BYTES:
-            raise UnreadableFileError(
-                f"the workbook exceeds {MAX_WORKBOOK_BYTES >> 20} MB uncompressed; save it as CSV"
-            )
+        check_workbook_size(file)
         file.seek(0)
         with CalamineWorkbook.from_filelike(file) as workbook:
             yield from _read_first_table(workbook, schema)
-    except (BadZipFile, CalamineError) as error:
+    # ZipFile raises RuntimeError for an encrypted entry or an unknown compression method.
+    except (BadZipFile, RuntimeError, zlib.error, CalamineError) as error:
         raise UnreadableFileError(f"the file is not a readable XLSX workbook: {error}") from error
 
 
 def _read_first_table(workbook: CalamineWorkbook, schema: FileSchema) -> Iterator[Record]:
     errors = []
     for metadata in workbook.sheets_metadata:
+        if metadata.visible != SheetVisibleEnum.Visible:
+            continue
         sheet = workbook.get_sheet_by_name(metadata.name, load_merged_cells=False)
-        if metadata.visible != SheetVisibleEnum.Visible or sheet.start is None:
+        if sheet.start is None:
             continue
         sheet_rows = sheet.iter_rows(preserve_errors=True)
         rows = enumerate(([_format_cell(cell) for cell in row] for row in sheet_rows), 1)

@@ -6,8 +6,9 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from lowtag.imports import tables
+from lowtag.imports import tables, workbook_limits
 from lowtag.imports.errors import UnreadableFileError
+from tests.imports import support
 from tests.imports.support import build_workbook, list_records, list_values
 
 CLEAN_CSV = "id,title,price\nA1,Café Crème Maker,19.99\nA2,Kettle,5\n"
@@ -135,7 +136,22 @@ def test_workbook_line_is_the_row_number():
 
 
 def test_oversized_workbook_is_refused(monkeypatch):
-    monkeypatch.setattr(tables, "MAX_WORKBOOK_BYTES", 100)
+    monkeypatch.setattr(workbook_limits, "MAX_WORKBOOK_BYTES", 100)
 
     with pytest.raises(UnreadableFileError, match="save it as CSV"):
         list_records(EQUIVALENT_FILES["workbook"])
+
+
+def test_workbook_with_a_distant_cell_is_refused(monkeypatch):
+    monkeypatch.setattr(support, "build_cell", lambda _: '<c r="Z1048576"><v>1</v></c>')
+
+    with pytest.raises(UnreadableFileError, match="extends to cell Z1048576"):
+        list_records(build_workbook([[1]]))
+
+
+def test_distant_cell_that_is_only_formatted_is_ignored(monkeypatch):
+    build_cell = support.build_cell
+    empty_cell = '<c r="Z1048576" s="0"/>'
+    monkeypatch.setattr(support, "build_cell", lambda v: build_cell(v) if v else empty_cell)
+
+    assert len(list_records(build_workbook([["id", "price"], ["A", 5, None]]))) == 1
