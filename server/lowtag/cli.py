@@ -14,6 +14,8 @@ from lowtag.imports.commands import commands as import_commands
 from lowtag.search.commands import commands as search_commands
 from lowtag.sources.commands import commands as source_commands
 
+GC_THRESHOLD = 100_000
+
 app = typer.Typer(
     help="Operate a Lowtag server.",
     no_args_is_help=True,
@@ -31,6 +33,8 @@ def main() -> None:
     """Run a command, reporting an expected failure as a message instead of a traceback."""
     # Keeps the collector from rescanning the imported modules during a long import.
     gc.freeze()
+    # A batch allocates many objects without cycles, which the default threshold would rescan.
+    gc.set_threshold(GC_THRESHOLD)
     try:
         app()
     except LowtagError as error:

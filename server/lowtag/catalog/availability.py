@@ -74,8 +74,10 @@ def preview_snapshot(
 def finish_snapshot(
     session: Session, store_id: UUID, started_at: datetime, now: datetime, force: bool = False
 ) -> SnapshotResult:
-    """Withdraw the store's imported offers that no write has listed since `started_at`."""
-    lock_catalog(session)
+    """Withdraw the store's imported offers that no write has listed since `started_at`.
+
+    Commits `session` after each batch.
+    """
     is_included = is_in_snapshot(store_id, started_at)
     is_missing = Offer.listed_at < started_at
     in_stock_count, missing_count = session.execute(
@@ -83,7 +85,11 @@ def finish_snapshot(
     ).one()
     result = evaluate_snapshot(in_stock_count, missing_count, force)
     if result.applied and missing_count:
-        withdraw_offers(session, is_included & is_missing, now)
+        offer_ids = session.scalars(select(Offer.id).where(is_included, is_missing)).all()
+        for start in range(0, len(offer_ids), BATCH_SIZE):
+            is_in_batch = is_any_of(Offer.id, offer_ids[start : start + BATCH_SIZE])
+            withdraw_offers(session, is_in_batch & is_missing, now)
+            session.commit()
     return result
 
 
@@ -92,10 +98,12 @@ def withdraw_unconfirmed_offers(session: Session, now: datetime) -> int:
 
     A deal's offer is exempt, because it lasts until the deal ends.
     """
+    is_unconfirmed = Offer.deal_id.is_(None) & (Offer.seen_at <= now - MAX_UNCONFIRMED_DURATION)
+    # `seen_at` has no index, since each import rewrites it, so this scan precedes the lock.
+    statement = select(Offer.id).where(is_unconfirmed, Offer.in_stock).limit(BATCH_SIZE)
     return withdraw_offers(
         session,
-        Offer.deal_id.is_(None) & (Offer.seen_at <= now - MAX_UNCONFIRMED_DURATION),
+        is_any_of(Offer.id, session.scalars(statement)) & is_unconfirmed,
         now,
         withdrawn_at=Offer.seen_at + MAX_UNCONFIRMED_DURATION,
-        limit=BATCH_SIZE,
     )

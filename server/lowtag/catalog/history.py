@@ -2,20 +2,19 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Iterator, Sequence
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from itertools import groupby
 from operator import attrgetter
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, SQLColumnExpression, case, exists, func, select
+from sqlalchemy import ColumnElement, Row, SQLColumnExpression, case, func, select
 from sqlalchemy.orm import Session, aliased
 
 from lowtag.catalog.bulk import is_any_of
 from lowtag.catalog.models import Condition, Offer, PricePoint, Product
-from lowtag.catalog.records import OfferRecord
 from lowtag.catalog.service import build_product_not_found_error
-from lowtag.insights.rating import PERIOD_DAY_COUNT, RecentStep
+from lowtag.insights.rating import RecentStep
 
 MAX_STEP_COUNT = 600
 STEPS_PER_BUCKET = 3
@@ -43,49 +42,23 @@ def get_history(session: Session, product_id: UUID, days: int | None, now: datet
     """
     if session.scalar(select(Product.id).where(Product.id == product_id)) is None:
         raise build_product_not_found_error(product_id)
+    start = None if days is None else now - timedelta(days=days)
     offer_steps = (
-        load_offer_steps(session, [product_id], IS_NEW)[product_id]
-        or load_offer_steps(session, [product_id], ~IS_NEW)[product_id]
+        load_offer_steps(session, [product_id], IS_NEW, start=start)[product_id]
+        or load_offer_steps(session, [product_id], ~IS_NEW, start=start)[product_id]
     )
     steps = [step for step in build_lowest_steps(offer_steps) if step.at <= now]
-    if days is not None:
-        steps = clip_steps(steps, now - timedelta(days=days))
+    if start is not None:
+        steps = clip_steps(steps, start)
     return downsample_steps(steps, now)
-
-
-def load_recent_steps(
-    session: Session, product_ids: Collection[UUID], now: datetime
-) -> dict[UUID, list[RecentStep]]:
-    """Compute `Product.recent_steps` from the stored history."""
-    if not product_ids:
-        return {}
-    start = now - timedelta(days=PERIOD_DAY_COUNT)
-    later = aliased(PricePoint)
-    ended_before_start = exists().where(
-        later.product_id == PricePoint.product_id,
-        later.offer_id == PricePoint.offer_id,
-        later.at > PricePoint.at,
-        later.at <= start,
-    )
-    offer_steps = load_offer_steps(session, product_ids, IS_NEW & ~ended_before_start)
-    return {
-        product_id: encode_steps(clip_steps(build_lowest_steps(offer_steps[product_id]), start))
-        for product_id in product_ids
-    }
-
-
-def build_first_steps(offers: Iterable[OfferRecord], now: datetime) -> list[RecentStep]:
-    """Compute `Product.recent_steps` for a product whose history starts with `offers` at `now`."""
-    totals = [
-        offer.price_cents + (offer.shipping_cents or 0)
-        for offer in offers
-        if offer.in_stock and offer.condition is Condition.NEW
-    ]
-    return encode_steps([Step(now, min(totals))] if totals else [])
 
 
 def encode_steps(steps: Iterable[Step]) -> list[RecentStep]:
     return [(int(at.timestamp()), total_cents) for at, total_cents in steps]
+
+
+def decode_steps(steps: Iterable[RecentStep]) -> list[Step]:
+    return [Step(datetime.fromtimestamp(at, UTC), total_cents) for at, total_cents in steps]
 
 
 def load_offer_steps(
@@ -93,8 +66,14 @@ def load_offer_steps(
     product_ids: Collection[UUID],
     point_filter: ColumnElement[bool],
     amount: SQLColumnExpression[int] = POINT_TOTAL,
+    start: datetime | None = None,
 ) -> defaultdict[UUID, list[OfferStep]]:
-    """Return each product's steps of `amount`, sorted by time, with the future ends of deals."""
+    """Return each product's steps of `amount`, sorted by time, with the future ends of deals.
+
+    With `start`, the steps are complete only from then on.
+    """
+    if start is not None:
+        point_filter &= PricePoint.at >= build_first_point_time(start)
     points = session.connection().execute(
         select(
             *PricePoint.__table__.c["product_id", "offer_id", "at", "confirmation_times"],
@@ -102,8 +81,8 @@ def load_offer_steps(
             Offer.created_at,
             Offer.ends_at,
         )
-        .join_from(PricePoint, Offer)
-        .where(is_any_of(PricePoint.product_id, product_ids), point_filter)
+        .join_from(Offer, PricePoint, is_point_of_offer(PricePoint))
+        .where(is_any_of(Offer.product_id, product_ids), point_filter)
         .order_by(PricePoint.product_id, PricePoint.offer_id, PricePoint.at)
     )
     steps: defaultdict[UUID, list[OfferStep]] = defaultdict(list)
@@ -112,6 +91,18 @@ def load_offer_steps(
     for product_steps in steps.values():
         product_steps.sort(key=attrgetter("at"))
     return steps
+
+
+def is_point_of_offer(point: type[PricePoint]) -> ColumnElement[bool]:
+    """Names both leading columns of the primary key, so that the join uses it."""
+    return (point.product_id == Offer.product_id) & (point.offer_id == Offer.id)
+
+
+def build_first_point_time(start: datetime) -> ColumnElement[datetime]:
+    """The time of the offer's point that held at `start`."""
+    earlier = aliased(PricePoint)
+    latest = select(func.max(earlier.at)).where(is_point_of_offer(earlier), earlier.at <= start)
+    return func.coalesce(latest.scalar_subquery(), start)
 
 
 def build_offer_steps(points: Sequence[Row[*tuple[Any, ...]]]) -> list[OfferStep]:

@@ -192,6 +192,7 @@ class PriceReview(OfferColumns, Model):
     """An implausibly low price. It is not an offer unless a curator accepts it."""
 
     __tablename__ = "price_reviews"
+    __table_args__ = (Index(None, "seen_at", "id"),)
 
     median_price_cents: Mapped[int]
     state: Mapped[ReviewState]

@@ -10,9 +10,11 @@ from sqlalchemy.orm import Session
 
 from lowtag.catalog import plausibility
 from lowtag.catalog.bulk import is_any_of, load_records, save_records, update_rows
-from lowtag.catalog.history import MAX_UNCONFIRMED_DURATION, build_first_steps, load_recent_steps
+from lowtag.catalog.history import MAX_UNCONFIRMED_DURATION
 from lowtag.catalog.inputs import WriteStatus
 from lowtag.catalog.models import Offer, OfferOrigin, PriceChange
+from lowtag.catalog.queries import is_at_any_location
+from lowtag.catalog.recent_steps import extend_recent_steps, load_recent_steps
 from lowtag.catalog.records import ChangeRecord, Observation, OfferKey, OfferRecord, PriceState
 from lowtag.catalog.timelines import Timeline, save_timelines
 from lowtag.insights.rating import RecentStep
@@ -39,8 +41,7 @@ class OfferBatch:
 
         product_ids = {observation.key.product_id for observation in observations}
         product_ids.difference_update(created_product_ids)
-        store_ids = {observation.key.store_id for observation in observations}
-        self.offers = self.load_offers(product_ids, store_ids)
+        self.offers = self.load_offers(product_ids)
         self.reviews = plausibility.ReviewBatch(session, product_ids)
         self.median_prices = self.load_median_prices()
 
@@ -50,10 +51,13 @@ class OfferBatch:
         self.timelines: dict[UUID, Timeline] = {}
         self.backfills: list[tuple[OfferRecord, Observation]] = []
 
-    def load_offers(
-        self, product_ids: set[UUID], store_ids: set[UUID]
-    ) -> defaultdict[OfferKey, list[OfferRecord]]:
-        filters = (is_any_of(Offer.product_id, product_ids), is_any_of(Offer.store_id, store_ids))
+    def load_offers(self, product_ids: set[UUID]) -> defaultdict[OfferKey, list[OfferRecord]]:
+        keys = [observation.key for observation in self.observations]
+        filters = (
+            is_any_of(Offer.product_id, product_ids),
+            is_any_of(Offer.store_id, {key.store_id for key in keys}),
+            is_at_any_location(key.location_id for key in keys),
+        )
         offers: defaultdict[OfferKey, list[OfferRecord]] = defaultdict(list)
         for offer in load_records(self.session, Offer, OfferRecord, *filters):
             key = OfferKey(
@@ -207,17 +211,12 @@ class OfferBatch:
 
     def build_recent_steps(self) -> dict[UUID, list[RecentStep]]:
         """Compute `Product.recent_steps` wherever the saved changes can have affected it."""
-        offers_by_product: defaultdict[UUID, list[OfferRecord]] = defaultdict(list)
-        for offer in self.changed_offers.values():
-            offers_by_product[offer.product_id].append(offer)
         product_ids = {timeline.offer.product_id for timeline in self.timelines.values()}
-        product_ids.update(offers_by_product)
-        dated_product_ids = {item.key.product_id for item in self.observations if item.is_dated}
-        ids_without_history = product_ids.intersection(self.created_product_ids) - dated_product_ids
-        return load_recent_steps(self.session, product_ids - ids_without_history, self.now) | {
-            product_id: build_first_steps(offers_by_product[product_id], self.now)
-            for product_id in ids_without_history
-        }
+        product_ids.update(offer.product_id for offer in self.changed_offers.values())
+        backdated_ids = {item.key.product_id for item in self.observations if item.is_dated}
+        backdated_ids.update(offer.product_id for offer, _ in self.backfills)
+        steps = extend_recent_steps(self.session, product_ids - backdated_ids, self.now)
+        return steps | load_recent_steps(self.session, product_ids - steps.keys(), self.now)
 
     def list_price_changes(self) -> list[ChangeRecord]:
         changes = []

@@ -1,11 +1,14 @@
 """SQL expressions that the read and write paths share."""
 
+from collections.abc import Iterable
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, func, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Bundle
 
+from lowtag.catalog.bulk import is_any_of
 from lowtag.catalog.models import Offer, Store
 
 STORE_BUNDLE: Bundle[Store] = Bundle("store", *Store.__table__.columns)
@@ -13,6 +16,11 @@ STORE_BUNDLE: Bundle[Store] = Bundle("store", *Store.__table__.columns)
 
 OFFER_TOTAL = Offer.price_cents + func.coalesce(Offer.shipping_cents, 0)
 OFFER_ORDER = (Offer.in_stock.desc(), OFFER_TOTAL, Offer.local, Offer.deal_id, Offer.id)
+
+
+def is_at_any_location(location_ids: Iterable[UUID | None]) -> ColumnElement[bool]:
+    """Leaves out a chain's other locations, of which a product can have thousands."""
+    return Offer.location_id.is_(None) | is_any_of(Offer.location_id, set(location_ids) - {None})
 
 
 def select_compared_offers(

@@ -4,13 +4,14 @@ from collections.abc import Mapping, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Integer, func, or_, select, update
+from sqlalchemy import BigInteger, Integer, cast, func, or_, select, update
 from sqlalchemy.orm import Session
 
-from lowtag.catalog.bulk import build_array, disable_prepared_statements, is_any_of
+from lowtag.catalog.bulk import build_json, is_any_of, require_index_lookups
 from lowtag.catalog.inputs import OfferInput, WriteResult, WriteStatus
 from lowtag.catalog.matching import ProductMatcher
 from lowtag.catalog.models import Offer
+from lowtag.catalog.queries import is_at_any_location
 
 
 def confirm_repeated_rows(
@@ -20,22 +21,17 @@ def confirm_repeated_rows(
 
     The caller holds the catalog's lock.
     """
-    rows = (
-        func.unnest(
-            build_array(lines_by_hash, BigInteger()), build_array(lines_by_hash.values(), Integer())
-        )
-        .table_valued("hash", "line")
-        .render_derived()
-    )
+    rows = func.json_each_text(build_json(lines_by_hash)).table_valued("key", "value")
+    row_hash, line = cast(rows.c.key, BigInteger), cast(rows.c.value, Integer)
     # Once a sale has started or ended, the same cells state another price.
     is_current = or_(Offer.next_price_at.is_(None), Offer.next_price_at > now)
     statement = (
         update(Offer)
-        .where(Offer.row_hash == rows.c.hash, Offer.seen_at <= now, is_current)
-        .values(seen_at=now, listed_at=func.greatest(Offer.listed_at, now), row_line=rows.c.line)
-        .returning(rows.c.hash, Offer.id)
+        .where(Offer.row_hash == row_hash, Offer.seen_at <= now, is_current)
+        .values(seen_at=now, listed_at=func.greatest(Offer.listed_at, now), row_line=line)
+        .returning(Offer.row_hash, Offer.id)
     )
-    with disable_prepared_statements(session):
+    with require_index_lookups(session):
         return dict(session.connection().execute(statement).all())
 
 
@@ -49,6 +45,7 @@ def find_superseded_rows(
     columns = Offer.__table__.c["store_id", "location_id", "condition", "store_sku", "product_id"]
     statement = select(*columns, Offer.id, Offer.row_line).where(
         is_any_of(Offer.product_id, matcher.products),
+        is_at_any_location(row.location_id for row in rows),
         Offer.seen_at == now,
         Offer.row_line.is_not(None),
     )

@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, literal, select, tuple_
 from sqlalchemy.orm import Session
 
-from lowtag.catalog.bulk import disable_prepared_statements, is_any_of, update_rows
+from lowtag.catalog.bulk import is_any_of, require_index_lookups, update_rows
 from lowtag.catalog.inputs import OfferInput, WriteResult, WriteStatus, find_input_error
 from lowtag.catalog.matching import ProductMatcher
 from lowtag.catalog.models import Offer, OfferOrigin, Product, Store, StoreKind
@@ -20,7 +20,8 @@ from lowtag.insights.rating import RecentStep
 from lowtag.search.indexing import refresh_search_documents
 
 CATALOG_LOCK_ID = 0x4C6F77746167
-BATCH_SIZE = 5000
+BATCH_SIZE = 1000
+"""The rows of one transaction in a long job. A curator's edit can wait for all of them."""
 RETAINED_COLUMNS = Offer.__table__.c[
     "product_id", "store_id", "store_sku", "location_id", "condition", "local", "deal_id", "ends_at"
 ]
@@ -45,7 +46,7 @@ def write_offers(
 ) -> list[WriteResult]:
     """Write `rows` and return their results in order. The statement count is bounded."""
     lock_catalog(session)
-    with disable_prepared_statements(session):
+    with require_index_lookups(session):
         return write_batch(session, mark_local_rows(session, rows), now, origin)
 
 
@@ -140,15 +141,12 @@ def withdraw_offers(
     now: datetime,
     *,
     withdrawn_at: SQLColumnExpression[datetime] | None = None,
-    limit: int | None = None,
 ) -> int:
     """Mark matching offers out of stock as of `withdrawn_at` or `now`; return their count."""
     lock_catalog(session)
     seen_at = literal(now) if withdrawn_at is None else withdrawn_at
-    statement = (
-        select(*RETAINED_COLUMNS, seen_at.label("seen_at"))
-        .where(offer_filter, Offer.in_stock, Offer.seen_at <= now)
-        .limit(limit)
+    statement = select(*RETAINED_COLUMNS, seen_at.label("seen_at")).where(
+        offer_filter, Offer.in_stock, Offer.seen_at <= now
     )
     withdrawn_count = 0
     with session.execute(statement.execution_options(yield_per=BATCH_SIZE)) as result:

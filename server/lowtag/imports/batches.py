@@ -5,18 +5,19 @@ from typing import BinaryIO
 
 from pydantic_core import from_json, to_json
 
-from lowtag.catalog.writing import BATCH_SIZE
 from lowtag.imports.columns import Record
 
 MAX_BATCH_CHARACTERS = 8_000_000
 
 
-def split_into_batches(records: Iterable[Record]) -> Iterator[list[Record]]:
+def split_into_batches(records: Iterable[Record], size: int) -> Iterator[list[Record]]:
     """Keep adjacent rows of one item together, so that only the last of two prices is written."""
     batch: list[Record] = []
     character_count = 0
     for record in records:
-        if character_count > MAX_BATCH_CHARACTERS or _is_full(batch, record):
+        if character_count > MAX_BATCH_CHARACTERS or (
+            len(batch) >= size and _is_complete(batch, record, size)
+        ):
             yield batch
             batch, character_count = [], 0
         batch.append(record)
@@ -25,10 +26,8 @@ def split_into_batches(records: Iterable[Record]) -> Iterator[list[Record]]:
         yield batch
 
 
-def _is_full(batch: list[Record], next_record: Record) -> bool:
-    if len(batch) < BATCH_SIZE:
-        return False
-    return len(batch) >= 2 * BATCH_SIZE or _get_identity(next_record) != _get_identity(batch[-1])
+def _is_complete(batch: list[Record], next_record: Record, size: int) -> bool:
+    return len(batch) >= 2 * size or _get_identity(next_record) != _get_identity(batch[-1])
 
 
 def _get_identity(record: Record) -> list[str | None]:

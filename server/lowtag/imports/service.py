@@ -16,7 +16,7 @@ from lowtag.catalog.availability import finish_snapshot, mark_offers_listed, pre
 from lowtag.catalog.inputs import OfferInput, WriteStatus
 from lowtag.catalog.models import Store, StoreLocation
 from lowtag.catalog.repeats import confirm_repeated_rows
-from lowtag.catalog.writing import lock_catalog, write_offers
+from lowtag.catalog.writing import BATCH_SIZE, lock_catalog, write_offers
 from lowtag.imports.batches import append_to_spool, read_spool, split_into_batches
 from lowtag.imports.columns import LOCATION_SCHEMA, OFFER_SCHEMA, Record
 from lowtag.imports.errors import InvalidValueError, quote_value
@@ -30,6 +30,8 @@ from lowtag.imports.merchants import (
 )
 from lowtag.imports.offer_rows import OfferRowParser
 from lowtag.imports.report import ImportReport
+
+CONFIRMATION_BATCH_SIZE = 5000
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -71,11 +73,12 @@ def import_offers(
 
     try:
         with TemporaryFile() as spool:
-            for batch in split_into_batches(_read_store_records(file, store, run.report)):
+            records = _read_store_records(file, store, run.report)
+            for batch in split_into_batches(records, CONFIRMATION_BATCH_SIZE):
                 read_count += len(batch)
                 append_to_spool(spool, run.confirm_records(batch))
                 finish_batch()
-            for batch in split_into_batches(read_spool(spool)):
+            for batch in split_into_batches(read_spool(spool), BATCH_SIZE):
                 run.write_records(batch)
                 finish_batch()
         if options.full_snapshot:

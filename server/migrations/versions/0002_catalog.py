@@ -169,6 +169,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index("price_reviews_product_id_idx", "price_reviews", ["product_id"])
+    op.create_index("price_reviews_seen_at_id_idx", "price_reviews", ["seen_at", "id"])
     op.create_table(
         "price_changes",
         sa.Column("id", sa.BigInteger(), nullable=False),

@@ -1,7 +1,7 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from lowtag.catalog.inputs import OfferInput
 from lowtag.catalog.models import Condition, Offer, PriceChange, PricePoint, Product
@@ -152,3 +152,9 @@ def test_statement_count_does_not_grow_with_the_batch(session, store, record_que
         return len(statements)
 
     assert count_statements(range(200)) <= count_statements(range(200, 202))
+
+
+def test_write_restores_the_planner_settings(session, store):
+    write_offer(session, store, title="Kettle", price_cents=900)
+
+    assert session.scalar(select(func.current_setting("enable_seqscan"))) == "on"

@@ -198,7 +198,7 @@ def test_local_inventory_ties_an_offer_to_its_location(session, import_offers, i
 
 
 def test_dry_run_reports_and_saves_nothing(session, import_offers, monkeypatch):
-    monkeypatch.setattr(batches, "BATCH_SIZE", 2)
+    monkeypatch.setattr(service, "BATCH_SIZE", 2)
 
     report = import_offers(build_catalog(3), dry_run=True)
 
@@ -206,7 +206,7 @@ def test_dry_run_reports_and_saves_nothing(session, import_offers, monkeypatch):
 
 
 def test_dry_run_releases_the_catalog_lock_after_each_batch(session, store, clock, monkeypatch):
-    monkeypatch.setattr(batches, "BATCH_SIZE", 2)
+    monkeypatch.setattr(service, "BATCH_SIZE", 2)
     held_locks = text(
         "SELECT count(*) FROM pg_locks WHERE pid = pg_backend_pid() AND locktype = 'advisory'"
     )
@@ -231,7 +231,7 @@ def test_report_counts_more_rejections_than_it_lists(import_offers):
 
 
 def test_unreadable_file_writes_no_row(session, import_offers, monkeypatch):
-    monkeypatch.setattr(batches, "BATCH_SIZE", 2)
+    monkeypatch.setattr(service, "CONFIRMATION_BATCH_SIZE", 2)
     items = [f"<g:id>{n}</g:id><title>Kettle {n}</title><g:price>5</g:price>" for n in range(5)]
 
     with pytest.raises(UnreadableFileError, match="malformed or truncated"):
@@ -243,7 +243,7 @@ def test_unreadable_file_writes_no_row(session, import_offers, monkeypatch):
 def test_interrupted_import_is_completed_by_a_second_run(
     session, store, clock, import_offers, monkeypatch
 ):
-    monkeypatch.setattr(batches, "BATCH_SIZE", 2)
+    monkeypatch.setattr(service, "BATCH_SIZE", 2)
 
     def interrupt_after_first_write(byte_count):
         if byte_count:
@@ -268,4 +268,4 @@ def test_long_rows_end_a_batch_early(monkeypatch):
     monkeypatch.setattr(batches, "MAX_BATCH_CHARACTERS", 15)
     records = list_records(build_catalog(3))
 
-    assert [len(batch) for batch in batches.split_into_batches(records)] == [2, 1]
+    assert [len(batch) for batch in batches.split_into_batches(records, 10)] == [2, 1]

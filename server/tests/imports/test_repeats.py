@@ -11,7 +11,7 @@ from lowtag.catalog.models import (
     StoreKind,
 )
 from lowtag.catalog.writing import write_offers
-from lowtag.imports import batches, hashing
+from lowtag.imports import hashing, service
 from tests.catalog.assertions import count_rows
 from tests.imports.support import (
     HEADER,
@@ -35,7 +35,7 @@ def test_second_import_adds_nothing(session, import_offers):
 def test_second_import_of_two_prices_at_a_batch_boundary_updates_nothing(
     import_offers, monkeypatch
 ):
-    monkeypatch.setattr(batches, "BATCH_SIZE", 2)
+    monkeypatch.setattr(service, "BATCH_SIZE", 2)
     content = HEADER + "A,Kettle,20\nB,Toaster,30\nB,Toaster,35\n"
     import_offers(content)
 
@@ -125,7 +125,7 @@ def test_new_parser_version_parses_a_repeated_row(session, import_offers, monkey
 def test_second_import_of_two_rows_for_one_offer_keeps_the_last(
     session, import_offers, monkeypatch, batch_size
 ):
-    monkeypatch.setattr(batches, "BATCH_SIZE", batch_size)
+    monkeypatch.setattr(service, "BATCH_SIZE", batch_size)
     import_offers(DISTANT_DUPLICATES)
 
     import_offers(DISTANT_DUPLICATES)
@@ -138,7 +138,7 @@ def test_second_import_of_two_rows_for_one_offer_keeps_the_last(
 def test_second_import_of_distant_rows_for_one_offer_queues_no_price_change(
     session, import_offers, monkeypatch, identifier_column
 ):
-    monkeypatch.setattr(batches, "BATCH_SIZE", 1)
+    monkeypatch.setattr(service, "BATCH_SIZE", 1)
     rows = "012345678905,Kettle,8\n036000291452,Toaster,30\n012345678905,Kettle,9\n"
     content = f"{identifier_column},title,price\n{rows}"
     import_offers(content)

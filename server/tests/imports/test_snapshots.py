@@ -3,7 +3,7 @@ from sqlalchemy import select
 from lowtag.catalog.models import (
     Offer,
 )
-from lowtag.imports import batches
+from lowtag.imports import service
 from tests.imports.support import (
     HEADER,
     build_catalog,
@@ -56,7 +56,7 @@ def test_snapshot_of_many_other_products_marks_nothing(session, import_offers):
 
 
 def test_dry_run_counts_the_offers_that_a_snapshot_omits(session, import_offers, monkeypatch):
-    monkeypatch.setattr(batches, "BATCH_SIZE", 4)
+    monkeypatch.setattr(service, "BATCH_SIZE", 4)
     import_offers(build_catalog(10))
     content = build_catalog(8) + "A8,Kettle 8,call us\n"
 
