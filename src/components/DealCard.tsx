@@ -118,7 +118,11 @@ export function DealCardContent({ deal }: { deal: CardValues }) {
         {deal.title}
       </Text>
       <View style={styles.line}>
-        <Price cents={deal.deal_price_cents} />
+        <Price
+          cents={deal.deal_price_cents}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        />
         {listPriceCents !== null && <ListPrice cents={listPriceCents} />}
       </View>
       <View style={styles.line}>

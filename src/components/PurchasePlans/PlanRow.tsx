@@ -40,7 +40,7 @@ export function PlanRow({
     >
       {store && <StoreAvatar store={store} size="sm" />}
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, store && styles.storeName]}>
           <Text
             variant={variant}
             color={color}
@@ -86,4 +86,6 @@ const useStyles = createStyles(() => ({
     columnGap: spacing.sm,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  // The value wraps before a one-word name breaks.
+  storeName: { flexBasis: 'auto' },
 }));

@@ -6,9 +6,9 @@ import { createStyles, sizes, spacing } from '../../libs/theme';
 import { formatPrice } from '../../libs/utils/money';
 import {
   calculateExtraCents,
+  sumLines,
   type StoreOrder,
 } from '../../libs/utils/purchasePlans';
-import { joinDetails } from '../../libs/utils/text';
 import { useGoToStore } from '../GoToStore/useGoToStore';
 import { Price } from '../Price';
 import { Text } from '../Text';
@@ -20,6 +20,8 @@ import {
   type PurchasePlans,
 } from './usePurchasePlans';
 
+const MAX_ROW_COUNT = 3;
+
 /** The content of the card above a list that has unchecked items. */
 export function PurchasePlanCard({ listId }: { listId: string }) {
   const styles = useStyles();
@@ -29,6 +31,10 @@ export function PurchasePlanCard({ listId }: { listId: string }) {
   const [openKind, setOpenKind] = useState<PlanKind | null>(null);
   const { split, singleStore } = plans;
   const savingCents = singleStore ? calculateExtraCents(singleStore, split) : 0;
+  // With more stores than rows, the last row stands for the remaining stores.
+  const visibleCount =
+    split.orders.length > MAX_ROW_COUNT ? MAX_ROW_COUNT - 1 : MAX_ROW_COUNT;
+  const otherOrders = split.orders.slice(visibleCount);
   const unpricedNote = split.missingProductIds.length > 0 && (
     <Text variant="footnote" color="textMuted">
       {t('plans.unpriced', { count: split.missingProductIds.length })}
@@ -65,18 +71,25 @@ export function PurchasePlanCard({ listId }: { listId: string }) {
         )}
       </View>
       {unpricedNote}
-      {split.orders.map(order => (
+      {split.orders.slice(0, visibleCount).map(order => (
         <PlanRow
           key={order.store.id}
           store={order.store}
-          title={joinDetails(
-            order.store.name,
-            t('lists:itemCount', { count: order.lines.length }),
-          )}
+          title={order.store.name}
+          detail={t('lists:itemCount', { count: order.lines.length })}
           value={formatPrice(order.totalCents)}
           onPress={() => openOrder(order)}
         />
       ))}
+      {otherOrders.length > 0 && (
+        <PlanRow
+          title={t('plans.moreStores', { count: otherOrders.length })}
+          value={formatPrice(
+            sumLines(otherOrders.flatMap(order => order.lines)),
+          )}
+          onPress={() => setOpenKind('split')}
+        />
+      )}
       <Alternatives plans={plans} onOpen={setOpenKind} />
       {openKind && (
         <PurchasePlanSheet

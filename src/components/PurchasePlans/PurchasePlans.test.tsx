@@ -54,10 +54,23 @@ test('the single store names what it lacks', async () => {
   expect(screen.getAllByText('Lamp')).toHaveLength(2);
 });
 
+test('the stores beyond the card’s rows share its last row', async () => {
+  const desk = {
+    title: 'Desk',
+    offers: [{ store: 'Deskly', price_cents: 9000 }],
+  };
+
+  await openList([CABLE, MOUSE, LAMP, desk]);
+
+  expect(
+    screen.getByRole('button', { name: /^2 more stores, \$/ }),
+  ).toBeOnTheScreen();
+});
+
 test('a line opens its store', async () => {
   await openList([CABLE, MOUSE]);
 
-  await pressButton('Office Hub · 1 item, $5.00');
+  await pressButton('Office Hub, 1 item, $5.00');
 
   expect(await screen.findByText(/hub\.example/)).toBeOnTheScreen();
 });

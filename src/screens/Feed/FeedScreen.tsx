@@ -6,16 +6,18 @@ import { OutdatedBanner } from '../../components/OutdatedBanner';
 import { Screen } from '../../components/Screen';
 import { SearchFieldButton } from '../../components/SearchField';
 import { TabHeader } from '../../components/TabHeader';
+import { useSearchPlaceholder } from '../../libs/hooks/useSearchPlaceholder';
 import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { FeedChips } from './FeedChips';
 import { FeedContent } from './FeedContent';
 import { useFeed } from './useFeed';
 
 export function FeedScreen() {
-  const { t } = useTranslation(['common', 'catalog']);
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const feed = useFeed();
   const { isWide } = useWindowLayout();
+  const searchPlaceholder = useSearchPlaceholder();
   const openSearch = () =>
     navigation.navigate('Tabs', {
       screen: 'Search',
@@ -28,7 +30,7 @@ export function FeedScreen() {
         <OutdatedBanner hasRefreshFailed={feed.hasRefreshFailed} />
       )}
       <SearchFieldButton
-        placeholder={t('catalog:searchPlaceholder')}
+        placeholder={searchPlaceholder}
         trailing={<ScanIconButton />}
         onPress={openSearch}
       />

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useConditionLabel } from '../../libs/hooks/useConditionLabel';
 import { useNow } from '../../libs/hooks/useDevice';
+import { useIsNarrow } from '../../libs/hooks/useIsNarrow';
 import { usePreference } from '../../libs/hooks/usePreference';
 import {
   createStyles,
@@ -25,7 +26,6 @@ import {
   preventLineBreaks,
 } from '../../libs/utils/text';
 import { formatTimeAgo } from '../../libs/utils/time';
-import { useIsNarrow } from './useIsNarrow';
 import { useOfferChannel } from './useOfferChannel';
 
 interface OfferRowProps {

@@ -4,10 +4,10 @@ import type { ProductResponse } from '../../api';
 import { ProductRating } from '../../components/PriceRating/ProductRating';
 import { ProductImage } from '../../components/ProductImage';
 import { Text } from '../../components/Text';
+import { useIsNarrow } from '../../libs/hooks/useIsNarrow';
 import { useWindowLayout } from '../../libs/hooks/useWindowLayout';
 import { createStyles, sizes, spacing } from '../../libs/theme';
 import { joinDetails } from '../../libs/utils/text';
-import { useIsNarrow } from './useIsNarrow';
 
 /** A longer title takes more than three lines beside the large image. */
 const MAX_SHORT_TITLE_LENGTH = 64;

@@ -33,7 +33,9 @@ export function CategoryGrid({
               style={[styles.tile, isWide && styles.wideTile]}
             >
               <Icon name={CATEGORY_ICONS[category]} color="accentText" />
-              <Text weight="semibold">{label}</Text>
+              <Text weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
+                {label}
+              </Text>
             </Touchable>
           );
         })}

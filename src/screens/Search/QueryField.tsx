@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ScanIconButton } from '../../components/CodeScanner/ScanButtons';
 import { SearchField } from '../../components/SearchField';
 import { useStores } from '../../libs/hooks/useDependencies';
+import { useSearchPlaceholder } from '../../libs/hooks/useSearchPlaceholder';
 import type { SearchScreenProps } from './useSearch';
 
 const DEBOUNCE_MS = 200;
@@ -20,7 +20,7 @@ interface QueryFieldProps {
 
 /** Holds the typed text itself, so a keystroke re-renders only this field. */
 export function QueryField({ query, shouldFocus }: QueryFieldProps) {
-  const { t } = useTranslation('catalog');
+  const placeholder = useSearchPlaceholder();
   const { setParams } = useNavigation<SearchScreenProps['navigation']>();
   const addRecentQuery = useStore(
     useStores().recentSearches,
@@ -70,7 +70,7 @@ export function QueryField({ query, shouldFocus }: QueryFieldProps) {
   return (
     <SearchField
       ref={inputRef}
-      placeholder={t('searchPlaceholder')}
+      placeholder={placeholder}
       value={text}
       maxLength={MAX_QUERY_LENGTH}
       trailing={<ScanIconButton />}

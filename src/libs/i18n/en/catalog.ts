@@ -16,6 +16,7 @@ export const catalog = {
     used: 'Used',
   },
   searchPlaceholder: 'Product name or part number',
+  shortSearchPlaceholder: 'Name or part number',
   browseDeals: 'Browse deals',
   hot: 'Hot',
   expired: 'Expired',

@@ -6,8 +6,7 @@ export const feed = {
   end: 'You’re all caught up',
   empty: {
     title: 'No deals right now',
-    message:
-      'New deals arrive all day. Meanwhile, search for a product to compare its prices.',
+    message: 'Check back soon, or search for a product to compare its prices.',
     action: 'Search products',
   },
   emptyFiltered: {

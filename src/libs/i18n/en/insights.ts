@@ -71,6 +71,7 @@ export const insights = {
     savesMessage: 'Saves {{amount}} over buying the same from {{store}}',
     extra: '{{amount}} more than the lowest total for the same items',
     noExtra: 'No other way is cheaper for these items',
+    moreStores: '{{count}} more stores',
     everythingFrom: 'Everything from {{store}}',
     partFrom: '{{count}} of {{total}} from {{store}}',
     pickup: 'Pick up nearby',

@@ -15,12 +15,10 @@ export const search = {
     'Search needs a connection. We’ll try again when you’re back online.',
   empty: {
     title: 'No results',
-    message:
-      'Check the spelling, use fewer words, or try the part number or barcode digits.',
-    filteredMessage:
-      'Nothing matches with these filters. Remove them to see more.',
+    message: 'Check the spelling, or try fewer words or the part number.',
+    filteredMessage: 'Nothing matches with these filters.',
     clearFilters: 'Clear filters',
-    newSearch: 'Start a new search',
+    newSearch: 'New search',
   },
   filters: {
     title: 'Sort and filter',

@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-import { sizes } from '../../libs/theme';
+import { sizes } from '../theme';
 
-/** True on the smallest phones, where images give their width to the text. */
+/** True on the smallest phones. */
 export function useIsNarrow(): boolean {
   return useWindowDimensions().width < sizes.regularWidth;
 }
