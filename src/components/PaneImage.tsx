@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import type { Category } from '../api';
 import { createStyles, spacing } from '../libs/theme';
 import { wideSizes } from '../libs/theme/layout';
@@ -20,9 +22,12 @@ export function PaneImage({ item }: PaneImageProps) {
       style={styles.image}
     />
   ) : (
-    <Skeleton>
-      <SkeletonBlock aspectRatio={wideSizes.paneImageRatio} />
-    </Skeleton>
+    // The other pane's skeleton announces the loading state.
+    <View aria-hidden>
+      <Skeleton>
+        <SkeletonBlock aspectRatio={wideSizes.paneImageRatio} />
+      </Skeleton>
+    </View>
   );
 }
 

@@ -1,8 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
 import { sizes } from '../theme';
+import { largeFontScale } from '../theme/layout';
 
-/** True on the smallest phones. */
+/** True where text is short of width: on the smallest phones, and with large text. */
 export function useIsNarrow(): boolean {
-  return useWindowDimensions().width < sizes.regularWidth;
+  const { width, fontScale } = useWindowDimensions();
+  return width < sizes.regularWidth || fontScale >= largeFontScale;
 }

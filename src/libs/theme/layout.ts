@@ -5,6 +5,9 @@ export const breakpoints = {
   sidebarWidth: 1100,
 } as const;
 
+/** The text scale from which a phone's layouts give more width to text. */
+export const largeFontScale = 1.5;
+
 export const navigationWidths = { tabBar: 0, rail: 88, sidebar: 232 } as const;
 
 export const wideSizes = {
