@@ -1,5 +1,6 @@
 import { goOffline, LONG_TITLE } from '../support/catalog';
 import { openDemoDeal } from '../support/deals';
+import { expect } from '../support/fixtures';
 import { defineScreenshots } from '../support/screenshots';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
@@ -22,7 +23,11 @@ defineScreenshots('deal', {
     await page.getByText('Code QUIET20 copied').waitFor();
   },
   expired: fixtures => openDemoDeal(fixtures, { state: 'expired' }),
-  'price-changed': fixtures => openDemoDeal(fixtures, { price_changed: true }),
+  'price-changed': async ({ page, api }) => {
+    await openDemoDeal({ page, api }, { price_changed: true });
+    // The check would compare other stores with a price that no longer holds.
+    await expect(page.getByText('Deal check')).toBeHidden();
+  },
   offline: async ({ page, api }) => {
     await openDemoDeal({ page, api });
     await goOffline(page);

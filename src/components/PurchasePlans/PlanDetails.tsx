@@ -144,8 +144,13 @@ const useStyles = createStyles(colors => ({
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },
-  orderHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  storeName: { flex: 1 },
+  orderHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  storeName: { flexGrow: 1, flexShrink: 1 },
   // Aligns it with the lines' totals, which an icon follows.
   orderTotal: { marginRight: iconSizes.sm + spacing.sm },
 }));

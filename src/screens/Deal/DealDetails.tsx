@@ -20,7 +20,8 @@ import { DealSummary } from './DealSummary';
 export function DealDetails({ deal }: { deal: DealResponse }) {
   const { t } = useTranslation(['deal', 'catalog']);
   const isExpired = isDealExpired(deal, useNow());
-  const isRated = !isExpired && deal.product_id !== null && !deal.price_changed;
+  const isComparable =
+    !isExpired && deal.product_id !== null && !deal.price_changed;
   const { isWide } = useWindowLayout();
   return (
     <>
@@ -32,7 +33,7 @@ export function DealDetails({ deal }: { deal: DealResponse }) {
           message={t('expiredMessage')}
         />
       )}
-      {isRated && <DealRating deal={deal} />}
+      {isComparable && <DealRating deal={deal} />}
       {!isExpired && deal.price_changed && (
         <Banner
           tone="danger"
@@ -51,7 +52,7 @@ export function DealDetails({ deal }: { deal: DealResponse }) {
       {deal.product_id !== null && (
         <>
           {!isWide && <PriceHistory productId={deal.product_id} />}
-          {!isExpired && <PublishedDealCheck dealId={deal.id} />}
+          {isComparable && <PublishedDealCheck dealId={deal.id} />}
           <AllOffersLink productId={deal.product_id} />
         </>
       )}

@@ -7,7 +7,7 @@ export const deal = {
   offerSummary_other: '{{count}} offers from {{price}}',
   expiredTitle: 'This deal has ended',
   expiredMessage: 'The store may charge a different price now.',
-  priceChangedMessage: 'The store now charges more, or it’s out of stock.',
+  priceChangedMessage: 'It now costs more, or it’s out of stock.',
   notFound: {
     title: 'Deal not found',
     message: 'It was removed, or the link is wrong.',
