@@ -101,7 +101,7 @@ def find_partial_matches(session: Session, query: AnalyzedQuery, scan: Scan) -> 
 def load_matches(session: Session, positions: list[ScanPosition]) -> list[Match]:
     product_ids = [position.product_id for position in positions]
     statement = select(*RESULT_COLUMNS).where(is_any_of(Product.id, product_ids))
-    products = {row["id"]: row for row in session.connection().execute(statement).mappings()}
+    products = {row.id: row for row in session.connection().execute(statement)}
     return [Match(position, products[position.product_id]) for position in positions]
 
 

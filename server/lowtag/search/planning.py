@@ -51,6 +51,8 @@ class SearchPlan:
     word_counts: Counter[str]
     passes: Sequence[Conjunction] = ()
     """Results are ranked by the first of these that they match. Those that match none are last."""
+    remainder: Conjunction | None = None
+    """Matches at least the results that match no pass, if that is cheaper than `condition`."""
 
 
 def analyze_query(session: Session, text: str, filter_terms: Iterable[str]) -> AnalyzedQuery:
@@ -82,10 +84,22 @@ def plan_search(query: AnalyzedQuery, *, extends_last_word: bool = True) -> Sear
     parsed, word_counts = query.parsed, query.word_counts
     clauses = [match_word_or_code(keyword, word_counts) for keyword in parsed.keywords]
     if extends_last_word:
-        clauses[-1] = match_unfinished_word(parsed, word_counts)
+        clauses[-1] = match_unfinished_word(query)
     whole_code = match_prefix(parsed.code) if is_code(parsed.code) else match_term(parsed.code)
     condition = Conjunction(clauses, [whole_code, match_exact_code(parsed)])
-    return SearchPlan(condition, word_counts, list_ranked_passes(query))
+    remainder = None
+    if not any(clause.has_prefix for clause in clauses):
+        # The last pass has every product with the last word itself, so only extensions remain.
+        extensions = sorted(set(list_extensions(query)) - {parsed.keywords[-1].joined})
+        extended = [*clauses[:-1], match_any_term(extensions, word_counts)] if extensions else []
+        remainder = Conjunction(extended, condition.alternatives)
+    return SearchPlan(condition, word_counts, list_ranked_passes(query), remainder)
+
+
+def list_extensions(query: AnalyzedQuery) -> list[str]:
+    """Return what the shopper has typed of the last word, and its most common completions."""
+    prefix = query.parsed.prefix or ""
+    return [prefix, *list_completions(prefix, query.word_counts)]
 
 
 def match_any_term(terms: Sequence[str], word_counts: Counter[str]) -> Clause:
@@ -111,12 +125,13 @@ def match_word_or_code(keyword: Keyword, word_counts: Counter[str]) -> Clause:
     return Clause(expression, word.product_count, has_prefix=True)
 
 
-def match_unfinished_word(query: ParsedQuery, word_counts: Counter[str]) -> Clause:
+def match_unfinished_word(query: AnalyzedQuery) -> Clause:
     """Match the last keyword, and the terms that start with what the shopper has typed of it."""
-    word, prefix = match_word(query.keywords[-1], word_counts), query.prefix or ""
-    completions = match_any_term([prefix, *list_completions(prefix, word_counts)], word_counts)
+    parsed, word_counts = query.parsed, query.word_counts
+    word, prefix = match_word(parsed.keywords[-1], word_counts), parsed.prefix or ""
+    completions = match_any_term(list_extensions(query), word_counts)
     prefix_count = word_counts[build_prefix_key(prefix)] or completions.product_count
-    has_prefix = not query.is_completable or prefix_count <= MAX_SCANNED_PREFIX_COUNT
+    has_prefix = not parsed.is_completable or prefix_count <= MAX_SCANNED_PREFIX_COUNT
     extension = match_prefix(prefix) if has_prefix else completions.expression
     product_count = max(prefix_count, word.product_count)
     return Clause(match_any([word.expression, extension]), product_count, has_prefix)

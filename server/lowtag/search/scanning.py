@@ -10,7 +10,6 @@ from itertools import zip_longest
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import RowMapping
 from sqlalchemy.orm import Session
 
 from lowtag.search.buckets import (
@@ -30,6 +29,7 @@ from lowtag.search.statements import (
     CANDIDATES_BY_PRICE,
     CANDIDATES_BY_RANK,
     PASS_PARAMETERS,
+    ResultRow,
     Statement,
 )
 from lowtag.search.vocabulary import PRODUCT_COUNT_KEY
@@ -48,7 +48,7 @@ START_POSITION = ScanPosition(step=0, sort_key=-1, product_id=UUID(int=0))
 
 class Match(NamedTuple):
     position: ScanPosition
-    product: RowMapping
+    product: ResultRow
 
 
 class ScanResult(NamedTuple):
@@ -90,8 +90,8 @@ def scan_index(session: Session, plan: SearchPlan, scan: Scan) -> ScanResult:
         rows = load_rows(
             session, CANDIDATES_BY_PRICE if is_by_price else CANDIDATES_BY_RANK, parameters
         )
-        if rows[0]["candidate_count"] <= MAX_CANDIDATE_COUNT:
-            return ScanResult([build_match(row) for row in rows if row["id"]], is_bucketed=False)
+        if rows[0].candidate_count <= MAX_CANDIDATE_COUNT:
+            return ScanResult([build_match(row) for row in rows if row.id], is_bucketed=False)
 
     if is_by_price:
         first_bucket, last_bucket = map(get_price_bucket, scan.filters.price_range)
@@ -107,12 +107,12 @@ def scan_index(session: Session, plan: SearchPlan, scan: Scan) -> ScanResult:
 
 def load_rows(
     session: Session, statement: Statement, parameters: dict[str, object]
-) -> Sequence[RowMapping]:
-    return session.connection().execute(statement, parameters).mappings().all()
+) -> Sequence[ResultRow]:
+    return session.connection().execute(statement, parameters).all()
 
 
-def build_match(row: RowMapping) -> Match:
-    return Match(ScanPosition(row["step"], row["sort_key"], row["id"]), row)
+def build_match(row: ResultRow) -> Match:
+    return Match(ScanPosition(row.step, row.sort_key, row.id), row)
 
 
 def list_rank_steps(
@@ -122,7 +122,7 @@ def list_rank_steps(
     catalog_size = plan.word_counts[PRODUCT_COUNT_KEY]
     if has_price_filter := filters.price_range != ANY_PRICE:
         filter_clauses = [*filter_clauses, filters.build_price_clause(catalog_size)]
-    passes = [*plan.passes, plan.condition]
+    passes = [*plan.passes, plan.remainder or plan.condition]
     rank_classes = list_rank_classes(filters.category, has_price_filter)
     steps = [
         pass_index * RANK_BUCKET_COUNT + rank_class * SAMPLE_COUNT

@@ -5,7 +5,6 @@ from datetime import datetime
 from uuid import UUID
 
 from pydantic import BaseModel, Field
-from sqlalchemy import RowMapping
 from sqlalchemy.orm import Session
 
 from lowtag.catalog.models import Category
@@ -30,6 +29,7 @@ from lowtag.search.query import find_named_category
 from lowtag.search.scanning import Match, Scan, ScanPosition, ScanResult, scan_index
 from lowtag.search.schemas import SearchPage, SearchRequest, SearchResult, SearchSort
 from lowtag.search.spelling import list_corrections
+from lowtag.search.statements import ResultRow
 from lowtag.search.terms import CATEGORY_PREFIX
 
 MAX_STEP = 1000
@@ -83,11 +83,11 @@ def search_products(
     )
 
 
-def build_result(product: RowMapping, now: datetime) -> SearchResult:
-    price_rating = rate_price(
-        product["lowest_price_cents"], product["lowest_condition"], product["recent_steps"], now
+def build_result(product: ResultRow, now: datetime) -> SearchResult:
+    rating = rate_price(
+        product.lowest_price_cents, product.lowest_condition, product.recent_steps, now
     )
-    return SearchResult(**product, price_rating=price_rating)
+    return SearchResult(**product._asdict(), price_rating=rating)
 
 
 def find_first_page(session: Session, text: str, scan: Scan) -> tuple[Interpretation, list[Match]]:

@@ -12,6 +12,7 @@ from sqlalchemy import (
     ColumnElement,
     FromClause,
     Integer,
+    Row,
     Select,
     SQLColumnExpression,
     TableValuedAlias,
@@ -38,6 +39,7 @@ from lowtag.search.expressions import BUCKET_PLACEHOLDER
 from lowtag.search.models import MATCHING_TERMS, SearchDocument
 
 Statement = Select[*tuple[Any, ...]]
+ResultRow = Row[*tuple[Any, ...]]
 
 PASS_PARAMETERS = tuple(f"pass_{index}" for index in range(5))
 """The expressions of a plan's passes. Those that the plan doesn't use are null."""
