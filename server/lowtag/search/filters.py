@@ -52,7 +52,7 @@ class ScanFilters:
         return Clause(match_any(map(match_term, terms)), round(share * catalog_size))
 
     def build_parameters(self, condition: str) -> dict[str, object]:
-        """Return the parameters of `IS_RESULT` and `is_in_area`."""
+        """Return the parameters of `IS_RESULT` and `IS_IN_AREA`."""
         locations = self.store_ids_by_location
         groups = (match_any(map(match_term, terms)) for terms in self.list_term_groups())
         return {

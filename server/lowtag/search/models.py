@@ -20,11 +20,13 @@ from lowtag.search.terms import PRICE_PREFIX
 
 MATCHING_WEIGHT = ":1A"
 """Marks the terms that decide whether a product matches. The others only rank it."""
-MATCHING_TERMS = "ts_filter(terms, '{a}')"
+TERMS_INDEX = "ts_filter(terms, '{a}')"
+RANK_INDEX = "prefix_terms(rank_bucket, terms || price_term)"
+PRICE_INDEX = f"prefix_terms(price_bucket, {TERMS_INDEX})"
 INDEXED_EXPRESSIONS = {
-    "search_documents_terms_idx": MATCHING_TERMS,
-    "search_documents_rank_idx": "prefix_terms(rank_bucket, terms || price_term)",
-    "search_documents_price_idx": f"prefix_terms(price_bucket, {MATCHING_TERMS})",
+    "search_documents_terms_idx": TERMS_INDEX,
+    "search_documents_rank_idx": RANK_INDEX,
+    "search_documents_price_idx": PRICE_INDEX,
 }
 PRICE_TERM = f"'{PRICE_PREFIX}' || (price_bucket / {BUCKETS_PER_PRICE_RANGE})::text"
 

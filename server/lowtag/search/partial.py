@@ -4,19 +4,14 @@ import math
 from collections import Counter
 from itertools import combinations, pairwise
 
-from sqlalchemy import ARRAY, Text, bindparam, cast, column, func, select, true
-from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
-from lowtag.catalog.bulk import is_any_of
-from lowtag.catalog.models import Product
 from lowtag.search.expressions import match_all, match_any, match_term, remove_placeholders
-from lowtag.search.models import SearchDocument
 from lowtag.search.planning import AnalyzedQuery
 from lowtag.search.query import ParsedQuery
 from lowtag.search.scanning import Match, Scan, ScanPosition
 from lowtag.search.schemas import SearchSort
-from lowtag.search.statements import IS_RESULT, RESULT_COLUMNS, TERMS_INDEX, Statement, is_in_area
+from lowtag.search.statements import PARTIAL_MATCH_CANDIDATES, PRODUCTS_BY_ID
 from lowtag.search.terms import is_code
 
 MIN_QUERY_WORD_COUNT = 3
@@ -34,33 +29,6 @@ EXTRA_WORD_PENALTY = 0.3
 SCORE_SCALE = 1_000_000
 
 
-def build_candidate_statement() -> Statement:
-    """Read the matches of each of `lookups` in turn. A product can be returned for several."""
-    lookups = (
-        func.unnest(bindparam("lookups", type_=ARRAY(Text)))
-        .table_valued(column("lookup", Text), with_ordinality="ordinal")
-        .render_derived("lookups")
-    )
-    terms = func.array_to_string(func.tsvector_to_array(TERMS_INDEX), " ")
-    candidates = (
-        select(*SearchDocument.__table__.c["product_id", "price_cents", "words"], terms)
-        .where(TERMS_INDEX.bool_op("@@")(cast(lookups.c.lookup, TSQUERY)), IS_RESULT)
-        .where(is_in_area(SearchDocument.product_id))
-        # Without a clause such as this, PostgreSQL is free to read the table first.
-        .offset(0)
-        .lateral("candidates")
-    )
-    return (
-        select(candidates)
-        .join_from(lookups, candidates, true())
-        .order_by(lookups.c.ordinal)
-        .limit(CANDIDATE_COUNT)
-    )
-
-
-SELECT_CANDIDATES = build_candidate_statement()
-
-
 def find_partial_matches(session: Session, query: AnalyzedQuery, scan: Scan) -> list[Match]:
     """Return the closest products, weighting each word by its rarity."""
     parsed, word_counts = query.parsed, query.word_counts
@@ -75,12 +43,13 @@ def find_partial_matches(session: Session, query: AnalyzedQuery, scan: Scan) -> 
         return []
     parameters = scan.filters.build_parameters(match_any(map(match_term, weights)))
     parameters["lookups"] = list(map(remove_placeholders, lookups))
+    parameters["limit"] = CANDIDATE_COUNT
     scores = {
         (product_id, price_cents): score_terms(
             parsed, weights, set(title_words.split()), set(terms.split())
         )
         for product_id, price_cents, title_words, terms in session.connection().execute(
-            SELECT_CANDIDATES, parameters
+            PARTIAL_MATCH_CANDIDATES, parameters
         )
     }
 
@@ -99,9 +68,8 @@ def find_partial_matches(session: Session, query: AnalyzedQuery, scan: Scan) -> 
 
 
 def load_matches(session: Session, positions: list[ScanPosition]) -> list[Match]:
-    product_ids = [position.product_id for position in positions]
-    statement = select(*RESULT_COLUMNS).where(is_any_of(Product.id, product_ids))
-    products = {row.id: row for row in session.connection().execute(statement)}
+    parameters = {"ids": [position.product_id for position in positions]}
+    products = {row.id: row for row in session.connection().execute(PRODUCTS_BY_ID, parameters)}
     return [Match(position, products[position.product_id]) for position in positions]
 
 

@@ -10,6 +10,7 @@ from itertools import zip_longest
 from typing import NamedTuple
 from uuid import UUID
 
+from sqlalchemy import Executable
 from sqlalchemy.orm import Session
 
 from lowtag.search.buckets import (
@@ -30,7 +31,6 @@ from lowtag.search.statements import (
     CANDIDATES_BY_RANK,
     PASS_PARAMETERS,
     ResultRow,
-    Statement,
 )
 from lowtag.search.vocabulary import PRODUCT_COUNT_KEY
 
@@ -106,7 +106,7 @@ def scan_index(session: Session, plan: SearchPlan, scan: Scan) -> ScanResult:
 
 
 def load_rows(
-    session: Session, statement: Statement, parameters: dict[str, object]
+    session: Session, statement: Executable, parameters: dict[str, object]
 ) -> Sequence[ResultRow]:
     return session.connection().execute(statement, parameters).all()
 
