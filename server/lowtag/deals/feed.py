@@ -15,6 +15,7 @@ from sqlalchemy import (
     Uuid,
     any_,
     bindparam,
+    false,
     func,
     literal_column,
     or_,
@@ -81,12 +82,15 @@ def build_live_conditions(now: datetime | ColumnElement[datetime]) -> Conditions
 
 # Building a statement takes longer than running it, so a request only chooses among these.
 LIVE_CONDITIONS = build_live_conditions(bindparam("now"))
-IS_IN_CATEGORY = bindparam("category") == DEAL_CATEGORY
-IS_ENDING = Deal.expires_at <= bindparam("ends_before")
-IS_PREFERRED = or_(
-    any_(bindparam("preferred_categories", type_=ARRAY(Deal.category.type))) == DEAL_CATEGORY,
-    Deal.store_id == any_(bindparam("preferred_stores", type_=ARRAY(Uuid))),
+# PostgreSQL expects 0.5% of the rows to pass a comparison of an expression, and would then join
+# all products. With `coalesce` outside it expects half, and reads the feed's index in order.
+IS_IN_CATEGORY = func.coalesce(bindparam("category") == DEAL_CATEGORY, false())
+IS_PREFERRED = func.coalesce(
+    (any_(bindparam("preferred_categories", type_=ARRAY(Deal.category.type))) == DEAL_CATEGORY)
+    | (any_(bindparam("preferred_stores", type_=ARRAY(Uuid))) == Deal.store_id),
+    false(),
 )
+IS_ENDING = Deal.expires_at <= bindparam("ends_before")
 IS_OLDER_THAN_CURSOR = tuple_(Deal.published_at, Deal.id) < tuple_(
     bindparam("last_published_at"), bindparam("last_id")
 )

@@ -22,6 +22,8 @@ class Deal(Model):
     __tablename__ = "deals"
     __table_args__ = (
         Index("deals_feed_idx", "published_at", "id", postgresql_where=text("state = 'live'")),
+        Index("deals_drafts_idx", "created_at", "id", postgresql_where=text("state = 'draft'")),
+        Index(None, "expires_at", "id"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)

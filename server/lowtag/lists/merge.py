@@ -10,16 +10,22 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from lowtag.lists.models import GuestListMerge, ListItem, ShoppingList
-from lowtag.lists.schemas import MAX_ITEM_COUNT, MAX_LIST_COUNT, ListInput, ListResponse
+from lowtag.lists.schemas import MAX_ITEM_COUNT, MAX_LIST_COUNT, ListInput
 from lowtag.lists.service import (
     LIST_ITEMS,
     LISTS,
     build_item_values,
     build_list_values,
     find_product_ids,
-    list_lists,
+    load_items_by_list_id,
 )
-from lowtag.sync.service import RecordValues, advance_revision, build_winning_time, write_records
+from lowtag.sync.service import (
+    RecordValues,
+    advance_revision,
+    build_winning_time,
+    list_records,
+    write_records,
+)
 
 ItemsByKey = dict[tuple[uuid.UUID, uuid.UUID], RecordValues]
 
@@ -42,9 +48,22 @@ class MergeResult:
     unmerged_list_ids: list[uuid.UUID] = field(default_factory=list)
 
 
-def build_target(account_list: ListResponse) -> TargetList:
-    items = {item.product_id: item.model_dump() for item in account_list.items}
-    return TargetList(account_list.id, account_list.name, items)
+def load_targets(
+    session: Session, user_id: uuid.UUID, guest_lists: Sequence[ListInput]
+) -> list[TargetList]:
+    """Return the account's lists. Only those that `find_target` can choose have their items."""
+    lists = list_records(session, LISTS, user_id)
+    guest_names = {guest_list.name.casefold() for guest_list in guest_lists}
+    candidate_ids = [
+        each["id"] for each in lists if len(lists) == 1 or each["name"].casefold() in guest_names
+    ]
+    items = load_items_by_list_id(session, user_id, candidate_ids)
+    return [
+        TargetList(
+            each["id"], each["name"], {item["product_id"]: item for item in items[each["id"]]}
+        )
+        for each in lists
+    ]
 
 
 def find_target(
@@ -82,7 +101,7 @@ def merge_guest_lists(
 ) -> MergeResult:
     revision = advance_revision(session, user_id)
     guest_lists = [each for each in guest_lists if each.deleted_at is None]
-    targets = [build_target(account_list) for account_list in list_lists(session, user_id)]
+    targets = load_targets(session, user_id, guest_lists)
     known_product_ids = find_product_ids(
         session, {item.product_id for each in guest_lists for item in each.items}
     )

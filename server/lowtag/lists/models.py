@@ -1,7 +1,7 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint
+from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lowtag.core.database import Model
@@ -27,6 +27,7 @@ class ListItem(SyncedModel):
             ["shopping_lists.user_id", "shopping_lists.id"],
             ondelete="CASCADE",
         ),
+        Index(None, "user_id", "revision"),
         build_tombstone_index(__tablename__),
     )
 

@@ -45,7 +45,7 @@ def merge_guest_lists(
 ) -> MergeResponse:
     result = merge.merge_guest_lists(session, user.id, body.items, now)
     return MergeResponse(
-        items=service.list_lists(session, user.id),
+        items=service.list_lists(session, user.id, result.account_list_ids.values()),
         account_list_ids=result.account_list_ids,
         unmerged_list_ids=result.unmerged_list_ids,
     )

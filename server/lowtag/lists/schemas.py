@@ -70,7 +70,7 @@ class ListResponse(ListRecord):
 
 
 class MergeResponse(ResponseSchema):
-    items: list[ListResponse]
+    items: list[ListResponse] = Field(description="The lists that hold the merged guest lists.")
     account_list_ids: dict[uuid.UUID, uuid.UUID] = Field(
         description="The list that holds each merged guest list, by the guest list's id."
     )

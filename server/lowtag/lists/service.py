@@ -6,6 +6,7 @@ from datetime import datetime
 from sqlalchemy import exists, select, update
 from sqlalchemy.orm import Session
 
+from lowtag.catalog.bulk import is_any_of
 from lowtag.catalog.models import Product
 from lowtag.catalog.service import build_product_not_found_error
 from lowtag.core.errors import NotFoundError
@@ -24,6 +25,7 @@ from lowtag.sync.service import (
     RecordValues,
     advance_revision,
     list_records,
+    load_values,
     save_records,
 )
 
@@ -56,17 +58,28 @@ def build_item_values(item: NestedItemInput, list_id: uuid.UUID) -> RecordValues
 
 
 def find_product_ids(session: Session, product_ids: Collection[uuid.UUID]) -> set[uuid.UUID]:
-    return set(session.scalars(select(Product.id).where(Product.id.in_(product_ids))))
+    return set(session.scalars(select(Product.id).where(is_any_of(Product.id, product_ids))))
 
 
-def list_lists(session: Session, user_id: uuid.UUID) -> list[ListResponse]:
+def load_items_by_list_id(
+    session: Session, user_id: uuid.UUID, list_ids: Collection[uuid.UUID]
+) -> defaultdict[uuid.UUID, list[RecordValues]]:
+    query = LIST_ITEMS.live_records_query.where(is_any_of(ListItem.list_id, list_ids))
     items_by_list_id = defaultdict(list)
-    for item in list_records(session, LIST_ITEMS, user_id):
-        items_by_list_id[item.list_id].append(item)
-    return [
-        ListResponse.model_validate({**row._mapping, "items": items_by_list_id[row.id]})
-        for row in list_records(session, LISTS, user_id)
-    ]
+    for item in load_values(session, query, user_id=user_id):
+        items_by_list_id[item["list_id"]].append(item)
+    return items_by_list_id
+
+
+def list_lists(
+    session: Session, user_id: uuid.UUID, list_ids: Collection[uuid.UUID] | None = None
+) -> list[ListResponse]:
+    """Return the user's live lists, or only those of `list_ids`, with their items."""
+    lists = list_records(session, LISTS, user_id)
+    if list_ids is not None:
+        lists = [each for each in lists if each["id"] in list_ids]
+    items_by_list_id = load_items_by_list_id(session, user_id, [each["id"] for each in lists])
+    return [ListResponse(**each, items=items_by_list_id[each["id"]]) for each in lists]
 
 
 def save_lists(

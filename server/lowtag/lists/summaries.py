@@ -7,6 +7,7 @@ from datetime import datetime
 from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
 
+from lowtag.catalog.bulk import is_any_of
 from lowtag.catalog.models import Offer, Product, Store
 from lowtag.catalog.queries import STORE_BUNDLE, select_compared_offers
 from lowtag.insights.rating import rate_price
@@ -16,7 +17,7 @@ from lowtag.lists.schemas import ProductSummary
 def list_product_summaries(
     session: Session, product_ids: Sequence[uuid.UUID], now: datetime
 ) -> list[ProductSummary]:
-    offers = select_compared_offers(Offer.product_id.in_(product_ids), now).subquery()
+    offers = select_compared_offers(is_any_of(Offer.product_id, product_ids), now).subquery()
     is_lowest = and_(offers.c.product_id == Product.id, offers.c.position == 1, offers.c.in_stock)
     rows = session.execute(
         select(
@@ -35,7 +36,7 @@ def list_product_summaries(
         .select_from(Product)
         .outerjoin(offers, is_lowest)
         .outerjoin(Store, Store.id == offers.c.store_id)
-        .where(Product.id.in_(product_ids))
+        .where(is_any_of(Product.id, product_ids))
     )
     return [
         ProductSummary.model_validate(

@@ -14,9 +14,11 @@ PREFERENCES = RecordKind(Preference, key_columns=("key",), order_columns=())
 
 
 def get_preferences(session: Session, user_id: uuid.UUID) -> Preferences:
-    rows = list_records(session, PREFERENCES, user_id)
-    updated_at = max((row.updated_at for row in rows), default=None)
-    return Preferences(**{row.key: row.value for row in rows}, updated_at=updated_at)
+    records = list_records(session, PREFERENCES, user_id)
+    updated_at = max((record["updated_at"] for record in records), default=None)
+    return Preferences(
+        **{record["key"]: record["value"] for record in records}, updated_at=updated_at
+    )
 
 
 def save_preferences(

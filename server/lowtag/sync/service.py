@@ -4,13 +4,15 @@ import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cached_property
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, func, select, tuple_, update
+from sqlalchemy import ColumnElement, Select, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from lowtag.accounts.models import User
+from lowtag.catalog.bulk import is_any_of
 from lowtag.core.errors import ConflictError, UnauthenticatedError
 from lowtag.sync.events import publish_event
 from lowtag.sync.models import SyncedModel
@@ -19,7 +21,7 @@ from lowtag.sync.models import SyncedModel
 TIME_RESOLUTION = timedelta(milliseconds=1)
 
 RecordValues = dict[str, Any]
-RecordRow = Row[*tuple[Any, ...]]
+RecordQuery = Select[*tuple[Any, ...]]
 
 
 @dataclass(frozen=True)
@@ -43,6 +45,23 @@ class RecordKind:
 
     def get_key(self, values: RecordValues) -> tuple[object, ...]:
         return tuple(values[name] for name in self.key_columns)
+
+    @cached_property
+    def live_records_query(self) -> RecordQuery:
+        return self._select_records().where(self.model.deleted_at.is_(None))
+
+    @cached_property
+    def changed_records_query(self) -> RecordQuery:
+        return self._select_records().where(self.model.revision > bindparam("since"))
+
+    def _select_records(self) -> RecordQuery:
+        table = self.model.__table__
+        query = (
+            select(table)
+            .where(self.model.user_id == bindparam("user_id"))
+            .order_by(*table.c[self.order_columns + self.key_columns])
+        )
+        return query if self.visibility is None else query.where(self.visibility)
 
 
 def advance_revision(session: Session, user_id: uuid.UUID) -> int:
@@ -80,11 +99,12 @@ def save_records(
     """Store each record that is later than its stored version. A future time is clamped."""
     if not records:
         return
-    key_columns = [kind.model.__table__.c[name] for name in kind.key_columns]
+    key_columns = [getattr(kind.model, name) for name in kind.key_columns]
+    # This can match more rows than `records` has, but a list of key tuples is slow to plan.
     stored_rows = session.execute(
         select(kind.model.updated_at, *key_columns).where(
             kind.model.user_id == user_id,
-            tuple_(*key_columns).in_([kind.get_key(record) for record in records]),
+            *(is_any_of(column, {each[column.key] for each in records}) for column in key_columns),
         )
     )
     stored_times = {tuple(key): updated_at for updated_at, *key in stored_rows}
@@ -150,15 +170,14 @@ def enforce_limit(
 
 def list_records(
     session: Session, kind: RecordKind, user_id: uuid.UUID, since: int = 0
-) -> Sequence[RecordRow]:
+) -> list[RecordValues]:
     """Return the records written after the revision `since`, or the live records for 0."""
-    model, table = kind.model, kind.model.__table__
-    query = (
-        select(table)
-        .where(model.user_id == user_id)
-        .where(model.revision > since if since else model.deleted_at.is_(None))
-        .order_by(*(table.c[name] for name in kind.order_columns + kind.key_columns))
-    )
-    if kind.visibility is not None:
-        query = query.where(kind.visibility)
-    return session.execute(query).all()
+    query = kind.changed_records_query if since else kind.live_records_query
+    return load_values(session, query, user_id=user_id, since=since)
+
+
+def load_values(session: Session, query: RecordQuery, **parameters: object) -> list[RecordValues]:
+    """Pydantic validates these dictionaries in a third of the time that it takes for rows."""
+    result = session.execute(query, parameters)
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]

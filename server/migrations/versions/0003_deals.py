@@ -53,3 +53,10 @@ def upgrade() -> None:
         [sa.text("coalesce(location_id, store_id)"), "published_at", "id"],
         postgresql_where=sa.text("state = 'live' AND local"),
     )
+    op.create_index(
+        "deals_drafts_idx",
+        "deals",
+        ["created_at", "id"],
+        postgresql_where=sa.text("state = 'draft'"),
+    )
+    op.create_index("deals_expires_at_id_idx", "deals", ["expires_at", "id"])

@@ -56,6 +56,7 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
     )
+    op.create_index("list_items_user_id_revision_idx", "list_items", ["user_id", "revision"])
     create_synced_table(
         "saved_searches",
         sa.Column("id", sa.Uuid, primary_key=True),

@@ -84,4 +84,12 @@ def test_lists_past_the_limit_are_reported(client):
 
     response = merge_lists(client, fitting_list, excess_list)
 
-    assert (len(response["items"]), response["unmerged_list_ids"]) == (50, [excess_list["id"]])
+    assert (len(get_quantities(client)), response["unmerged_list_ids"]) == (50, [excess_list["id"]])
+
+
+def test_response_has_only_the_lists_that_received_guest_lists(client):
+    put_records(client, "/lists", build_list("Gifts"), build_list("Office"))
+
+    response = merge_lists(client, build_list("office"))
+
+    assert [each["name"] for each in response["items"]] == ["Office"]
