@@ -15,7 +15,7 @@ from lowtag.mail.messages import EncodedMessage, build_message
 
 CODE_LIFETIME_MINUTES = 15
 
-WORDING = {
+MESSAGE_TEXTS = {
     CodePurpose.PASSWORD_RESET: {
         "heading": "Reset your password",
         "instruction": "Enter this code in Lowtag to choose a new password.",
@@ -55,7 +55,7 @@ def issue_code(
         recipient=email,
         subject=f"{code} is your Lowtag code",
         template_name="code",
-        context={"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES, **WORDING[purpose]},
+        context={"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES, **MESSAGE_TEXTS[purpose]},
         now=now,
     )
 

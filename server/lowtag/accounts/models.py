@@ -14,7 +14,7 @@ class Role(enum.StrEnum):
 
 
 class CodePurpose(enum.StrEnum):
-    PASSWORD_RESET = "password_reset"  # noqa: S105
+    PASSWORD_RESET = "password_reset"  # noqa: S105 - not a password.
     EMAIL_CONFIRMATION = "email_confirmation"
 
 

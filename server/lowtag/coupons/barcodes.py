@@ -1,6 +1,6 @@
 import re
 
-from barcode.charsets import code128  # type: ignore[import-untyped]
+from barcode.charsets import code128  # type: ignore[import-untyped] # It has no stubs.
 
 from lowtag.coupons.schemas import Barcode
 

@@ -10,10 +10,11 @@ from lowtag.catalog.models import Store, StoreKind
 from lowtag.core.errors import ConflictError, InvalidInputError, NotFoundError
 from lowtag.coupons.models import Coupon
 from lowtag.coupons.schemas import CouponFields, CouponUpdate
+from lowtag.deals.rules import require_future_expiry
 
 
 def create_coupon(session: Session, fields: CouponFields, now: datetime) -> Coupon:
-    check_new_expiry(fields.expires_at, now)
+    require_future_expiry(fields.expires_at, now)
     coupon = Coupon(**fields.model_dump(), created_at=now, version=1)
     normalize_coupon(session, coupon)
     session.add(coupon)
@@ -31,7 +32,7 @@ def update_coupon(session: Session, coupon_id: UUID, update: CouponUpdate, now: 
             field="version",
         )
     if update.expires_at != coupon.expires_at:
-        check_new_expiry(update.expires_at, now)
+        require_future_expiry(update.expires_at, now)
     with session.no_autoflush:
         for name, value in update.model_dump(exclude_unset=True).items():
             setattr(coupon, name, value)
@@ -67,15 +68,6 @@ def save_coupon(session: Session, coupon: Coupon) -> Coupon:
         coupon.version += 1
         session.flush()
     return coupon
-
-
-def check_new_expiry(expires_at: datetime | None, now: datetime) -> None:
-    if expires_at is not None and expires_at <= now:
-        raise InvalidInputError(
-            "expiry_passed",
-            f"expires_at must be in the future, got {expires_at.isoformat()}",
-            field="expires_at",
-        )
 
 
 def normalize_coupon(session: Session, coupon: Coupon) -> None:

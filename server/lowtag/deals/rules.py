@@ -3,6 +3,7 @@
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
+from lowtag.core.errors import InvalidInputError
 from lowtag.deals.models import DealState
 
 HOT_PERCENT_OFF = 40
@@ -26,6 +27,15 @@ def get_deal_state(
     if stored_state is DealState.LIVE and expires_at is not None and expires_at <= now:
         return DealState.EXPIRED
     return stored_state
+
+
+def require_future_expiry(expires_at: datetime | None, now: datetime) -> None:
+    if expires_at is not None and expires_at <= now:
+        raise InvalidInputError(
+            "expiry_passed",
+            f"expires_at must be in the future, got {expires_at.isoformat()}",
+            field="expires_at",
+        )
 
 
 def get_end_of_day(day: date, time_zone: ZoneInfo) -> datetime:

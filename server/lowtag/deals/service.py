@@ -11,7 +11,7 @@ from lowtag.catalog.writing import lock_catalog
 from lowtag.core.errors import ConflictError, InvalidInputError, NotFoundError
 from lowtag.deals.models import Deal, DealState
 from lowtag.deals.offers import synchronize_offers
-from lowtag.deals.rules import get_deal_state
+from lowtag.deals.rules import get_deal_state, require_future_expiry
 from lowtag.deals.schemas import DealFields
 from lowtag.media.urls import normalize_image_url
 
@@ -52,12 +52,7 @@ def publish_deal(session: Session, deal_id: UUID, now: datetime) -> Deal:
     if get_deal_state(deal.state, deal.expires_at, now) is DealState.LIVE:
         return deal
     check_required_fields(deal)
-    if deal.expires_at is not None and deal.expires_at <= now:
-        raise InvalidInputError(
-            "expiry_passed",
-            f"expires_at must be in the future, got {deal.expires_at.isoformat()}",
-            field="expires_at",
-        )
+    require_future_expiry(deal.expires_at, now)
     deal.state = DealState.LIVE
     deal.price_changed = False
     deal.published_at = max(deal.starts_at, now)

@@ -38,7 +38,7 @@ class TargetList:
     name: str
     items_by_product_id: dict[uuid.UUID, RecordValues]
 
-    def has_room_for(self, product_ids: set[uuid.UUID]) -> bool:
+    def has_capacity_for(self, product_ids: set[uuid.UUID]) -> bool:
         return len(product_ids.union(self.items_by_product_id)) <= MAX_ITEM_COUNT
 
 
@@ -76,7 +76,7 @@ def find_target(
         is_only_pair = is_only_guest_list and len(targets) == 1
         shares_product = not product_ids.isdisjoint(target.items_by_product_id)
         is_match = has_same_name or (is_only_pair and shares_product)
-        if is_match and target.has_room_for(product_ids):
+        if is_match and target.has_capacity_for(product_ids):
             return target
     return None
 
@@ -111,7 +111,7 @@ def merge_guest_lists(
     used_ids = set(session.scalars(select(ShoppingList.id).filter_by(user_id=user_id)))
     # One time that is later than every stored item, so the merge wins over tombstones too.
     latest_time = session.scalar(select(func.max(ListItem.updated_at)).filter_by(user_id=user_id))
-    stamp = {"updated_at": build_winning_time(latest_time, now)}
+    timestamp_values = {"updated_at": build_winning_time(latest_time, now)}
 
     result = MergeResult()
     new_lists = []
@@ -133,12 +133,12 @@ def merge_guest_lists(
             result.account_list_ids[guest_list.id] = target.id
             used_ids.add(target.id)
             targets.append(target)
-            new_lists.append(build_list_values(guest_list) | stamp | {"id": target.id})
+            new_lists.append(build_list_values(guest_list) | timestamp_values | {"id": target.id})
         changed_items |= merge_items(guest_list, target, known_product_ids)
         merged_hashes.add(content_hash)
         session.add(GuestListMerge(user_id=user_id, content_hash=content_hash))
 
     write_records(session, LISTS, user_id, revision, new_lists)
-    items = [item | stamp for item in changed_items.values()]
+    items = [item | timestamp_values for item in changed_items.values()]
     write_records(session, LIST_ITEMS, user_id, revision, items)
     return result

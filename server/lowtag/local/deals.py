@@ -4,7 +4,7 @@ import functools
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Select, bindparam, select, true
+from sqlalchemy import Float, Integer, Select, bindparam, select, true
 from sqlalchemy.orm import Bundle, Session
 
 from lowtag.catalog.models import Product
@@ -36,7 +36,7 @@ CURSOR_QUERY = (
 @functools.cache
 def select_nearby_page(conditions: Conditions, has_cursor: bool) -> Select[*tuple[Any, ...]]:
     """Read at most a page for each location, so that the cost does not grow with the deals."""
-    row_count = bindparam("row_count")
+    row_count = bindparam("row_count", type_=Integer)
     location_deals = (
         select(Deal.id, Deal.published_at)
         .outerjoin(Product, Product.id == Deal.product_id)
@@ -45,7 +45,7 @@ def select_nearby_page(conditions: Conditions, has_cursor: bool) -> Select[*tupl
         .limit(row_count)
     )
     if has_cursor:
-        last_miles = bindparam("last_miles")
+        last_miles = bindparam("last_miles", type_=Float)
         location_deals = location_deals.where(
             last_miles <= DISTANCE_MILES, (last_miles < DISTANCE_MILES) | IS_OLDER_THAN_CURSOR
         )

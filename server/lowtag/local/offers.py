@@ -54,7 +54,7 @@ def list_located_offers(
     """
     product = get_product(session, product_id, now)
     lowest_cents = product.lowest_price_cents
-    parameters = {
+    parameters: dict[str, object] = {
         **center.build_parameters(),
         "product_id": product_id,
         "total_cents": lowest_cents,

@@ -155,13 +155,13 @@ def enforce_limit(
 ) -> None:
     group_column = model.__table__.c[limit.group_column]
     groups = {row[limit.group_column] for row in written_rows}
-    overfull_group = session.scalar(
+    exceeding_group = session.scalar(
         select(group_column)
         .where(model.user_id == user_id, model.deleted_at.is_(None), group_column.in_(groups))
         .group_by(group_column)
         .having(func.count() > limit.max_count)
     )
-    if overfull_group is not None:
+    if exceeding_group is not None:
         raise ConflictError(
             limit.error_code,
             f"{model.__tablename__} allows {limit.max_count} records per {limit.group_column}",

@@ -65,6 +65,39 @@ def test_next_page_follows_a_deal_that_has_expired(client, clock, add_deal):
     assert list_miles(client.get("/deals", params={"cursor": cursor}, headers=POSITION)) == [2]
 
 
+def test_pages_go_by_distance_and_then_newest_first(client, session, store, add_location):
+    locations = {"Near": add_location(1), "Far": add_location(2)}
+    for name, location in locations.items():
+        for age in (1, 2, 3):
+            fields = {"title": f"{name} {age}", "store_id": store.id, "location_id": location.id}
+            create_live_deal(session, NOW - timedelta(hours=age), **fields)
+    titles, query = [], {"limit": 2, "cursor": ""}
+
+    while query["cursor"] is not None:
+        page = client.get("/deals", params=query, headers=POSITION).json()
+        titles += [deal["title"] for deal in page["items"]]
+        query["cursor"] = page["next_cursor"]
+
+    assert titles == ["Near 1", "Near 2", "Near 3", "Far 1", "Far 2", "Far 3"]
+
+
+def test_category_filters_nearby_deals(client, add_deal):
+    add_deal(1, category="home")
+    add_deal(2, category="tvs")
+
+    assert list_miles(client.get("/deals?category=tvs", headers=POSITION)) == [2]
+
+
+def test_cursor_of_another_area_is_rejected(client, add_deal):
+    add_deal(1)
+    add_deal(2)
+    cursor = client.get("/deals?limit=1", headers=POSITION).json()["next_cursor"]
+
+    response = client.get("/deals", params={"cursor": cursor, "zip": "94103"})
+
+    assert response.json()["code"] == "invalid_cursor"
+
+
 def test_cursor_holds_no_distance(client, add_deal):
     deal = add_deal(1)
     add_deal(2)
