@@ -1,3 +1,5 @@
+import functools
+from collections.abc import Hashable
 from datetime import datetime
 from uuid import UUID
 
@@ -15,6 +17,12 @@ class StoreResponse(ResponseSchema):
     alerts_supported: bool
     website_url: str
     logo_url: str | None
+
+
+@functools.lru_cache(maxsize=1000)
+def build_store_response(store: Hashable) -> StoreResponse:
+    """Validate a row of `STORE_BUNDLE` once. Its values are the key, so no entry is ever stale."""
+    return StoreResponse.model_validate(store)
 
 
 class OfferResponse(ResponseSchema):

@@ -10,7 +10,6 @@ from sqlalchemy import (
     ARRAY,
     ColumnElement,
     Integer,
-    RowMapping,
     Select,
     Uuid,
     any_,
@@ -26,8 +25,10 @@ from sqlalchemy.orm import Session
 
 from lowtag.catalog.models import Category, Offer, Product, Store
 from lowtag.catalog.queries import OFFER_ORDER, OFFER_TOTAL, STORE_BUNDLE
+from lowtag.catalog.schemas import build_store_response
 from lowtag.core.errors import NotFoundError
 from lowtag.core.pagination import decode_cursor, encode_cursor
+from lowtag.core.rows import load_dictionaries
 from lowtag.core.schemas import Page
 from lowtag.deals.models import Deal, DealState
 from lowtag.deals.rules import calculate_percent_off, get_deal_state, is_hot
@@ -55,9 +56,10 @@ FALLBACK_COLUMNS: dict[str, ColumnElement[Any]] = {
     "image_url": func.coalesce(Deal.image_url, Product.image_url),
     "category": DEAL_CATEGORY,
 }
+STORED_FIELD_NAMES = DealResponse.model_fields.keys() - FALLBACK_COLUMNS.keys()
 DEALS_QUERY = (
     select(
-        *(column for column in Deal.__table__.columns if column.name not in FALLBACK_COLUMNS),
+        *(column for column in Deal.__table__.columns if column.name in STORED_FIELD_NAMES),
         *(expression.label(name) for name, expression in FALLBACK_COLUMNS.items()),
         func.coalesce(Product.offer_count, 0).label("offer_count"),
         DEAL_TOTAL.label("total_cents"),
@@ -130,7 +132,7 @@ def list_deals(session: Session, query: FeedQuery, now: datetime) -> Page[DealRe
         conditions += (IS_OLDER_THAN_CURSOR,)
         parameters.update(decode_cursor(query.cursor, FeedPosition))
     statement = select_feed_page(conditions, query.limit + 1)
-    rows = session.execute(statement, parameters).mappings().all()
+    rows = load_dictionaries(session, statement, parameters)
     deals = [build_deal_response(row, now) for row in rows[: query.limit]]
     next_cursor = None
     if len(rows) > query.limit:
@@ -157,19 +159,20 @@ def count_new_deals(session: Session, query: NewDealsQuery, now: datetime) -> in
 
 def get_deal(session: Session, deal_id: UUID, now: datetime) -> DealResponse:
     """Return a live or expired deal. A draft, or a deal that has not started, is not found."""
-    row = session.execute(DEAL_QUERY, {"deal_id": deal_id, "now": now}).mappings().first()
-    if row is None:
+    rows = load_dictionaries(session, DEAL_QUERY, {"deal_id": deal_id, "now": now})
+    if not rows:
         raise NotFoundError("deal_not_found", f"No published deal has the id {deal_id}")
-    return build_deal_response(row, now)
+    return build_deal_response(rows[0], now)
 
 
-def build_deal_response(row: RowMapping, now: datetime) -> DealResponse:
+def build_deal_response(row: dict[str, Any], now: datetime) -> DealResponse:
     percent_off = calculate_percent_off(row["list_price_cents"], row["deal_price_cents"])
     state = get_deal_state(row["state"], row["expires_at"], now)
     total_cents = row["total_cents"] if state is DealState.LIVE else None
     return DealResponse.model_validate(
         {
             **row,
+            "store": build_store_response(row["store"]),
             "percent_off": percent_off,
             "hot": is_hot(row["featured"], percent_off),
             "state": state,

@@ -11,6 +11,8 @@ from sqlalchemy.orm import Session
 from lowtag.catalog.bulk import is_any_of
 from lowtag.catalog.models import Offer, Store
 from lowtag.catalog.queries import OFFER_TOTAL, STORE_BUNDLE
+from lowtag.catalog.schemas import build_store_response
+from lowtag.core.rows import load_dictionaries
 from lowtag.insights.schemas import PurchaseOffer
 from lowtag.local.areas import NEARBY_LOCATION_BUNDLE, NEARBY_LOCATIONS, Area
 
@@ -48,5 +50,8 @@ def list_purchase_offers(
         .where(or_(Offer.ends_at.is_(None), Offer.ends_at > now))
         .order_by(Offer.id)
     )
-    rows = session.execute(statement, area.build_parameters() if area else None)
-    return [PurchaseOffer.model_validate(row) for row in rows]
+    rows = load_dictionaries(session, statement, area.build_parameters() if area else None)
+    return [
+        PurchaseOffer.model_validate(row | {"store": build_store_response(row["store"])})
+        for row in rows
+    ]

@@ -10,6 +10,7 @@ from lowtag.catalog.bulk import is_any_of
 from lowtag.catalog.models import Product
 from lowtag.catalog.service import build_product_not_found_error
 from lowtag.core.errors import NotFoundError
+from lowtag.core.rows import load_dictionaries
 from lowtag.lists.models import ListItem, ShoppingList
 from lowtag.lists.schemas import (
     MAX_ITEM_COUNT,
@@ -25,7 +26,6 @@ from lowtag.sync.service import (
     RecordValues,
     advance_revision,
     list_records,
-    load_values,
     save_records,
 )
 
@@ -66,7 +66,7 @@ def load_items_by_list_id(
 ) -> defaultdict[uuid.UUID, list[RecordValues]]:
     query = LIST_ITEMS.live_records_query.where(is_any_of(ListItem.list_id, list_ids))
     items_by_list_id = defaultdict(list)
-    for item in load_values(session, query, user_id=user_id):
+    for item in load_dictionaries(session, query, {"user_id": user_id}):
         items_by_list_id[item["list_id"]].append(item)
     return items_by_list_id
 

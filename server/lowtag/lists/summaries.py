@@ -3,6 +3,7 @@
 import uuid
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 
 from sqlalchemy import and_, select
 from sqlalchemy.orm import Session
@@ -10,6 +11,8 @@ from sqlalchemy.orm import Session
 from lowtag.catalog.bulk import is_any_of
 from lowtag.catalog.models import Offer, Product, Store
 from lowtag.catalog.queries import STORE_BUNDLE, select_compared_offers
+from lowtag.catalog.schemas import build_store_response
+from lowtag.core.rows import load_dictionaries
 from lowtag.insights.rating import rate_price
 from lowtag.lists.schemas import ProductSummary
 
@@ -19,7 +22,7 @@ def list_product_summaries(
 ) -> list[ProductSummary]:
     offers = select_compared_offers(is_any_of(Offer.product_id, product_ids), now).subquery()
     is_lowest = and_(offers.c.product_id == Product.id, offers.c.position == 1, offers.c.in_stock)
-    rows = session.execute(
+    statement = (
         select(
             Product.id,
             Product.title,
@@ -38,15 +41,13 @@ def list_product_summaries(
         .outerjoin(Store, Store.id == offers.c.store_id)
         .where(is_any_of(Product.id, product_ids))
     )
-    return [
-        ProductSummary.model_validate(
-            {
-                **row._mapping,
-                "lowest_store": row.store if row.store.id else None,
-                "price_rating": rate_price(
-                    row.lowest_price_cents, row.lowest_condition, row.recent_steps, now
-                ),
-            }
-        )
-        for row in rows
-    ]
+    return [build_summary(row, now) for row in load_dictionaries(session, statement)]
+
+
+def build_summary(row: dict[str, Any], now: datetime) -> ProductSummary:
+    total_cents = row["lowest_price_cents"]
+    return ProductSummary(
+        **row,
+        lowest_store=None if total_cents is None else build_store_response(row["store"]),
+        price_rating=rate_price(total_cents, row["lowest_condition"], row["recent_steps"], now),
+    )

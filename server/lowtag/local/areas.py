@@ -104,11 +104,6 @@ Join `lookup_id` with a row's `location_id`, or with its `store_id` if it has no
 NEARBY_LOCATION_BUNDLE: Bundle[Any] = Bundle("location", *NEARBY_LOCATIONS.c)
 
 
-def is_location_in_area(area: Area) -> ColumnElement[bool]:
-    """IS_LOCATION_IN_AREA with the parameters of `area` bound."""
-    return IS_LOCATION_IN_AREA.unique_params(area.build_parameters())
-
-
 def list_locations_in_area(session: Session, area: Area) -> Sequence[Row[UUID, UUID]]:
     """Return the `id` and `store_id` of each location in `area`."""
     return session.connection().execute(LOCATION_IDS_QUERY, area.build_parameters()).all()

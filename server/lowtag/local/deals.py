@@ -9,6 +9,7 @@ from sqlalchemy.orm import Bundle, Session
 
 from lowtag.catalog.models import Product
 from lowtag.core.pagination import decode_cursor, encode_cursor
+from lowtag.core.rows import load_dictionaries
 from lowtag.core.schemas import Page
 from lowtag.deals.feed import (
     DEALS_QUERY,
@@ -77,7 +78,7 @@ def list_nearby_deals(
             raise build_foreign_cursor_error()
         parameters |= last_row._asdict()
     statement = select_nearby_page(conditions, has_cursor=bool(query.cursor))
-    rows = session.execute(statement, parameters).mappings().all()
+    rows = load_dictionaries(session, statement, parameters)
     deals = [build_deal_response(row, now) for row in rows[: query.limit]]
     next_cursor = encode_cursor(RowPosition(id=deals[-1].id)) if len(rows) > query.limit else None
     return Page[DealResponse](items=deals, next_cursor=next_cursor)

@@ -14,6 +14,7 @@ from sqlalchemy.orm import Session
 from lowtag.accounts.models import User
 from lowtag.catalog.bulk import is_any_of
 from lowtag.core.errors import ConflictError, UnauthenticatedError
+from lowtag.core.rows import load_dictionaries
 from lowtag.sync.events import publish_event
 from lowtag.sync.models import SyncedModel
 
@@ -173,11 +174,4 @@ def list_records(
 ) -> list[RecordValues]:
     """Return the records written after the revision `since`, or the live records for 0."""
     query = kind.changed_records_query if since else kind.live_records_query
-    return load_values(session, query, user_id=user_id, since=since)
-
-
-def load_values(session: Session, query: RecordQuery, **parameters: object) -> list[RecordValues]:
-    """Pydantic validates these dictionaries in a third of the time that it takes for rows."""
-    result = session.execute(query, parameters)
-    names = list(result.keys())
-    return [dict(zip(names, row, strict=True)) for row in result.all()]
+    return load_dictionaries(session, query, {"user_id": user_id, "since": since})
