@@ -94,15 +94,16 @@ def find_inflated_list_price(
 ) -> InflatedListPrice | None:
     if deal.list_price_cents is None or deal.list_price_cents <= deal.deal_price_cents:
         return None
+    period_start = now - timedelta(days=PERIOD_DAY_COUNT)
     steps = load_offer_steps(
         session,
         [deal.product_id],
         IS_REGULAR_OFFER & (Offer.condition == Condition.NEW),
         amount=PricePoint.price_cents,
+        start=period_start,
     )[deal.product_id]
     if calculate_baseline(encode_steps(build_lowest_steps(steps)), now) is None:
         return None
-    period_start = now - timedelta(days=PERIOD_DAY_COUNT)
     highest_cents = max(
         period.price_cents for period in list_periods(steps, now) if period.end > period_start
     )
@@ -117,11 +118,14 @@ def find_price_increase(
     session: Session, deal: DealCheckRequest, sale_start: datetime, now: datetime
 ) -> PriceIncrease | None:
     """Return the largest increase of the store's own price in the 14 days before `sale_start`."""
+    period_start = sale_start - INCREASE_PERIOD
     steps = load_offer_steps(
         session,
         [deal.product_id],
         IS_REGULAR_OFFER & (Offer.store_id == deal.store_id) & (Offer.condition == deal.condition),
         amount=PricePoint.price_cents,
+        # An increase at `period_start` counts, so the price before it is needed too.
+        start=period_start - timedelta.resolution,
     )[deal.product_id]
     increases = [
         PriceIncrease(
@@ -132,7 +136,7 @@ def find_price_increase(
         for earlier, later in pairwise(list_periods(steps, now))
         if earlier.offer_id == later.offer_id
         and earlier.price_cents < later.price_cents
-        and sale_start - INCREASE_PERIOD <= earlier.end
+        and period_start <= earlier.end
         and later.start <= sale_start
     ]
     return max(

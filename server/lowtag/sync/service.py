@@ -7,7 +7,7 @@ from datetime import datetime, timedelta
 from functools import cached_property
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, select, update
+from sqlalchemy import ColumnElement, Row, Select, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -22,6 +22,7 @@ from lowtag.sync.models import SyncedModel
 TIME_RESOLUTION = timedelta(milliseconds=1)
 
 RecordValues = dict[str, Any]
+RecordRow = Row[*tuple[Any, ...]]
 RecordQuery = Select[*tuple[Any, ...]]
 
 
