@@ -1,5 +1,6 @@
 """Session tokens. A token names a row, so deleting the row revokes the token."""
 
+import functools
 import uuid
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -14,6 +15,7 @@ from lowtag.core.errors import UnauthenticatedError
 
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
+MAX_CACHED_TOKEN_COUNT = 10_000
 
 SESSION_QUERY = (
     select(
@@ -55,16 +57,22 @@ def start_session(
     return jwt.encode({"sid": str(user_session.id)}, load_signing_key(secret_key))
 
 
-def authenticate_token(
-    session: Session, token: str, secret_key: SecretStr, now: datetime
-) -> AuthenticatedUser:
-    """Run one query, and a second one when the session is due for renewal."""
+@functools.lru_cache(MAX_CACHED_TOKEN_COUNT)
+def decode_session_id(token: str, secret_key: SecretStr) -> uuid.UUID:
+    """Verify the signature once for all of a device's polls. Only the session's row can expire."""
     try:
         claims = jwt.decode(token, load_signing_key(secret_key), options={"require": ["sid"]})
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("invalid_token", "The bearer token is invalid") from error
-    session_id = uuid.UUID(claims["sid"])
-    row = session.execute(SESSION_QUERY, {"session_id": session_id}).one_or_none()
+    return uuid.UUID(claims["sid"])
+
+
+def authenticate_token(
+    session: Session, token: str, secret_key: SecretStr, now: datetime
+) -> AuthenticatedUser:
+    """Run one query, and a second one when the session is due for renewal."""
+    session_id = decode_session_id(token, secret_key)
+    row = session.connection().execute(SESSION_QUERY, {"session_id": session_id}).one_or_none()
     if row is None or row.expires_at <= now:
         raise UnauthenticatedError("session_ended", "The session has expired or was revoked")
 

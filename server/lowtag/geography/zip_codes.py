@@ -9,6 +9,7 @@ import zipcodes
 from lowtag.core.errors import InvalidInputError
 
 ZIP_PATTERN = re.compile(r"([0-9]{5})(?:[- ]?[0-9]{4})?")
+PREFIX_LENGTH = 3
 
 
 @dataclass(frozen=True)
@@ -21,14 +22,16 @@ class ZipLocation:
 
 
 @functools.cache
-def find_zip_location(zip_code: str) -> ZipLocation | None:
-    """Cached, because the package scans all codes. There are at most 100,000 arguments."""
-    entries = zipcodes.matching(zip_code)  # type: ignore[no-untyped-call] # It has no annotations.
-    if not entries:
-        return None
-    entry = entries[0]
-    lat, lng = float(entry["lat"]), float(entry["long"])
-    return ZipLocation(zip_code, entry["city"], entry["state"], lat, lng)
+def load_zip_locations(prefix: str) -> dict[str, ZipLocation]:
+    """Each call of the package scans all codes, so one call loads all that start with `prefix`."""
+    entries = zipcodes.similar_to(prefix)  # type: ignore[no-untyped-call] # It has no annotations.
+    locations = (
+        ZipLocation(
+            each["zip_code"], each["city"], each["state"], float(each["lat"]), float(each["long"])
+        )
+        for each in entries
+    )
+    return {location.zip: location for location in locations}
 
 
 def locate_zip(text: str, *, field: str = "zip") -> ZipLocation:
@@ -37,7 +40,7 @@ def locate_zip(text: str, *, field: str = "zip") -> ZipLocation:
     if match is None:
         raise InvalidInputError("invalid_zip", f"{field} must have 5 digits", field=field)
     zip_code = match[1]
-    location = find_zip_location(zip_code)
+    location = load_zip_locations(zip_code[:PREFIX_LENGTH]).get(zip_code)
     if location is None:
         raise InvalidInputError("unknown_zip", f"ZIP code {zip_code} does not exist", field=field)
     # The package gives 0, 0 for codes without a location, such as military ones.
