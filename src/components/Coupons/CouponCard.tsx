@@ -119,6 +119,7 @@ const useStyles = createStyles(colors => ({
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.md,
+    paddingRight: spacing.sm,
   },
   text: { flex: 1, gap: spacing.xxs },
   stubColumn: {

@@ -42,6 +42,7 @@ export const sizes = {
   cardMinWidth: 190,
   cardImageRatio: 8 / 7,
   dialogMaxWidth: 360,
+  compactWidth: 360,
   regularWidth: 375,
   contentMaxWidth: 680,
 } as const;

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AreaChip } from '../../components/Area/AreaChip';
 import { RadiusControl } from '../../components/Area/RadiusControl';
 import { ContentWidth } from '../../components/ContentWidth';
 import { CouponList } from '../../components/Coupons/CouponList';
 import { SegmentTabs } from '../../components/SegmentTabs';
-import { createStyles, spacing } from '../../libs/theme';
+import { createStyles, sizes, spacing } from '../../libs/theme';
 import type { Area } from '../../libs/utils/area';
 import { EmptyArea } from './EmptyArea';
 import { NearbyDeals } from './NearbyDeals';
@@ -18,6 +18,9 @@ export function NearbyContent({ area }: { area: Area }) {
   const styles = useStyles();
   const { t } = useTranslation('local');
   const [kind, setKind] = useState<(typeof KINDS)[number]>('deals');
+  const { width, fontScale } = useWindowDimensions();
+  // Where both controls don't fit on one line, the chip's sheet sets the radius.
+  const hasRadiusControl = width >= sizes.compactWidth * fontScale;
   const miles = area.radiusMiles;
   const List = kind === 'deals' ? NearbyDeals : CouponList;
   return (
@@ -29,8 +32,8 @@ export function NearbyContent({ area }: { area: Area }) {
       />
       <ContentWidth>
         <View style={styles.areaBar}>
-          <AreaChip area={area} />
-          <RadiusControl />
+          <AreaChip area={area} hasRadius={!hasRadiusControl} />
+          {hasRadiusControl && <RadiusControl />}
         </View>
       </ContentWidth>
       <List

@@ -20,7 +20,7 @@ export const coupons = {
     onlineHint: 'Enter the code at checkout.',
     automaticHint: 'The store applies it at checkout.',
     scanHint: 'Show this at the register.',
-    printHint: 'Print this coupon and take it to the store.',
+    printHint: 'Print it and take it to the store.',
     barcode: 'Barcode for {{code}}',
     print: 'Print',
     printTitle: '{{store}} coupon',

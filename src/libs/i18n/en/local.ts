@@ -9,7 +9,7 @@ export const local = {
   introduction: {
     title: 'Find deals near you',
     message:
-      'Lowtag uses your location to find nearby stores and their distance. It’s never saved.',
+      'Lowtag uses your location to find nearby stores. It’s never saved.',
   },
   zipPrompt: {
     title: 'Enter your ZIP code',
@@ -21,7 +21,7 @@ export const local = {
     denied: 'Location access is off for Lowtag.',
     unavailable: 'Your location isn’t available right now.',
     timeout: 'Finding your location took too long.',
-    privacy: 'Used only to find nearby stores, and never saved.',
+    privacy: 'Your location is never saved.',
   },
   area: {
     title: 'Your area',
@@ -37,7 +37,7 @@ export const local = {
   empty: {
     deals: 'No deals within {{miles}} miles',
     coupons: 'No coupons within {{miles}} miles',
-    message: 'Stores add new ones often. Try a wider area, or check back soon.',
+    message: 'Try a wider area, or check back soon.',
     widen: 'Search {{miles}} miles',
     changeArea: 'Change area',
   },

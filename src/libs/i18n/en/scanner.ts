@@ -23,8 +23,7 @@ export const scanner = {
     },
     error: {
       title: 'The camera didn’t start',
-      message:
-        'Another app may be using it. Try again, or type the number under the barcode.',
+      message: 'Another app may be using it. Try again, or type the number.',
     },
   },
   form: {
