@@ -24,6 +24,14 @@ def test_renaming_moves_word_counts(session, add_product):
     assert get_word_counts(session, ["desk", "lamp", "light"]) == {"desk": 1, "light": 1}
 
 
+def test_product_is_found_as_local_once_a_store_has_it_for_pickup(add_product, search_titles):
+    add_product("Desk Lamp", store_sku="1")
+
+    add_product("Desk Lamp", store_sku="1", local=True)
+
+    assert search_titles("lamp", local=True) == ["Desk Lamp"]
+
+
 def test_price_change_leaves_the_vocabulary_alone(add_product, record_queries):
     add_product("Desk Lamp", 2000, store_sku="1")
 
