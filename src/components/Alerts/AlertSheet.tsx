@@ -9,6 +9,7 @@ import { joinLabel } from '../../libs/utils/text';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
+import { DiscardDialog } from '../DiscardDialog';
 import { EmailConfirmationSheet } from '../EmailConfirmationSheet';
 import { FormError } from '../FormError';
 import { ProductImage } from '../ProductImage';
@@ -47,13 +48,8 @@ export function AlertSheet(options: AlertFormOptions) {
       {isWatch ? <PaidPriceFields form={form} /> : <TargetFields form={form} />}
       <DeliveryFields form={form} />
       <EmailConfirmationSheet {...form.emailConfirmation} />
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={form.dialog === 'discard'}
-        isDestructive
-        title={t('form.discardTitle')}
-        message={t('form.discardMessage')}
-        confirmLabel={t('form.discard')}
-        cancelLabel={t('form.keepEditing')}
         onConfirm={options.onClose}
         onCancel={form.closeDialog}
       />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../Button';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { DiscardDialog } from '../DiscardDialog';
 import { FormTextField } from '../FormTextField';
 import type { ListNameFormState } from './useListNameForm';
 
@@ -32,13 +32,8 @@ export function ListNameForm({ form, submitLabel }: ListNameFormProps) {
         isLoading={form.isSubmitting}
         onPress={form.submitForm}
       />
-      <ConfirmDialog
+      <DiscardDialog
         isVisible={form.isConfirmingDiscard}
-        isDestructive
-        title={t('form.discardTitle')}
-        message={t('form.discardMessage')}
-        confirmLabel={t('form.discard')}
-        cancelLabel={t('form.keepEditing')}
         onConfirm={form.confirmDiscard}
         onCancel={form.cancelDiscard}
       />

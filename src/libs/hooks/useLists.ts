@@ -4,11 +4,9 @@ import { useStore } from 'zustand';
 import type { ListItemRecord, ListRecord, ProductSummary } from '../../api';
 import { selectRecords } from '../../services/sync/partitions';
 import { selectList, type ListActions } from '../../stores/lists.actions';
+import { getRetryDelayMs } from '../utils/backoff';
 import { useStores } from './useDependencies';
 import { useSyncState } from './useSync';
-
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Oldest first. */
 export function useLists(): readonly ListRecord[] {
@@ -46,11 +44,6 @@ function hasLastRequestFailed(query: {
   errorUpdatedAt: number;
 }): boolean {
   return query.errorUpdatedAt > query.dataUpdatedAt;
-}
-
-function getRetryDelayMs(failureCount: number): number {
-  const delayMs = FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1);
-  return Math.min(delayMs, MAX_RETRY_DELAY_MS);
 }
 
 interface ListPriceRefresh {

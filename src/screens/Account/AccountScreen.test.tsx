@@ -141,6 +141,16 @@ describe('home ZIP code', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(message);
   });
 
+  test('is not lost without a question', async () => {
+    await openAccount();
+    await pressButton(/^Home ZIP code/);
+    await fillField('ZIP code', '100');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   test('can be removed', async () => {
     await openAccount();
     await saveZip('10001');

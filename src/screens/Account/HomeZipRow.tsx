@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
+import { DiscardDialog } from '../../components/DiscardDialog';
 import { FormError } from '../../components/FormError';
 import { FormTextField } from '../../components/FormTextField';
 import { ListRow } from '../../components/ListRow';
@@ -31,11 +32,12 @@ function HomeZipSheet({ onClose }: { onClose: () => void }) {
   const styles = useStyles();
   const { t } = useTranslation(['account', 'common']);
   const form = useHomeZipForm(onClose);
+  const [isAsking, setIsAsking] = useState(false);
   return (
     <BottomSheet
       isVisible
       title={t('zip.title')}
-      onClose={onClose}
+      onClose={() => (form.isDirty ? setIsAsking(true) : onClose())}
       footer={
         <>
           {form.canRemove && (
@@ -64,6 +66,11 @@ function HomeZipSheet({ onClose }: { onClose: () => void }) {
         onSubmitEditing={form.submitForm}
       />
       <FormError message={form.formError} />
+      <DiscardDialog
+        isVisible={isAsking}
+        onConfirm={onClose}
+        onCancel={() => setIsAsking(false)}
+      />
     </BottomSheet>
   );
 }

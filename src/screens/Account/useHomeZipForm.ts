@@ -47,6 +47,7 @@ export function useHomeZipForm(onDone: () => void) {
   return {
     ...submission,
     control: form.control,
+    isDirty: form.formState.isDirty,
     canRemove: homeZip !== null,
     async removeZip() {
       await savePreference('home_zip', null);

@@ -1,8 +1,7 @@
+import { getRetryDelayMs } from '../../libs/utils/backoff';
 import type { Adapters, ServerEvent, Unsubscribe } from '../../types/adapters';
 
 const POLL_INTERVAL_MS = 5000;
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 export type SchedulerAdapters = Pick<Adapters, 'configuration' | 'eventStream'>;
 
@@ -26,9 +25,8 @@ function getDelayMs(failureCount: number): number {
   if (failureCount === 0) {
     return POLL_INTERVAL_MS;
   }
-  const delayMs = FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1);
   // Jitter keeps devices from retrying in step after an outage.
-  return Math.min(delayMs, MAX_RETRY_DELAY_MS) * (0.75 + Math.random() / 4);
+  return getRetryDelayMs(failureCount) * (0.75 + Math.random() / 4);
 }
 
 /** Runs one cycle at a time, so responses are applied in the order of their requests. */

@@ -36,10 +36,6 @@ export const alerts = {
     submit: 'Save alert',
     submitWithConsent: 'Allow email and save',
     saved: 'Alert saved',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'This alert hasn’t been saved yet.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   history: {
     atTarget: 'The price is already at your target',

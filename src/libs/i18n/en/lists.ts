@@ -22,10 +22,6 @@ export const lists = {
     placeholder: 'For example, Home office',
     firstName: 'Shopping list',
     create: 'Create list',
-    discardTitle: 'Discard this name?',
-    discardMessage: 'What you typed hasn’t been saved.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   options: {
     label: 'Options for {{name}}',

@@ -2,6 +2,12 @@ export const saved = {
   title: 'Saved',
   segments: { lists: 'Lists', alerts: 'Alerts', searches: 'Searches' },
   loadFailed: 'We couldn’t reach your account. What you saved is safe.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
   lists: {
     emptyTitle: 'No lists yet',
     emptyMessage:
