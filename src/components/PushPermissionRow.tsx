@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAdapters } from '../libs/hooks/useDependencies';
+import { useOpenSettings } from '../libs/hooks/useOpenSettings';
 import { usePushPermission } from '../libs/hooks/usePushPermission';
-import { useToast } from '../libs/hooks/useToast';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 
 export function PushPermissionRow() {
   const { t } = useTranslation('account');
-  const { openSettings } = useAdapters().externalApps;
-  const showToast = useToast();
+  const openSettings = useOpenSettings();
   const { status, requestPermission } = usePushPermission();
   const nextSteps = {
     granted: <Icon name="check-circle" color="success" />,
@@ -25,11 +23,7 @@ export function PushPermissionRow() {
       <Button
         variant="text"
         label={t('push.openSettings')}
-        onPress={() =>
-          openSettings().catch(() =>
-            showToast({ message: t('push.settingsFailed') }),
-          )
-        }
+        onPress={openSettings}
       />
     ),
     unavailable: null,

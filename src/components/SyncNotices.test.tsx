@@ -25,6 +25,18 @@ test('a dropped edit is named on the feed until it is dismissed', async () => {
   expect(screen.queryByText(/wasn’t saved/)).toBeNull();
 });
 
+test('a notice shortens a long title', async () => {
+  const stores = await launchSignedInDevice(await createAccount());
+  const id = stores.adapters.idGenerator.generateId();
+  const title = 'x'.repeat(200);
+  await stores.addItem(await stores.createList('Gifts'), { id, title });
+  await stores.synchronize();
+
+  launchApp({ device: stores.adapters });
+
+  expect(await screen.findByText(/“x{40}…”/)).toBeOnTheScreen();
+});
+
 test('a dropped preference is named by its title', async () => {
   const stores = await launchSignedInDevice(await createAccount());
   await stores.setPreference('home_zip', '09001');

@@ -14,6 +14,7 @@ import type { Preferences } from '../stores/preferences.actions';
 import { Banner } from './Banner';
 import { IconButton } from './IconButton';
 
+const MAX_LABEL_LENGTH = 40;
 const PREFERENCE_TITLE_KEYS = {
   home_zip: 'zip.title',
   preferred_categories: 'categories.title',
@@ -21,12 +22,20 @@ const PREFERENCE_TITLE_KEYS = {
   email_alerts: 'email.title',
 } as const satisfies Record<keyof Preferences, string>;
 
+/** A product's whole title would make the notice cover the screen. */
+function truncateLabel(label: string): string {
+  const characters = [...label];
+  return characters.length > MAX_LABEL_LENGTH
+    ? `${characters.slice(0, MAX_LABEL_LENGTH).join('').trimEnd()}…`
+    : label;
+}
+
 /** The label of a preference's edit is its key, which users never see. */
 function useNoticeLabel(notice: SyncNotice | undefined): string | undefined {
   const { t } = useTranslation('account');
   return notice?.kind === 'preferences'
     ? t(PREFERENCE_TITLE_KEYS[notice.label as keyof Preferences])
-    : notice?.label;
+    : notice && truncateLabel(notice.label);
 }
 
 /** Reports dropped edits and unmerged guest lists above any screen, one at a time. */

@@ -81,7 +81,11 @@ function ProductHeader({ product, preview }: ProductHeaderProps) {
   const excludedStores = joinLabel(...(preview?.excluded_store_names ?? []));
   return (
     <View style={styles.product}>
-      <ProductImage url={product.image_url} size={sizes.row} />
+      <ProductImage
+        url={product.image_url}
+        category={product.category}
+        size={sizes.row}
+      />
       <View style={styles.fill}>
         <Text weight="semibold" numberOfLines={1}>
           {product.title}

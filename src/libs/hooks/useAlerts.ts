@@ -5,6 +5,7 @@ import { selectRecords } from '../../services/sync/partitions';
 import { selectAlert, type AlertActions } from '../../stores/alerts.actions';
 import { formatPrice } from '../utils/money';
 import { useAdapters, useStores } from './useDependencies';
+import { useOpenSettings } from './useOpenSettings';
 import { useSyncState } from './useSync';
 import { useToast } from './useToast';
 
@@ -42,11 +43,11 @@ export function useAlertDescription(): (alert: AlertRecord) => string {
  */
 export function useConfirmPushSaved(): (message: string) => Promise<void> {
   const { t } = useTranslation('alerts');
-  const { externalApps, permissions } = useAdapters();
+  const { permissions } = useAdapters();
+  const openSettings = useOpenSettings();
   const showToast = useToast();
   return async message => {
     const status = await permissions.requestPermission('notifications');
-    const { openSettings } = externalApps;
     showToast(
       status === 'granted'
         ? { message }

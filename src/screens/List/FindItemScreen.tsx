@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { BackButton } from '../../components/BackButton';
+import { ContentColumn } from '../../components/ContentColumn';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -23,21 +24,23 @@ export function FindItemScreen({ route }: StackScreenProps<'FindItem'>) {
   return (
     <Screen>
       <ScreenHeader title={t('find.title')} left={<BackButton />} />
-      <SearchField
-        autoFocus
-        placeholder={t('catalog:searchPlaceholder')}
-        value={text}
-        onChangeText={setText}
-      />
-      {query === '' ? (
-        <EmptyState
-          icon="magnify"
-          title={t('find.idleTitle')}
-          message={t('find.idleMessage', { name: list.name })}
+      <ContentColumn>
+        <SearchField
+          autoFocus
+          placeholder={t('catalog:searchPlaceholder')}
+          value={text}
+          onChangeText={setText}
         />
-      ) : (
-        <FoundItems list={list} query={query} results={results} />
-      )}
+        {query === '' ? (
+          <EmptyState
+            icon="magnify"
+            title={t('find.idleTitle')}
+            message={t('find.idleMessage', { name: list.name })}
+          />
+        ) : (
+          <FoundItems list={list} query={query} results={results} />
+        )}
+      </ContentColumn>
     </Screen>
   );
 }

@@ -21,6 +21,8 @@ import { QuantityStepper } from './QuantityStepper';
 import { SwipeToRemove } from './SwipeToRemove';
 import { useItemActions } from './useItemActions';
 
+const CHECKBOX_WIDTH = sizes.touchTarget + spacing.sm;
+
 interface ItemRowProps {
   item: ListItemRecord;
   /** Undefined until the product of an item from another device has been fetched. */
@@ -61,33 +63,38 @@ export const ItemRow = memo(function ItemRowContent({
   const ratingLabel = useRatingLabel(rating);
   const actions = useItemActions(item);
   // Below this width, the quantity wraps under the product.
-  const flexBasis = sizes.cardMinWidth * useWindowDimensions().fontScale;
+  const flexBasis =
+    CHECKBOX_WIDTH + sizes.cardMinWidth * useWindowDimensions().fontScale;
 
   return (
     <SwipeToRemove onRemove={actions.removeItem}>
       <View style={styles.row}>
-        <Touchable
-          role="checkbox"
-          aria-label={t('item.check', { title })}
-          aria-checked={item.checked}
-          onPress={actions.toggleChecked}
-          style={styles.checkbox}
-        >
-          <Icon
-            name={item.checked ? 'check-circle' : 'circle-outline'}
-            color={item.checked ? 'success' : 'textMuted'}
-          />
-        </Touchable>
-        <View style={styles.content}>
+        <View style={[styles.item, { flexBasis }]}>
+          <Touchable
+            role="checkbox"
+            aria-label={t('item.check', { title })}
+            aria-checked={item.checked}
+            onPress={actions.toggleChecked}
+            style={styles.checkbox}
+          >
+            <Icon
+              name={item.checked ? 'check-circle' : 'circle-outline'}
+              color={item.checked ? 'success' : 'textMuted'}
+            />
+          </Touchable>
           <Touchable
             role="button"
             aria-label={joinLabel(title, priceLine, ratingLabel)}
             onPress={() =>
               navigation.navigate('Product', { productId: item.product_id })
             }
-            style={[styles.product, { flexBasis }]}
+            style={styles.product}
           >
-            <ProductImage url={product?.image_url} size={sizes.row} />
+            <ProductImage
+              url={product?.image_url}
+              category={product?.category}
+              size={sizes.row}
+            />
             <View style={styles.text}>
               <Text
                 weight="semibold"
@@ -105,44 +112,43 @@ export const ItemRow = memo(function ItemRowContent({
               <RatingLabel rating={rating} />
             </View>
           </Touchable>
-          {isRemoving ? (
-            <IconButton
-              icon="trash-can-outline"
-              color="danger"
-              label={t('item.removeLabel', { title })}
-              onPress={actions.removeItem}
-            />
-          ) : (
-            <QuantityStepper
-              title={title}
-              quantity={item.qty}
-              onStep={actions.adjustQuantity}
-            />
-          )}
         </View>
+        {isRemoving ? (
+          <IconButton
+            icon="trash-can-outline"
+            color="danger"
+            label={t('item.removeLabel', { title })}
+            onPress={actions.removeItem}
+          />
+        ) : (
+          <QuantityStepper
+            title={title}
+            quantity={item.qty}
+            onStep={actions.adjustQuantity}
+          />
+        )}
       </View>
     </SwipeToRemove>
   );
 });
 
 const useStyles = createStyles(() => ({
-  row: { flexDirection: 'row', paddingRight: spacing.md },
-  checkbox: {
-    width: sizes.touchTarget + spacing.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  content: {
-    flex: 1,
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingVertical: spacing.md,
+    paddingRight: spacing.md,
+  },
+  item: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
+  checkbox: {
+    width: CHECKBOX_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   product: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

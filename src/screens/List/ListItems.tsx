@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ListItemRecord } from '../../api';
+import { ContentColumn } from '../../components/ContentColumn';
 import { EmptyState } from '../../components/EmptyState';
 import { RefreshControl } from '../../components/RefreshControl';
 import { SyncBanner } from '../../components/SyncBanner';
@@ -56,7 +57,7 @@ export function ListItems({ listId, isRemoving }: ListItemsProps) {
           message={t('list.emptyMessage')}
         />
       ) : (
-        <View style={styles.column}>
+        <ContentColumn>
           <FlashList
             testID="item-list"
             data={items}
@@ -74,19 +75,13 @@ export function ListItems({ listId, isRemoving }: ListItemsProps) {
               </View>
             }
           />
-        </View>
+        </ContentColumn>
       )}
     </>
   );
 }
 
 const useStyles = createStyles(() => ({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth,
-    alignSelf: 'center',
-  },
   // The last row can scroll clear of the Undo toast.
   footer: { minHeight: sizes.actionBar, padding: spacing.listGutter },
 }));

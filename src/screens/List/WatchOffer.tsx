@@ -63,6 +63,7 @@ export function WatchOffer({ offer }: { offer: WatchOfferState }) {
                 leading={
                   <ProductImage
                     url={product.image_url}
+                    category={product.category}
                     size={sizes.touchTarget}
                   />
                 }

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton } from '../../components/BackButton';
+import { ContentColumn } from '../../components/ContentColumn';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ListFooter } from '../../components/ListFooter';
@@ -13,7 +13,6 @@ import { RefreshControl } from '../../components/RefreshControl';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { usePullToRefresh } from '../../libs/hooks/usePullToRefresh';
-import { createStyles, sizes } from '../../libs/theme';
 import type { StackScreenProps } from '../../types/routes';
 import { NotificationRow } from './NotificationRow';
 import { useNotificationHistory } from './useNotificationHistory';
@@ -21,7 +20,6 @@ import { useNotificationHistory } from './useNotificationHistory';
 export function NotificationsScreen({
   navigation,
 }: StackScreenProps<'Notifications'>) {
-  const styles = useStyles();
   const { t } = useTranslation('alerts', { keyPrefix: 'notifications' });
   const paddingBottom = useSafeAreaInsets().bottom;
   const { state, newIds, hasRefreshFailed, refetch } = useNotificationHistory();
@@ -38,7 +36,7 @@ export function NotificationsScreen({
       {state.status === 'ready' && (
         <OutdatedBanner hasRefreshFailed={hasRefreshFailed} />
       )}
-      <View style={styles.body}>
+      <ContentColumn>
         {state.status === 'loading' && <ProductRowSkeleton rowCount={5} />}
         {state.status === 'error' && (
           <ErrorState error={state.error} onRetry={state.retry} />
@@ -77,16 +75,7 @@ export function NotificationsScreen({
             }
           />
         )}
-      </View>
+      </ContentColumn>
     </Screen>
   );
 }
-
-const useStyles = createStyles(() => ({
-  body: {
-    flex: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentMaxWidth,
-  },
-}));

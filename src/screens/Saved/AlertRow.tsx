@@ -104,7 +104,11 @@ export function AlertRow(props: AlertRowProps) {
         }
         style={styles.summary}
       >
-        <ProductImage url={product.image_url} size={sizes.thumbnail} />
+        <ProductImage
+          url={product.image_url}
+          category={product.category}
+          size={sizes.thumbnail}
+        />
         <View style={styles.details}>
           <Text weight="semibold" numberOfLines={2}>
             {product.title}

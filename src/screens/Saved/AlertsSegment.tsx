@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { ProductSummary } from '../../api';
 import { AlertSheet } from '../../components/Alerts/AlertSheet';
+import { ContentColumn } from '../../components/ContentColumn';
 import { EmptyState } from '../../components/EmptyState';
 import { OutdatedBanner } from '../../components/OutdatedBanner';
 import { RefreshControl } from '../../components/RefreshControl';
@@ -29,27 +29,29 @@ export function AlertsSegment() {
     return <NoAlerts />;
   }
   return (
-    <View style={styles.alerts}>
+    <>
       {hasRefreshFailed && <OutdatedBanner hasRefreshFailed />}
       {hasPushAlerts && <PushPermissionBanner />}
-      <FlashList
-        data={rows}
-        keyExtractor={row => row.alert.product_id}
-        renderItem={({ item }) => (
-          <AlertRow {...item} onEdit={setEditedProduct} />
-        )}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        refreshControl={<RefreshControl {...pullToRefresh} />}
-        ListHeaderComponent={<AlertCount count={enabledCount} />}
-      />
+      <ContentColumn>
+        <FlashList
+          data={rows}
+          keyExtractor={row => row.alert.product_id}
+          renderItem={({ item }) => (
+            <AlertRow {...item} onEdit={setEditedProduct} />
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          refreshControl={<RefreshControl {...pullToRefresh} />}
+          ListHeaderComponent={<AlertCount count={enabledCount} />}
+        />
+      </ContentColumn>
       {editedProduct && (
         <AlertSheet
           product={editedProduct}
           onClose={() => setEditedProduct(undefined)}
         />
       )}
-    </View>
+    </>
   );
 }
 
@@ -99,12 +101,6 @@ function NoAlerts() {
 }
 
 const useStyles = createStyles(() => ({
-  alerts: {
-    alignSelf: 'center',
-    flex: 1,
-    maxWidth: sizes.contentMaxWidth,
-    width: '100%',
-  },
   // The last row can scroll clear of the Undo toast.
   content: {
     paddingHorizontal: spacing.listGutter,

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useAdapters } from '../../libs/hooks/useDependencies';
+import { useOpenSettings } from '../../libs/hooks/useOpenSettings';
 import { usePushPermission } from '../../libs/hooks/usePushPermission';
 
 /** Warns that this device cannot show push alerts, such as those made on another device. */
 export function PushPermissionBanner() {
   const { t } = useTranslation('alerts', { keyPrefix: 'permission' });
-  const { openSettings } = useAdapters().externalApps;
+  const openSettings = useOpenSettings();
   const { status, requestPermission } = usePushPermission();
   if (status === null || status === 'granted') {
     return null;

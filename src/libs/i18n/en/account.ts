@@ -52,7 +52,6 @@ export const account = {
     unavailable: 'Not available on this device',
     request: 'Turn on',
     openSettings: 'Settings',
-    settingsFailed: 'Open your device’s settings and choose Lowtag.',
   },
   appearance: { system: 'System', light: 'Light', dark: 'Dark' },
   signOut: {

@@ -46,7 +46,7 @@ export const lists = {
   },
   total: {
     doneTitle: 'All done',
-    doneMessage: 'You’ve checked off everything on this list.',
+    doneMessage: 'Everything is checked off',
   },
   list: {
     title: 'List',
