@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../libs/hooks/useDevice';
 import { useSynchronize, useSyncState } from '../libs/hooks/useSync';
+import { ContentColumn } from './ContentColumn';
 import { EmptyState } from './EmptyState';
 import { ProductRowSkeleton } from './ProductRow';
 
@@ -12,7 +13,11 @@ export function SyncPlaceholder() {
   const hasFailed = useSyncState(state => state.hasFailed);
   const synchronize = useSynchronize();
   if (isOnline && !hasFailed) {
-    return <ProductRowSkeleton rowCount={4} />;
+    return (
+      <ContentColumn>
+        <ProductRowSkeleton rowCount={4} />
+      </ContentColumn>
+    );
   }
   return (
     <EmptyState

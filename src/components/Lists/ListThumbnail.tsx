@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import type { ListItemRecord } from '../../api';
 import { useListProducts } from '../../libs/hooks/useLists';
-import { createStyles, radii, spacing, ThemeProvider } from '../../libs/theme';
+import { createStyles, radii, spacing } from '../../libs/theme';
 import { Icon } from '../Icon';
 import { ProductImage } from '../ProductImage';
 
@@ -22,12 +22,16 @@ export function ListThumbnail({ items, size }: ListThumbnailProps) {
     .slice(0, MAX_IMAGE_COUNT);
   const imageSize = urls.length === 1 ? size : size / 2;
   return (
-    <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.frame,
+        urls.length === 0 && styles.emptyFrame,
+        { width: size, height: size },
+      ]}
+    >
       {urls.length === 0 && (
-        // `imageBackground` is light in both schemes.
-        <ThemeProvider scheme="light">
-          <Icon name="playlist-check" color="textMuted" />
-        </ThemeProvider>
+        <Icon name="playlist-check" size="lg" color="textMuted" />
       )}
       {urls.map((url, index) => (
         <ProductImage
@@ -51,5 +55,6 @@ const useStyles = createStyles(colors => ({
     borderRadius: radii.md,
     backgroundColor: colors.imageBackground,
   },
+  emptyFrame: { backgroundColor: colors.surface },
   image: { padding: spacing.xxs },
 }));

@@ -10,13 +10,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { OutdatedBanner } from '../../components/OutdatedBanner';
 import { RefreshControl } from '../../components/RefreshControl';
 import { SyncPlaceholder } from '../../components/SyncPlaceholder';
-import { Text } from '../../components/Text';
 import { useUser } from '../../libs/hooks/useSession';
 import { useSyncState } from '../../libs/hooks/useSync';
 import { createStyles, sizes, spacing } from '../../libs/theme';
 import { MAX_ALERT_COUNT } from '../../stores/alerts.actions';
 import { AlertRow } from './AlertRow';
 import { PushPermissionBanner } from './PushPermissionBanner';
+import { SegmentHeader } from './SegmentHeader';
 import { useAlertsSegment } from './useAlertsSegment';
 
 export function AlertsSegment() {
@@ -56,14 +56,12 @@ export function AlertsSegment() {
 }
 
 function AlertCount({ count }: { count: number }) {
-  const styles = useStyles();
   const { t } = useTranslation('alerts');
   return (
-    <Text color="textMuted" style={styles.count}>
-      {count >= MAX_ALERT_COUNT
-        ? t('errors.alert_limit_reached')
-        : t('list.count', { count })}
-    </Text>
+    <SegmentHeader
+      countLabel={t('list.count', { count })}
+      limitMessage={count >= MAX_ALERT_COUNT && t('errors.alert_limit_reached')}
+    />
   );
 }
 
@@ -106,5 +104,4 @@ const useStyles = createStyles(() => ({
     paddingHorizontal: spacing.listGutter,
     paddingBottom: sizes.actionBar,
   },
-  count: { paddingTop: spacing.lg },
 }));

@@ -17,6 +17,7 @@ import { MAX_LIST_COUNT } from '../../stores/lists.actions';
 import { NewListSheet } from './NewListSheet';
 import { SavedListRow } from './SavedListRow';
 import { SegmentContent } from './SegmentContent';
+import { SegmentHeader } from './SegmentHeader';
 
 export function ListsSegment() {
   const { t } = useTranslation('saved');
@@ -67,24 +68,22 @@ interface ListsHeaderProps {
 }
 
 function ListsHeader({ listCount, onCreate }: ListsHeaderProps) {
-  const styles = useStyles();
   const { t } = useTranslation(['saved', 'lists']);
   const isFull = listCount >= MAX_LIST_COUNT;
   return (
-    <View style={styles.header}>
-      <Text color="textMuted" style={styles.count}>
-        {isFull
-          ? t('lists:errors.list_limit_reached')
-          : t('lists.count', { count: listCount })}
-      </Text>
-      <Button
-        variant="text"
-        icon="plus"
-        label={t('lists:newList')}
-        disabled={isFull}
-        onPress={onCreate}
-      />
-    </View>
+    <SegmentHeader
+      countLabel={t('lists.count', { count: listCount })}
+      limitMessage={isFull && t('lists:errors.list_limit_reached')}
+      action={
+        <Button
+          variant="text"
+          icon="plus"
+          label={t('lists:newList')}
+          disabled={isFull}
+          onPress={onCreate}
+        />
+      }
+    />
   );
 }
 
@@ -110,12 +109,5 @@ function GuestNote() {
 }
 
 const useStyles = createStyles(() => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingTop: spacing.sm,
-  },
-  count: { flex: 1 },
   note: { paddingTop: spacing.xxl },
 }));

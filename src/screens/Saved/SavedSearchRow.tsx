@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { SavedSearchRecord } from '../../api';
+import { CATEGORY_ICONS } from '../../components/categoryIcons';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { useRemoveSavedSearch } from '../../libs/hooks/useRemoveSavedSearch';
@@ -31,7 +32,7 @@ export function SavedSearchRow({ search }: { search: SavedSearchRecord }) {
   );
   return (
     <ListRow
-      icon="magnify"
+      icon={criteria.category ? CATEGORY_ICONS[criteria.category] : 'magnify'}
       title={title}
       subtitle={filters}
       onPress={() =>

@@ -6,8 +6,10 @@ import { SyncPlaceholder } from '../../components/SyncPlaceholder';
 import { useSavedSearches } from '../../libs/hooks/useSavedSearches';
 import { useUser } from '../../libs/hooks/useSession';
 import { useSyncState } from '../../libs/hooks/useSync';
+import { MAX_SAVED_SEARCH_COUNT } from '../../stores/savedSearches.actions';
 import { SavedSearchRow } from './SavedSearchRow';
 import { SegmentContent } from './SegmentContent';
+import { SegmentHeader } from './SegmentHeader';
 
 export function SearchesSegment() {
   const { t } = useTranslation('saved');
@@ -30,6 +32,13 @@ export function SearchesSegment() {
   if (searches.length > 0) {
     return (
       <SegmentContent>
+        <SegmentHeader
+          countLabel={t('searches.count', { count: searches.length })}
+          limitMessage={
+            searches.length >= MAX_SAVED_SEARCH_COUNT &&
+            t('errors.saved_search_limit_reached')
+          }
+        />
         {[...searches].reverse().map(search => (
           <SavedSearchRow key={search.id} search={search} />
         ))}

@@ -103,3 +103,13 @@ test('the 51st search is refused with the limit', async () => {
 
   expect(await screen.findByText(/50 saved searches/)).toBeOnTheScreen();
 });
+
+test('the segment says when it is at the limit', async () => {
+  await launchWithSearches(
+    Array.from({ length: MAX_SAVED_SEARCH_COUNT }, (_, index) => ({
+      query: `query ${index}`,
+    })),
+  );
+
+  expect(await screen.findByText(/^You have 50 saved/)).toBeOnTheScreen();
+});

@@ -97,7 +97,7 @@ export const alerts = {
   },
   permission: {
     refused: 'Saved, but notifications are off on this device',
-    missing: 'Notifications are off on this device',
+    missing: 'Notifications are off',
     request: 'Turn on',
     settings: 'Settings',
   },

@@ -19,7 +19,7 @@ export const lists = {
   },
   form: {
     name: 'List name',
-    placeholder: 'For example, Home office',
+    placeholder: 'Like “Home office”',
     firstName: 'Shopping list',
     create: 'Create list',
   },
@@ -70,7 +70,7 @@ export const lists = {
     unmerged_one: '1 list wasn’t added to your account',
     unmerged_other: '{{count}} lists weren’t added to your account',
     unmergedMessage:
-      'Your account has no room. Nothing is lost: what didn’t fit stays on this device and is added when you delete a list.',
+      'Nothing is lost. Delete a list to make room, and we’ll add the rest.',
   },
   errors: {
     invalid_list_name: 'Enter a name of 1 to 60 characters',

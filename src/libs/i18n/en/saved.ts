@@ -19,6 +19,8 @@ export const saved = {
     signIn: 'Sign in to sync',
   },
   searches: {
+    count_one: '1 saved search',
+    count_other: '{{count}} saved searches',
     save: 'Save search',
     isSaved: 'Saved',
     unsave: 'Saved. Remove this saved search',
