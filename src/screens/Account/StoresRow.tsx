@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ErrorState } from '../../components/ErrorState';
 import { Icon } from '../../components/Icon';
+import { RetryBanner } from '../../components/RetryBanner';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StoreAvatar } from '../../components/StoreAvatar';
 import { Text } from '../../components/Text';
@@ -42,7 +42,7 @@ function StoreOptions() {
 
   if (!stores.data) {
     return stores.isError ? (
-      <ErrorState error={stores.error} onRetry={stores.refetch} />
+      <RetryBanner title={t('stores.failed')} onRetry={stores.refetch} />
     ) : (
       <StoresSkeleton />
     );
@@ -96,6 +96,7 @@ const useStyles = createStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    paddingVertical: spacing.sm,
     borderBottomWidth: sizes.border,
     borderBottomColor: colors.border,
   },

@@ -34,7 +34,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps) {
     >
       <ProductImage url={notification.image_url} size={sizes.thumbnail} />
       <View style={styles.message}>
-        <Text weight="semibold" numberOfLines={2}>
+        <Text weight="semibold" numberOfLines={3}>
           {title}
         </Text>
         <Text variant="footnote">{body}</Text>

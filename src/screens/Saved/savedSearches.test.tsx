@@ -109,6 +109,7 @@ test('the segment says when it is at the limit', async () => {
     Array.from({ length: MAX_SAVED_SEARCH_COUNT }, (_, index) => ({
       query: `query ${index}`,
     })),
+    '/app/saved?segment=searches',
   );
 
   expect(await screen.findByText(/^You have 50 saved/)).toBeOnTheScreen();

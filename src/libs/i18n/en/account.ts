@@ -26,7 +26,8 @@ export const account = {
   stores: {
     title: 'Preferred stores',
     message:
-      'Their deals appear under “For you”, and their offers get a star when you compare prices.',
+      'They appear under “For you” and get a star when you compare prices.',
+    failed: 'We couldn’t load the stores',
     empty: 'No stores yet. Check back soon.',
   },
   zip: {
@@ -45,10 +46,10 @@ export const account = {
     sendingCode: 'Sending you a code…',
   },
   push: {
-    title: 'Push notifications',
+    title: 'Push alerts',
     granted: 'On for this device',
     requestable: 'Off for this device',
-    blocked: 'Turned off in your device’s settings',
+    blocked: 'Off in device settings',
     unavailable: 'Not available on this device',
     request: 'Turn on',
     openSettings: 'Settings',
@@ -57,8 +58,7 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Changes not synced yet',
-    message:
-      'Unsynced changes stay on this device, and reach your other devices only when you sign in here again.',
+    message: 'They stay on this device and sync when you sign in here again.',
     confirm: 'Sign out anyway',
     done: 'Signed out',
   },
