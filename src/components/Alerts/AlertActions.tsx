@@ -10,7 +10,7 @@ import type {
 import { useAlert } from '../../libs/hooks/useAlerts';
 import { useNow } from '../../libs/hooks/useDevice';
 import { useRequireAccount } from '../../libs/hooks/useRequireAccount';
-import { createStyles } from '../../libs/theme';
+import { createStyles, spacing } from '../../libs/theme';
 import { isAlertEnabled } from '../../libs/utils/alerts';
 import {
   summarizeDeal,
@@ -95,6 +95,7 @@ export function AlertsUnsupportedNote({ stores }: { stores: StoreResponse[] }) {
 }
 
 const useStyles = createStyles(() => ({
-  button: { flexGrow: 1 },
+  // The button grows, and its default padding would wrap the bar on a narrow phone.
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
   note: { width: '100%' },
 }));

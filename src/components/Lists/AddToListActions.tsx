@@ -113,5 +113,6 @@ const useStyles = createStyles(() => ({
     backgroundColor: lightColors.background,
     boxShadow: shadows.raised,
   },
-  button: { flexGrow: 1 },
+  // The button grows, and its default padding would wrap the bar on a narrow phone.
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
 }));

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useScreenTitle } from '../../libs/hooks/useScreenTitle';
 import { useUser } from '../../libs/hooks/useSession';
 import type { StackScreenProps } from '../../types/routes';
-import { DeletionRow } from './SessionRows';
+import { DeletionControl } from './SessionRows';
 
 /** The app stores' listings link here, so that deletion needs no installed app. */
 export function AccountDeletionScreen({
@@ -32,7 +32,7 @@ export function AccountDeletionScreen({
         {user ? (
           <>
             <Text>{t('deletion.signedInAs', { email: user.email })}</Text>
-            <DeletionRow email={user.email} />
+            <DeletionControl variant="button" email={user.email} />
           </>
         ) : (
           <>

@@ -17,7 +17,7 @@ import { CategoriesRow } from './CategoriesRow';
 import { CuratorRow } from './CuratorRow';
 import { EmailAlertsRow } from './EmailAlertsRow';
 import { HomeZipRow } from './HomeZipRow';
-import { DeletionRow, PasswordRow, SignOutRow } from './SessionRows';
+import { DeletionControl, PasswordRow, SignOutRow } from './SessionRows';
 import { StoresRow } from './StoresRow';
 
 /** Each row holds its own state and its own sheet or dialog. */
@@ -52,7 +52,7 @@ export function AccountScreen() {
             <View>
               <PasswordRow />
               <SignOutRow />
-              <DeletionRow email={user.email} />
+              <DeletionControl variant="row" email={user.email} />
             </View>
           </Section>
         )}

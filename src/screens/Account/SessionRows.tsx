@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { useErrorMessage } from '../../libs/hooks/useErrorMessage';
@@ -60,7 +61,12 @@ export function SignOutRow() {
   );
 }
 
-export function DeletionRow({ email }: { email: string }) {
+interface DeletionControlProps {
+  email: string;
+  variant: 'row' | 'button';
+}
+
+export function DeletionControl({ email, variant }: DeletionControlProps) {
   const { t } = useTranslation('account');
   const deletion = useSessionEnd(
     useSession().deleteAccount,
@@ -69,12 +75,20 @@ export function DeletionRow({ email }: { email: string }) {
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
-      <ListRow
-        isDestructive
-        icon="trash-can-outline"
-        title={t('deletion.action')}
-        onPress={() => setIsAsking(true)}
-      />
+      {variant === 'row' ? (
+        <ListRow
+          isDestructive
+          icon="trash-can-outline"
+          title={t('deletion.action')}
+          onPress={() => setIsAsking(true)}
+        />
+      ) : (
+        <Button
+          variant="destructive"
+          label={t('deletion.action')}
+          onPress={() => setIsAsking(true)}
+        />
+      )}
       <ConfirmDialog
         isDestructive
         isVisible={isAsking}
