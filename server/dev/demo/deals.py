@@ -16,6 +16,7 @@ from dev.demo.products import Availability
 from dev.demo.stores import ELECTRONICS
 from lowtag.catalog.models import Category, Condition, Product
 from lowtag.deals.models import Deal, DealState
+from lowtag.deals.offers import sweep_deals
 from lowtag.deals.schemas import DealFields
 from lowtag.deals.service import create_deal, expire_deal, publish_deal
 
@@ -194,3 +195,4 @@ def load_deals(session: Session, offers: list[OfferPlan], now: datetime, price_d
     ):
         deal = create_deal(session, plan.fields, None, plan.published_at)
         publish_deal(session, deal.id, plan.published_at)
+    sweep_deals(session, now)

@@ -59,6 +59,12 @@ def test_demo_has_the_data_that_the_acceptance_checks_name(session, client):
     assert session.scalar(select(Product).where(Product.part_number == "AB-12 34")) is not None
 
 
+def test_deals_that_have_ended_are_stored_as_expired(session, clock):
+    states = session.scalars(select(Deal.state).where(Deal.expires_at <= clock.now))
+
+    assert set(states) == {DealState.EXPIRED}
+
+
 def test_second_load_on_the_same_day_adds_nothing(session, settings, clock):
     expected_counts = count_rows(session)
 
