@@ -65,5 +65,5 @@ const useStyles = createStyles(colors => ({
     borderColor: colors.borderStrong,
   },
   label: { flexShrink: 1 },
-  md: { borderRadius: radii.full },
+  md: { borderRadius: radii.md },
 }));

@@ -4,7 +4,7 @@ from lowtag.deals.feed import get_deal
 from lowtag.sources.models import PageCheck
 from lowtag.sources.price_flags import flag_changed_deals
 from lowtag.sources.recheck_targets import set_recheck_enabled
-from tests.catalog.factories import create_store
+from tests.catalog.factories import create_offer, create_product, create_store, write_offer
 from tests.deals.factories import create_live_deal
 
 pytestmark = pytest.mark.usefixtures("curator")
@@ -71,3 +71,23 @@ def test_dismissal_does_not_apply_after_a_new_publication(client, deal, read_pag
     client.post(f"/deals/{deal.id}/publish").raise_for_status()
 
     assert read_page(14_900)
+
+
+@pytest.mark.parametrize(("price_cents", "expected_flag"), [(14_900, False), (15_900, True)])
+def test_dismissal_accepts_the_price_of_the_stores_offer(
+    client, session, clock, price_cents, expected_flag
+):
+    product, store = create_product(session), create_store(session)
+    create_offer(session, product, store, 11_900)
+    deal = create_live_deal(session, store_id=store.id, product_id=product.id)
+
+    def import_price(cents):
+        clock.advance(minutes=10)
+        write_offer(session, store, now=clock(), product_id=product.id, price_cents=cents)
+        flag_changed_deals(session, clock())
+        return get_deal(session, deal.id, clock()).price_changed
+
+    assert import_price(14_900)
+    client.post(f"/deals/{deal.id}/dismiss-flag")
+
+    assert import_price(price_cents) is expected_flag
