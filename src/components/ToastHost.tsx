@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useStores } from '../libs/hooks/useDependencies';
+import { useWindowLayout } from '../libs/hooks/useWindowLayout';
 import { createStyles, radii, shadows, sizes, spacing } from '../libs/theme';
-import { wideSizes } from '../libs/theme/layout';
+import { navigationWidths, wideSizes } from '../libs/theme/layout';
 import type { Toast } from '../stores/toast.store';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,6 +21,7 @@ const DURATION_WITH_ACTION_MS = 7000;
 export function ToastHost({ hostId }: { hostId?: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { navigationStyle } = useWindowLayout();
   const { toast, hostIds, registerHost, dismissToast } = useStore(
     useStores().toast,
   );
@@ -35,7 +37,10 @@ export function ToastHost({ hostId }: { hostId?: string }) {
   // In an overlay, the bottom belongs to the sheet's buttons and the keyboard.
   const offset = hostId
     ? { top: insets.top + spacing.lg }
-    : { bottom: insets.bottom + sizes.actionBar + spacing.sm };
+    : {
+        bottom: insets.bottom + sizes.actionBar + spacing.sm,
+        marginLeft: navigationWidths[navigationStyle],
+      };
   return (
     <View style={[styles.host, offset]}>
       <ToastMessage toast={toast} onDismiss={dismissToast} />
