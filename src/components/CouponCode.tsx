@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useCopyCode } from '../libs/hooks/useCopyCode';
+import { useIsNarrow } from '../libs/hooks/useIsNarrow';
 import {
   createStyles,
   letterSpacings,
@@ -25,6 +26,7 @@ export function CouponCode({ code, caption }: CouponCodeProps) {
   const styles = useStyles();
   const { t } = useTranslation('catalog');
   const copyCode = useCopyCode();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       role="button"
@@ -46,7 +48,7 @@ export function CouponCode({ code, caption }: CouponCodeProps) {
         </Text>
       </View>
       <Icon name="content-copy" size="sm" />
-      <Text weight="semibold">{t('couponCode.copy')}</Text>
+      {!isNarrow && <Text weight="semibold">{t('couponCode.copy')}</Text>}
     </Touchable>
   );
 }

@@ -6,8 +6,14 @@ import { getSecureHost } from '../../libs/utils/urls';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+interface SecureHostProps {
+  url: string;
+  /** Wraps a long host instead of truncating it. */
+  isMultiline?: boolean;
+}
+
 /** A lock and the host of an HTTPS `url`. */
-export function SecureHost({ url }: { url: string }) {
+export function SecureHost({ url, isMultiline = false }: SecureHostProps) {
   const styles = useStyles();
   const { t } = useTranslation('store');
   const host = (getSecureHost(url) ?? '').replace(/^www\./, '');
@@ -22,7 +28,7 @@ export function SecureHost({ url }: { url: string }) {
       {/* The end of a host names its owner, so the start is what gets cut. */}
       <Text
         weight="semibold"
-        numberOfLines={1}
+        numberOfLines={isMultiline ? undefined : 1}
         ellipsizeMode="head"
         style={styles.host}
       >

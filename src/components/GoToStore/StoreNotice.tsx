@@ -45,7 +45,7 @@ export function StoreNotice({
       <View style={styles.destination}>
         <StoreAvatar store={store} size="lg" />
         <View style={styles.fill}>
-          <SecureHost url={url} />
+          <SecureHost url={url} isMultiline />
           <Text variant="footnote" color="textMuted">
             {t('notice.privacy')}
           </Text>

@@ -157,6 +157,7 @@ const useStyles = createStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.sm,
+    marginBottom: spacing.xs,
   },
   alternatives: {
     marginTop: spacing.xs,
