@@ -79,7 +79,7 @@ def list_counted_terms(query: ParsedQuery) -> set[str]:
     return terms
 
 
-def plan_search(query: AnalyzedQuery, *, extends_last_word: bool = True) -> SearchPlan:
+def plan_search(query: AnalyzedQuery, *, extends_last_word: bool) -> SearchPlan:
     """`query` has at least one keyword."""
     parsed, word_counts = query.parsed, query.word_counts
     clauses = [match_word_or_code(keyword, word_counts) for keyword in parsed.keywords]

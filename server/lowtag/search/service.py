@@ -41,6 +41,7 @@ class Interpretation(BaseModel):
     corrected_query: SafeText | None = None
     is_partial_match: bool = False
     inferred_category: Category | None = None
+    extends_last_word: bool = True
     is_bucketed: bool | None = None
 
 
@@ -79,7 +80,9 @@ def search_products(
     return SearchPage(
         items=[build_result(match.product, now) for match in matches[: request.limit]],
         next_cursor=next_cursor,
-        **interpretation.model_dump(exclude={"is_bucketed"}),
+        corrected_query=interpretation.corrected_query,
+        is_partial_match=interpretation.is_partial_match,
+        inferred_category=interpretation.inferred_category,
     )
 
 
@@ -111,26 +114,41 @@ def find_later_page(session: Session, text: str, scan: Scan, cursor: SearchCurso
     scan = replace(scan, after=after, is_bucketed=interpretation.is_bucketed)
     if interpretation.is_partial_match:
         return find_partial_matches(session, query, scan)
-    return find_matches(session, query, scan, interpretation.inferred_category).matches
+    return find_matches(session, query, scan, interpretation).matches
 
 
 def try_query(
     session: Session, query: AnalyzedQuery, scan: Scan, corrected_query: str | None
 ) -> tuple[Interpretation, list[Match]] | None:
     """Return None if no product matches. Filters that exclude every match give an empty page."""
-    inferred_category = infer_category(session, query, scan)
-    matches, is_bucketed = find_matches(session, query, scan, inferred_category)
-    if not matches and query.parsed.keywords:
-        unfiltered_scan = Scan(ScanFilters(), limit=1)
-        is_filtered = scan.filters != unfiltered_scan.filters
-        if not (is_filtered and find_matches(session, query, unfiltered_scan).matches):
-            return None
     interpretation = Interpretation(
         corrected_query=corrected_query,
-        inferred_category=inferred_category,
-        is_bucketed=is_bucketed,
+        inferred_category=infer_category(session, query, scan),
+        # Sorted by price, `fan` would otherwise start with a cheap `Final Fantasy`.
+        extends_last_word=not (scan.sort is SearchSort.LOWEST_PRICE and is_last_word_known(query)),
     )
-    return interpretation, matches
+    matches, interpretation.is_bucketed = find_matches(session, query, scan, interpretation)
+    if not matches and not interpretation.extends_last_word:
+        # `play` is a word, but `sony play` is unfinished.
+        interpretation.extends_last_word = True
+        matches, interpretation.is_bucketed = find_matches(session, query, scan, interpretation)
+    if matches or not query.parsed.keywords or is_excluded_by_filters(session, query, scan):
+        return interpretation, matches
+    return None
+
+
+def is_last_word_known(query: AnalyzedQuery) -> bool:
+    """Return whether some product has the last word as it is typed, which was not completed."""
+    parsed = query.parsed
+    return parsed.prefix in query.word_counts and parsed.prefix == parsed.keywords[-1].joined
+
+
+def is_excluded_by_filters(session: Session, query: AnalyzedQuery, scan: Scan) -> bool:
+    """Return whether `query`, for which `scan` found nothing, has a match without the filters."""
+    unfiltered_scan = Scan(ScanFilters(), limit=1)
+    if scan.filters == unfiltered_scan.filters:
+        return False
+    return bool(find_matches(session, query, unfiltered_scan, Interpretation()).matches)
 
 
 def infer_category(session: Session, query: AnalyzedQuery, scan: Scan) -> Category | None:
@@ -145,21 +163,15 @@ def infer_category(session: Session, query: AnalyzedQuery, scan: Scan) -> Catego
 
 
 def find_matches(
-    session: Session, query: AnalyzedQuery, scan: Scan, inferred_category: Category | None = None
+    session: Session, query: AnalyzedQuery, scan: Scan, interpretation: Interpretation
 ) -> ScanResult:
-    if inferred_category:
-        scan = replace(scan, filters=replace(scan.filters, category=inferred_category))
-    parsed = query.parsed
-    if parsed.keywords:
-        # Sorted by price, `fan` would otherwise start with a cheap `Final Fantasy`.
-        is_whole = (
-            parsed.prefix == parsed.keywords[-1].joined and parsed.prefix in query.word_counts
-        )
-        is_by_price = scan.sort is SearchSort.LOWEST_PRICE
-        plan = plan_search(query, extends_last_word=not (is_by_price and is_whole))
+    if category := interpretation.inferred_category:
+        scan = replace(scan, filters=replace(scan.filters, category=category))
+    if query.parsed.keywords:
+        plan = plan_search(query, extends_last_word=interpretation.extends_last_word)
     elif scan.filters.category:
-        category = match_any_term([CATEGORY_PREFIX + scan.filters.category], query.word_counts)
-        plan = SearchPlan(Conjunction([category]), query.word_counts)
+        clause = match_any_term([CATEGORY_PREFIX + scan.filters.category], query.word_counts)
+        plan = SearchPlan(Conjunction([clause]), query.word_counts)
     else:
         return ScanResult([])
     return scan_index(session, plan, scan)

@@ -248,3 +248,21 @@ def test_invalid_request_is_rejected(client, parameters):
 )
 def test_any_text_is_a_valid_query(client, query):
     assert client.get("/products/search", params={"q": query}).status_code == 200
+
+
+def test_price_sort_extends_a_last_word_that_finds_nothing_whole(add_product, search_titles):
+    add_product("Sony PlayStation")
+    add_product("Baby Play Mat")
+
+    assert search_titles("sony play", sort="lowest_price") == ["Sony PlayStation"]
+
+
+def test_later_page_by_price_extends_the_last_word_as_the_first_did(add_product, search):
+    add_product("Sony PlayStation", 30_000)
+    expected_id = add_product("Sony Player", 40_000)
+    add_product("Baby Play Mat")
+    cursor = search("sony play", sort="lowest_price", limit=1)["next_cursor"]
+
+    page = search("sony play", sort="lowest_price", cursor=cursor)
+
+    assert [item["id"] for item in page["items"]] == [str(expected_id)]
