@@ -98,6 +98,7 @@ defineScreenshots('list', {
       const soldOut = others.map((item: object) => ({
         ...item,
         lowest_price_cents: null,
+        price_rating: null,
       }));
       await route.fulfill({ json: { items: [extreme, ...soldOut] } });
     });
