@@ -1,6 +1,11 @@
+from collections.abc import Iterator, Sequence
+from math import ceil
+from uuid import UUID
+
 import typer
 from rich.progress import track
-from sqlalchemy import select
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
 
 from lowtag.catalog.bulk import disable_prepared_statements
 from lowtag.catalog.models import Product
@@ -15,10 +20,19 @@ commands = typer.Typer()
 def rebuild_search_index() -> None:
     """Index every product again, after a change to how terms or buckets are derived."""
     with open_command_session() as session:
-        product_ids = session.scalars(select(Product.id).order_by(Product.id)).all()
-        for start in track(range(0, len(product_ids), BATCH_SIZE), description="Indexing"):
+        product_count = session.execute(select(func.count()).select_from(Product)).scalar_one()
+        batch_count = ceil(product_count / BATCH_SIZE)
+        for product_ids in track(generate_id_batches(session), "Indexing", total=batch_count):
             lock_catalog(session)
-            batch = product_ids[start : start + BATCH_SIZE]
             with disable_prepared_statements(session):
-                refresh_search_documents(session, batch, force=True)
+                refresh_search_documents(session, product_ids, force=True)
             session.commit()
+
+
+def generate_id_batches(session: Session) -> Iterator[Sequence[UUID]]:
+    """Read each batch with its own statement, so that the caller can commit between them."""
+    first_batch = select(Product.id).order_by(Product.id).limit(BATCH_SIZE)
+    product_ids = session.scalars(first_batch).all()
+    while product_ids:
+        yield product_ids
+        product_ids = session.scalars(first_batch.where(Product.id > product_ids[-1])).all()

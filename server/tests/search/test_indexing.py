@@ -65,3 +65,16 @@ def test_rebuild_derives_terms_again(committing_session_factory):
 
     with committing_session_factory() as session:
         assert session.scalar(select(SearchDocument.words)) == "lamp"
+
+
+def test_rebuild_covers_every_batch(committing_session_factory, monkeypatch):
+    monkeypatch.setattr("lowtag.search.commands.BATCH_SIZE", 2)
+    with committing_session_factory.begin() as session:
+        for title in ("Lamp", "Kettle", "Toaster"):
+            create_product(session, title)
+        session.execute(update(SearchDocument).values(words="outdated"))
+
+    CliRunner().invoke(commands, catch_exceptions=False)
+
+    with committing_session_factory() as session:
+        assert set(session.scalars(select(SearchDocument.words))) == {"lamp", "kettle", "toaster"}
