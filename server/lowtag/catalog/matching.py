@@ -97,7 +97,7 @@ class ProductMatcher:
                 return WriteResult(WriteStatus.REJECTED, cause=f"no product {row.product_id}")
             return WriteResult(WriteStatus.UNCHANGED, row.product_id)
 
-        product = self.find_by_identifier(row) or self.find_by_part_key(row)
+        product = self.find_product(row)
         if product is not None:
             listing = self.link_listing(row, product, is_primary=False)
             # A dated row may be older than the description, so it only fills gaps.
@@ -115,6 +115,9 @@ class ProductMatcher:
         self.describe_product(product, row, may_replace=True)
         self.link_listing(row, product, is_primary=True)
         return WriteResult(WriteStatus.CREATED, product.id)
+
+    def find_product(self, row: OfferInput) -> ProductRecord | None:
+        return self.find_by_identifier(row) or self.find_by_part_key(row)
 
     def find_by_identifier(self, row: OfferInput) -> ProductRecord | None:
         if row.gtin and row.gtin in self.products_by_gtin:

@@ -56,7 +56,7 @@ def find_superseded_rows(
     }
     results = {}
     for index, row in rows_by_index.items():
-        product = matcher.find_by_identifier(row)
+        product = matcher.find_product(row)
         if product is None:
             continue
         offer = offers.get(

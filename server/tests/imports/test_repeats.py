@@ -164,3 +164,12 @@ def test_superseded_row_counts_once_the_later_row_is_gone(session, import_offers
     import_offers(HEADER + "A,Kettle,8\n")
 
     assert list_column(session, Offer.price_cents) == [800]
+
+
+def test_repeated_row_supersedes_an_earlier_row_that_matches_by_part_number(session, import_offers):
+    header, repeated_row = "title,brand,mpn,price\n", "Kettle,Acme,K100,9\n"
+    import_offers(header + repeated_row)
+
+    import_offers(header + "Old Kettle,Acme,K100,8\n" + repeated_row)
+
+    assert list_column(session, Offer.price_cents) == [900]
