@@ -29,7 +29,7 @@ def confirm_repeated_rows(
         update(Offer)
         .where(Offer.row_hash == row_hash, Offer.seen_at <= now, is_current)
         .values(seen_at=now, listed_at=func.greatest(Offer.listed_at, now), row_line=line)
-        .returning(Offer.row_hash, Offer.id)
+        .returning(row_hash, Offer.id)
     )
     with require_index_lookups(session):
         return dict(session.connection().execute(statement).all())
