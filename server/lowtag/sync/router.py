@@ -3,6 +3,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
 
+import anyio
 from fastapi import APIRouter, FastAPI, Query, Request
 from fastapi.concurrency import run_in_threadpool
 from sse_starlette import EventSourceResponse, ServerSentEvent
@@ -17,6 +18,9 @@ from lowtag.sync.events import EventBroker
 # Bounds how long an idle stream of a revoked session holds a connection.
 STREAM_LIFETIME_SECONDS = 600
 PING_INTERVAL_SECONDS = 15
+# A poll with changes can wait for a writer's lock. On threads of its own, a burst of such polls
+# cannot take the thread that the writer needs to commit.
+CHANGE_LOADING_LIMITER = anyio.CapacityLimiter(4)
 
 
 @asynccontextmanager
@@ -46,7 +50,7 @@ async def get_changes(
         with session_factory.begin() as session:
             return changes.load_changes(session, user, since, now)
 
-    return await run_in_threadpool(load_changes)
+    return await anyio.to_thread.run_sync(load_changes, limiter=CHANGE_LOADING_LIMITER)
 
 
 async def generate_events(
