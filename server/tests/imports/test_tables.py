@@ -105,7 +105,7 @@ def test_unclosed_quote_names_the_lines_that_it_spans():
         ("id,title,cost\nA1,Kettle,5\n", "line 1 needs a column for price or sale_price"),
         ("id,Price (EUR)\nA1,5\n", "needs a column for price"),
         ("id,price,Price\nA1,5,6\n", "repeats the price column"),
-        (gzip.compress(CLEAN_CSV.encode())[:-12], "corrupt or truncated"),
+        (gzip.compress(CLEAN_CSV.encode(), mtime=0)[:-12], "corrupt or truncated"),
         (b"\xd0\xcf\x11\xe0", "save it as XLSX or CSV"),
         (b"PK\x03\x04", "not a readable XLSX workbook"),
         ("id,price\n" + "x" * tables.MAX_LINE_LENGTH, "line 2 exceeds"),
