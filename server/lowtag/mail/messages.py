@@ -52,6 +52,13 @@ def get_mail_domain(settings: Settings) -> str:
     return f"[IPv6:{address}]" if address.version == 6 else f"[{address}]"
 
 
+def get_sender(settings: Settings) -> tuple[str, str]:
+    """Return the name and address. Some versions of `parseaddr` reject an address literal."""
+    if settings.mail_sender:
+        return parseaddr(settings.mail_sender)
+    return "Lowtag", f"no-reply@{get_mail_domain(settings)}"
+
+
 def encode_address(address: str) -> str:
     """Use the domain's ASCII form, so that only a non-ASCII local part needs SMTPUTF8."""
     if address.isascii():
@@ -89,7 +96,7 @@ def build_message(
     `recipient` and `extra_headers` are written unescaped, so they must not hold free text.
     """
     host, recipient = get_mail_domain(settings), encode_address(recipient)
-    sender_name, sender = parseaddr(settings.mail_sender or f"Lowtag <no-reply@{host}>")
+    sender_name, sender = get_sender(settings)
     headers = {
         "From": formataddr((sender_name, sender)),
         "To": recipient,
