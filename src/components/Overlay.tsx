@@ -16,6 +16,7 @@ import {
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { createStyles } from '../libs/theme';
+import { useLayoutLock } from './LayoutLock';
 import { ToastHost } from './ToastHost';
 
 /** Tells the enclosing overlay whether a nested one covers it. Null outside any overlay. */
@@ -41,6 +42,8 @@ export function Overlay({
   const hostId = useId();
   const setIsParentCovered = useContext(CoverContext);
   const [isCovered, setIsCovered] = useState(false);
+  const isOutermost = setIsParentCovered === null;
+  useLayoutLock(isVisible && isOutermost);
 
   useEffect(() => {
     if (!isVisible || !setIsParentCovered) {

@@ -1,8 +1,12 @@
+import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { breakpoints, navigationWidths } from '../theme/layout';
 
 export type NavigationStyle = keyof typeof navigationWidths;
+
+/** Overrides the window's navigation style. `LayoutLock` provides it. */
+export const LockedStyleContext = createContext<NavigationStyle | null>(null);
 
 interface WindowLayout {
   navigationStyle: NavigationStyle;
@@ -22,7 +26,8 @@ function selectNavigationStyle(width: number, height: number): NavigationStyle {
 
 export function useWindowLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
-  const navigationStyle = selectNavigationStyle(width, height);
+  const navigationStyle =
+    useContext(LockedStyleContext) ?? selectNavigationStyle(width, height);
   return {
     navigationStyle,
     isWide: navigationStyle !== 'tabBar',

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackButton } from '../../components/BackButton';
 import { DetailError } from '../../components/DetailError';
+import { LayoutLock } from '../../components/LayoutLock';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ShareButton } from '../../components/ShareButton';
@@ -16,7 +17,15 @@ import { DealLayout } from './DealLayout';
 import { DealSkeleton } from './DealSkeleton';
 import { WideDealLayout } from './WideDealLayout';
 
-export function DealScreen({ route }: StackScreenProps<'Deal'>) {
+export function DealScreen(props: StackScreenProps<'Deal'>) {
+  return (
+    <LayoutLock>
+      <DealContent {...props} />
+    </LayoutLock>
+  );
+}
+
+function DealContent({ route }: StackScreenProps<'Deal'>) {
   const { t } = useTranslation('deal');
   const {
     data: deal,

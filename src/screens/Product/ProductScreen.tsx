@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { BackButton } from '../../components/BackButton';
 import { DetailError } from '../../components/DetailError';
+import { LayoutLock } from '../../components/LayoutLock';
 import { OutdatedBanner } from '../../components/OutdatedBanner';
 import { RefreshControl } from '../../components/RefreshControl';
 import { Screen } from '../../components/Screen';
@@ -48,7 +49,7 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
         />
       )}
       {product && (
-        <>
+        <LayoutLock>
           <OutdatedBanner hasRefreshFailed={isRefetchError} />
           <ProductLayout
             product={product}
@@ -63,7 +64,7 @@ export function ProductScreen({ route }: StackScreenProps<'Product'>) {
             )}
             <OfferList product={product} />
           </ProductLayout>
-        </>
+        </LayoutLock>
       )}
     </Screen>
   );
