@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Category, DealResponse } from '../api';
+import { useColumnCount } from '../libs/hooks/useColumnCount';
 import { useConditionLabel } from '../libs/hooks/useConditionLabel';
 import { useNow } from '../libs/hooks/useDevice';
+import { useIsNarrow } from '../libs/hooks/useIsNarrow';
 import { createStyles, sizes, spacing } from '../libs/theme';
 import { getDiscountedListPrice } from '../libs/utils/deals';
 import { formatPrice } from '../libs/utils/money';
@@ -89,13 +91,16 @@ export function DealCardContent({ deal }: { deal: CardValues }) {
   const now = useNow();
   const condition = useConditionLabel(deal.condition);
   const listPriceCents = getDiscountedListPrice(deal);
+  const isNarrow = useIsNarrow();
+  // At full height, a single column's placeholder would fill half the screen.
+  const hasShortImage = useColumnCount() === 1 && !deal.image_url;
   return (
     <>
       <View style={styles.picture}>
         <ProductImage
           url={deal.image_url}
           category={deal.category}
-          style={styles.image}
+          style={[styles.image, hasShortImage && styles.shortImage]}
         />
         <View style={styles.badge}>
           <DealBadge deal={deal} />
@@ -114,7 +119,7 @@ export function DealCardContent({ deal }: { deal: CardValues }) {
           {` · ${formatAge(t, deal.published_at, now)}`}
         </Text>
       </View>
-      <Text weight="semibold" numberOfLines={2}>
+      <Text weight="semibold" numberOfLines={isNarrow ? 3 : 2}>
         {deal.title}
       </Text>
       <View style={styles.line}>
@@ -151,6 +156,7 @@ const useStyles = createStyles(() => ({
   card: { paddingBottom: spacing.lg },
   picture: { marginBottom: spacing.sm },
   image: { width: '100%', aspectRatio: sizes.cardImageRatio },
+  shortImage: { aspectRatio: sizes.cardPlaceholderRatio },
   badge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
   source: { flexDirection: 'row' },
   age: { flexShrink: 0 },

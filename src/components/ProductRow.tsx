@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { SearchResult } from '../api';
 import { useConditionLabel } from '../libs/hooks/useConditionLabel';
+import { useIsNarrow } from '../libs/hooks/useIsNarrow';
 import { createStyles, sizes, spacing, type ColorName } from '../libs/theme';
 import { formatPrice } from '../libs/utils/money';
 import { joinDetails, joinLabel } from '../libs/utils/text';
@@ -32,6 +33,7 @@ export const ProductRow = memo(function ProductRowContent({
 }: ProductRowProps) {
   const styles = useStyles();
   const { t } = useTranslation('catalog');
+  const isNarrow = useIsNarrow();
   const condition = useConditionLabel(product.lowest_condition);
   const ratingLabel = useRatingLabel(product.price_rating);
   const { lowest_price_cents: lowestCents, offer_count: offerCount } = product;
@@ -59,10 +61,10 @@ export const ProductRow = memo(function ProductRowContent({
       <ProductImage
         url={product.image_url}
         category={product.category}
-        size={sizes.thumbnail}
+        size={isNarrow ? sizes.row : sizes.thumbnail}
       />
       <View style={styles.text}>
-        <Text weight="semibold" numberOfLines={2}>
+        <Text weight="semibold" numberOfLines={isNarrow ? 3 : 2}>
           {product.title}
         </Text>
         {!!identifiers && (
@@ -89,11 +91,12 @@ export const ProductRow = memo(function ProductRowContent({
 
 export function ProductRowSkeleton({ rowCount }: { rowCount: number }) {
   const styles = useStyles();
+  const imageSize = useIsNarrow() ? sizes.row : sizes.thumbnail;
   return (
     <Skeleton style={styles.skeleton}>
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
-          <SkeletonBlock width={sizes.thumbnail} height={sizes.thumbnail} />
+          <SkeletonBlock width={imageSize} height={imageSize} />
           <View style={[styles.text, styles.skeletonText]}>
             <SkeletonBlock width="90%" />
             <SkeletonBlock width="40%" />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { StoreResponse } from '../../api';
 import { useAdapters } from '../../libs/hooks/useDependencies';
+import { useIsNarrow } from '../../libs/hooks/useIsNarrow';
 import { createStyles, radii, spacing } from '../../libs/theme';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
@@ -29,6 +30,7 @@ export function StoreNotice({
 }: StoreNoticeProps) {
   const styles = useStyles();
   const { t } = useTranslation('store');
+  const isNarrow = useIsNarrow();
   return (
     <BottomSheet
       isVisible
@@ -43,7 +45,7 @@ export function StoreNotice({
       }
     >
       <View style={styles.destination}>
-        <StoreAvatar store={store} size="lg" />
+        {!isNarrow && <StoreAvatar store={store} size="lg" />}
         <View style={styles.fill}>
           <SecureHost url={url} isMultiline />
           <Text variant="footnote" color="textMuted">

@@ -41,6 +41,7 @@ export const sizes = {
   heroMaxHeight: 340,
   cardMinWidth: 190,
   cardImageRatio: 8 / 7,
+  cardPlaceholderRatio: 3,
   dialogMaxWidth: 360,
   compactWidth: 360,
   regularWidth: 375,

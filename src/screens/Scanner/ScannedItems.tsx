@@ -7,6 +7,7 @@ import { Price } from '../../components/Price';
 import { ProductImage } from '../../components/ProductImage';
 import { Text } from '../../components/Text';
 import { useConditionLabel } from '../../libs/hooks/useConditionLabel';
+import { useIsNarrow } from '../../libs/hooks/useIsNarrow';
 import { createStyles, sizes, spacing } from '../../libs/theme';
 import { summarizeProduct } from '../../libs/utils/productSummary';
 import { joinDetails } from '../../libs/utils/text';
@@ -53,12 +54,13 @@ function ScannedItemRow({ item }: { item: ScannedItem }) {
   const { t } = useTranslation(['scanner', 'catalog', 'common']);
   const { product, outcome, undoScan } = item;
   const lowestCents = product.lowest_price_cents;
+  const isNarrow = useIsNarrow();
   const condition = useConditionLabel(
     summarizeProduct(product).lowest_condition,
   );
   return (
     <View style={[styles.row, styles.item]}>
-      <ProductImage url={product.image_url} size={sizes.row} />
+      {!isNarrow && <ProductImage url={product.image_url} size={sizes.row} />}
       <View style={styles.text}>
         <View style={styles.outcome}>
           <Icon name="check-circle" size="xs" color="success" />
@@ -72,7 +74,7 @@ function ScannedItemRow({ item }: { item: ScannedItem }) {
             {outcome}
           </Text>
         </View>
-        <Text numberOfLines={1}>{product.title}</Text>
+        <Text numberOfLines={isNarrow ? 2 : 1}>{product.title}</Text>
         <View style={styles.priceLine}>
           {lowestCents !== null && <Price cents={lowestCents} />}
           <Text variant="footnote" color="textMuted">

@@ -5,6 +5,7 @@ import { Icon } from '../../../components/Icon';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrow } from '../../../libs/hooks/useIsNarrow';
 import { createStyles, radii, sizes, spacing } from '../../../libs/theme';
 
 interface RecordRowProps extends PropsWithChildren {
@@ -26,15 +27,20 @@ export function RecordRow({
   children,
 }: RecordRowProps) {
   const styles = useStyles();
+  const maxLineCount = useIsNarrow() ? 3 : 2;
   return (
     <View style={styles.card}>
       <Touchable role="button" onPress={onPress} style={styles.record}>
         {leading}
         <View style={styles.text}>
-          <Text weight="semibold" numberOfLines={2}>
+          <Text weight="semibold" numberOfLines={maxLineCount}>
             {title}
           </Text>
-          <Text variant="footnote" color="textMuted" numberOfLines={2}>
+          <Text
+            variant="footnote"
+            color="textMuted"
+            numberOfLines={maxLineCount}
+          >
             {caption}
           </Text>
           <View style={styles.details}>{children}</View>
