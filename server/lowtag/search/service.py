@@ -28,7 +28,7 @@ from lowtag.search.planning import (
 from lowtag.search.query import find_named_category
 from lowtag.search.scanning import Match, Scan, ScanPosition, ScanResult, scan_index
 from lowtag.search.schemas import SearchPage, SearchRequest, SearchResult, SearchSort
-from lowtag.search.spelling import list_corrections
+from lowtag.search.spelling import correct_rare_prefix, list_corrections
 from lowtag.search.statements import ResultRow
 from lowtag.search.terms import CATEGORY_PREFIX
 
@@ -95,14 +95,23 @@ def build_result(product: ResultRow, now: datetime) -> SearchResult:
 
 def find_first_page(session: Session, text: str, scan: Scan) -> tuple[Interpretation, list[Match]]:
     typed_query = analyze_query(session, text, scan.filters.list_terms())
+    likelier_text = correct_rare_prefix(session, text, typed_query.word_counts)
+    if likelier_text and (page := try_correction(session, likelier_text, scan)):
+        return page
     if page := try_query(session, typed_query, scan, corrected_query=None):
         return page
     for corrected_text in list_corrections(session, text, typed_query.word_counts):
-        corrected_query = analyze_query(session, corrected_text, scan.filters.list_terms())
-        if page := try_query(session, corrected_query, scan, corrected_text):
+        if page := try_correction(session, corrected_text, scan):
             return page
     matches = find_partial_matches(session, typed_query, scan)
     return Interpretation(is_partial_match=bool(matches)), matches
+
+
+def try_correction(
+    session: Session, corrected_text: str, scan: Scan
+) -> tuple[Interpretation, list[Match]] | None:
+    query = analyze_query(session, corrected_text, scan.filters.list_terms())
+    return try_query(session, query, scan, corrected_text)
 
 
 def find_later_page(session: Session, text: str, scan: Scan, cursor: SearchCursor) -> list[Match]:

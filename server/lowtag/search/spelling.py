@@ -1,4 +1,4 @@
-"""Corrects the words of a query that found nothing, using the catalog's own vocabulary."""
+"""Corrects the words of a query, using the catalog's own vocabulary."""
 
 from collections import Counter
 from difflib import get_close_matches
@@ -7,14 +7,18 @@ from string import ascii_lowercase
 
 from sqlalchemy.orm import Session
 
+from lowtag.search.query import list_completions
 from lowtag.search.text import STOP_WORDS, WORD_PATTERN, normalize_text, split_words, stem_word
-from lowtag.search.vocabulary import get_word_counts
+from lowtag.search.vocabulary import PRODUCT_COUNT_KEY, get_word_counts
 
 MIN_CORRECTED_LENGTH = 3
 MAX_CORRECTED_LENGTH = 20
 MAX_CORRECTED_WORD_COUNT = 4
 # A word that some title has is replaced only by a word that is this many times more common.
 CORRECTION_RATIO = 20
+# An unfinished word is replaced only by a word this many times more common than its completions.
+PREFIX_CORRECTION_RATIO = 100
+MIN_CORRECTED_PREFIX_LENGTH = 4
 # The first letter is rarely the mistyped one, so corrections that keep it count this many times.
 FIRST_LETTER_WEIGHT = 10
 # A shopper can omit or swap a letter in one way, but add or replace it in many. So a correction
@@ -47,6 +51,22 @@ def list_corrections(session: Session, text: str, word_counts: Counter[str]) -> 
     ]
 
 
+def correct_rare_prefix(session: Session, text: str, word_counts: Counter[str]) -> str | None:
+    """Return `text` with a last word such as `blak` read as `black`, although it starts `blake`."""
+    normalized_text = normalize_text(text)
+    word = (split_words(normalized_text) or [""])[-1]
+    stem = stem_word(word)
+    if len(word) < MIN_CORRECTED_PREFIX_LENGTH or not word.isalpha() or word_counts[stem]:
+        return None
+    completion_count = sum(word_counts[item] for item in list_completions(stem, word_counts))
+    min_count = PREFIX_CORRECTION_RATIO * completion_count
+    if not is_correctable(word) or not 0 < min_count < word_counts[PRODUCT_COUNT_KEY]:
+        return None
+    edits = {edit: stem_word(edit) for edit in generate_edits(word)}
+    corrections = rank_edits(word, edits, get_word_counts(session, edits.values()), min_count)
+    return replace_words(normalized_text, {word: corrections[0]}) if corrections else None
+
+
 def replace_words(text: str, replacements: dict[str, str]) -> str:
     return " ".join(WORD_PATTERN.sub(lambda word: replacements.get(word[0], word[0]), text).split())
 
@@ -70,16 +90,9 @@ def list_word_corrections(session: Session, word: str) -> list[str]:
     counts = get_word_counts(session, {stem_word(word), *edits.values(), *split_stems})
 
     typed_count = counts[stem_word(word)]
-    min_count = CORRECTION_RATIO * typed_count
-    known_edits = [edit for edit, stem in edits.items() if counts.get(stem, 0) > min_count]
-    if known_edits or typed_count:
-        # Of the edits with one stem, the shortest is kept.
-        known_edits.sort(key=lambda edit: (len(edit), edit), reverse=True)
-        return sorted(
-            {edits[edit]: edit for edit in known_edits}.values(),
-            key=lambda edit: counts[edits[edit]] * weigh_edit(word, edit),
-            reverse=True,
-        )
+    corrections = rank_edits(word, edits, counts, CORRECTION_RATIO * typed_count)
+    if corrections or typed_count:
+        return corrections
 
     def score_split(split: tuple[str, str]) -> int:
         return min(counts[stem_word(part)] for part in split)
@@ -88,6 +101,18 @@ def list_word_corrections(session: Session, word: str) -> list[str]:
     if best_split is not None and score_split(best_split):
         return [" ".join(best_split)]
     return list_similar_words(session, word)
+
+
+def rank_edits(word: str, edits: dict[str, str], counts: Counter[str], min_count: int) -> list[str]:
+    """Return the edits whose stem over `min_count` products have, likeliest first."""
+    known_edits = [edit for edit, stem in edits.items() if counts.get(stem, 0) > min_count]
+    # Of the edits with one stem, the shortest is kept.
+    known_edits.sort(key=lambda edit: (len(edit), edit), reverse=True)
+    return sorted(
+        {edits[edit]: edit for edit in known_edits}.values(),
+        key=lambda edit: counts[edits[edit]] * weigh_edit(word, edit),
+        reverse=True,
+    )
 
 
 def weigh_edit(word: str, edit: str) -> int:
