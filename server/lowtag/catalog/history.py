@@ -8,7 +8,7 @@ from operator import attrgetter
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, SQLColumnExpression, case, func, select
+from sqlalchemy import ColumnElement, Row, SQLColumnExpression, case, func, select, true
 from sqlalchemy.orm import Session, aliased
 
 from lowtag.catalog.bulk import is_any_of
@@ -74,20 +74,34 @@ def load_offer_steps(
     """
     if start is not None:
         point_filter &= PricePoint.at >= build_first_point_time(start)
+    # OFFSET makes this a lookup for each offer. As a join, it can take quadratic time when the
+    # statistics count no rows, as they do after a first import was rolled back.
+    offer_points = (
+        select(
+            PricePoint.at,
+            PricePoint.confirmation_times,
+            case((PricePoint.in_stock, amount)).label("cents"),
+        )
+        .where(is_point_of_offer(PricePoint), point_filter)
+        .correlate(Offer)
+        .offset(0)
+        .lateral()
+    )
     points = session.connection().execute(
         select(
-            *PricePoint.__table__.c["product_id", "offer_id", "at", "confirmation_times"],
-            case((PricePoint.in_stock, amount)).label("cents"),
+            Offer.product_id,
+            Offer.id.label("offer_id"),
             Offer.created_at,
             Offer.ends_at,
+            offer_points,
         )
-        .join_from(Offer, PricePoint, is_point_of_offer(PricePoint))
-        .where(is_any_of(Offer.product_id, product_ids), point_filter)
-        .order_by(PricePoint.product_id, PricePoint.offer_id, PricePoint.at)
+        .join_from(Offer, offer_points, true())
+        .where(is_any_of(Offer.product_id, product_ids))
+        .order_by(Offer.product_id, Offer.id, offer_points.c.at)
     )
     steps: defaultdict[UUID, list[OfferStep]] = defaultdict(list)
-    for (product_id, _), offer_points in groupby(points, attrgetter("product_id", "offer_id")):
-        steps[product_id] += build_offer_steps(list(offer_points))
+    for (product_id, _), rows in groupby(points, attrgetter("product_id", "offer_id")):
+        steps[product_id] += build_offer_steps(list(rows))
     for product_steps in steps.values():
         product_steps.sort(key=attrgetter("at"))
     return steps
@@ -102,7 +116,7 @@ def build_first_point_time(start: datetime) -> ColumnElement[datetime]:
     """The time of the offer's point that held at `start`."""
     earlier = aliased(PricePoint)
     latest = select(func.max(earlier.at)).where(is_point_of_offer(earlier), earlier.at <= start)
-    return func.coalesce(latest.scalar_subquery(), start)
+    return func.coalesce(latest.correlate(Offer).scalar_subquery(), start)
 
 
 def build_offer_steps(points: Sequence[Row[*tuple[Any, ...]]]) -> list[OfferStep]:
