@@ -34,9 +34,10 @@ def find_partial_matches(session: Session, query: AnalyzedQuery, scan: Scan) -> 
     parsed, word_counts = query.parsed, query.word_counts
     if len(parsed.stems) < MIN_QUERY_WORD_COUNT:
         return []
-    words = {*parsed.stems, *(keyword.joined for keyword in parsed.keywords)}
     weights = {
-        word: weigh_word(word_counts[word]) for word in words if word_counts[word] or is_code(word)
+        word: weigh_word(word_counts[word])
+        for word in parsed.words
+        if word_counts[word] or is_code(word)
     }
     lookups = list_lookups(sorted(weights, key=lambda word: (word_counts[word], word)), word_counts)
     if not lookups:

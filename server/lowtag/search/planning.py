@@ -70,8 +70,7 @@ def analyze_query(session: Session, text: str, filter_terms: Iterable[str]) -> A
 
 
 def list_counted_terms(query: ParsedQuery) -> set[str]:
-    words = {*query.stems, *(keyword.joined for keyword in query.keywords)}
-    terms = {prefix + word for word in words for prefix in ("", SUBJECT_PREFIX, TYPE_PREFIX)}
+    terms = {prefix + word for word in query.words for prefix in ("", SUBJECT_PREFIX, TYPE_PREFIX)}
     if query.noun:
         terms.update([TYPE_PREFIX + query.noun, BRAND_PREFIX + query.noun])
     if category := find_named_category(query):

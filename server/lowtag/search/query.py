@@ -45,6 +45,11 @@ class ParsedQuery:
         return [stem for keyword in self.keywords for stem in keyword.stems]
 
     @property
+    def words(self) -> set[str]:
+        """The stems, and each keyword's joined form."""
+        return {*self.stems, *(keyword.joined for keyword in self.keywords)}
+
+    @property
     def is_completable(self) -> bool:
         prefix = self.prefix or ""
         return len(prefix) >= MIN_COMPLETED_LENGTH and not has_digit(prefix)
